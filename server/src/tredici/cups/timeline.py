@@ -1,0 +1,77 @@
+"""Which coupon decides the admission and each round, and which of those decisions are due.
+
+The assignment is derived on every read. Publishing, moving or withdrawing a coupon therefore needs
+no replay: each affects only open coupons, which follow every coupon that has decided something.
+"""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from itertools import takewhile
+from uuid import UUID
+
+
+@dataclass(frozen=True)
+class PublishedCoupon:
+    id: UUID
+    category_id: UUID
+    category_name: str
+    matchday: int
+    deadline: datetime
+    published_at: datetime
+    scored_at: datetime | None
+
+
+@dataclass(frozen=True)
+class CupTimeline:
+    """The coupons of a cup. Rounds whose coupon is not yet published have no entry.
+
+    A coupon is resolved once it and every earlier coupon of the season are scored.
+    `awaited_coupon` is the earliest unscored coupon that blocks the next decision.
+    """
+
+    admission_coupon: PublishedCoupon | None
+    is_admission_resolved: bool
+    round_coupons: Sequence[PublishedCoupon]
+    resolved_round_coupons: Sequence[PublishedCoupon]
+    awaited_coupon: PublishedCoupon | None
+
+    def get_round_coupon(self, round_no: int) -> PublishedCoupon | None:
+        return self.round_coupons[round_no - 1] if round_no <= len(self.round_coupons) else None
+
+
+def build_timeline(
+    season_coupons: Sequence[PublishedCoupon],
+    *,
+    category_id: UUID,
+    admit_after_matchday: int,
+    created_at: datetime,
+    round_count: int,
+) -> CupTimeline:
+    """`season_coupons` are those of all categories, ordered by deadline, then `published_at`."""
+    category_coupons = [coupon for coupon in season_coupons if coupon.category_id == category_id]
+    matchdays = [coupon.matchday for coupon in category_coupons]
+    if admit_after_matchday not in matchdays:
+        return CupTimeline(
+            admission_coupon=None,
+            is_admission_resolved=False,
+            round_coupons=[],
+            resolved_round_coupons=[],
+            awaited_coupon=None,
+        )
+
+    admission_coupon, *later_coupons = category_coupons[matchdays.index(admit_after_matchday) :]
+    playable_coupons = [coupon for coupon in later_coupons if coupon.deadline > created_at]
+    round_coupons = playable_coupons[:round_count]
+
+    scored_prefix = takewhile(lambda coupon: coupon.scored_at is not None, season_coupons)
+    resolved_ids = {coupon.id for coupon in scored_prefix}
+    last_coupon = round_coupons[-1] if round_coupons else admission_coupon
+    is_blocked = last_coupon.id not in resolved_ids
+    return CupTimeline(
+        admission_coupon=admission_coupon,
+        is_admission_resolved=admission_coupon.id in resolved_ids,
+        round_coupons=round_coupons,
+        resolved_round_coupons=[coupon for coupon in round_coupons if coupon.id in resolved_ids],
+        awaited_coupon=season_coupons[len(resolved_ids)] if is_blocked else None,
+    )
