@@ -1,0 +1,44 @@
+import { formatList, getInitials, matchesSearch } from './text';
+
+describe('getInitials', () => {
+  test.each([
+    ['Luca Ferri', 'LF'],
+    ['Bar dello Sport', 'BS'],
+    ['  èlia  ', 'È'],
+    ['⚽ Zio "Nino"', 'ZN'],
+    ['🦊🦊', '🦊'],
+  ])('abbreviates "%s" to "%s"', (name, expected) => {
+    expect(getInitials(name)).toBe(expected);
+  });
+});
+
+describe('matchesSearch', () => {
+  test.each([
+    ['Niccolò Bianchi', 'NICCOLO'],
+    ['Sudtirol', 'südtirol'],
+    ['Hellas Verona', ' verona  hel '],
+    ["L'Aquila", 'l’aq'],
+    ['Inter', ''],
+  ])('finds "%s" with "%s"', (text, query) => {
+    expect(matchesSearch(text, query)).toBe(true);
+  });
+
+  test('requires every word of the query', () => {
+    expect(matchesSearch('Hellas Verona', 'chievo verona')).toBe(false);
+  });
+});
+
+describe('formatList', () => {
+  test.each([
+    [[], ''],
+    [['Anna'], 'Anna'],
+    [['Anna', 'Bruno'], 'Anna e Bruno'],
+    [['Anna', 'Bruno', "D'Amico"], "Anna, Bruno e D'Amico"],
+  ])('joins %j as "%s"', (items, expected) => {
+    expect(formatList(items)).toBe(expected);
+  });
+
+  test('counts the items beyond maxItemCount', () => {
+    expect(formatList(['Anna', 'Bruno', 'Carla', 'Dario'], 3)).toBe('Anna, Bruno e altri 2');
+  });
+});
