@@ -17,6 +17,7 @@ const variantClasses = {
   navigationTitle: { font: 'font-display', size: 'text-[15px] uppercase leading-[20px] tracking-[0.8px]' },
   title: { font: 'font-bold', size: 'text-[21px] leading-[27px] tracking-[-0.3px]' },
   heading: { font: 'font-semibold', size: 'text-[17px] leading-[23px]' },
+  input: { font: 'font-regular', size: 'text-[16px] leading-[21px]' },
   body: { font: 'font-regular', size: 'text-[15px] leading-[21px]' },
   bodyStrong: { font: 'font-semibold', size: 'text-[15px] leading-[21px]' },
   label: { font: 'font-semibold', size: 'text-[13px] leading-[18px]' },

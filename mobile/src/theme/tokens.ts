@@ -30,6 +30,7 @@ const lightColors = {
   silver: '#B4BFCD',
   bronze: '#D98B4F',
   'medal-foreground': '#020617',
+  'switch-thumb': '#FFFFFF',
   backdrop: '#0F172A',
 };
 
@@ -64,6 +65,7 @@ const darkColors: Colors = {
   silver: '#C6D0DD',
   bronze: '#DE9459',
   'medal-foreground': '#020617',
+  'switch-thumb': '#FFFFFF',
   backdrop: '#000000',
 };
 

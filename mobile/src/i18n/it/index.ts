@@ -18,6 +18,7 @@ import { reminders } from './reminders';
 import { results } from './results';
 import { rules } from './rules';
 import { seasons } from './seasons';
+import { shell } from './shell';
 import { standings } from './standings';
 import { teams } from './teams';
 
@@ -42,6 +43,7 @@ export const italian = {
   results,
   rules,
   seasons,
+  shell,
   standings,
   teams,
 } as const;

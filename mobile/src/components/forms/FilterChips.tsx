@@ -1,0 +1,45 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import type { ChoiceProps } from './choice';
+
+/** A line of chips inside padded content. It scrolls to the edges of the screen. */
+export function FilterChips<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactElement {
+  return (
+    <View className="-mx-4 -my-1">
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+        <View role="radiogroup" aria-label={label} className="flex-row gap-2 px-4">
+          {options.map((option) => {
+            const isSelected = option.value === value;
+            const tone = isSelected ? 'accent' : 'muted';
+            return (
+              <Pressable
+                key={String(option.value)}
+                role="radio"
+                aria-label={option.label}
+                aria-checked={isSelected}
+                onPress={() => onChange(option.value)}
+                className="py-1 active:opacity-70"
+              >
+                <View
+                  className={clsx(
+                    'min-h-9 flex-row items-center gap-1.5 rounded-full border px-3.5',
+                    isSelected ? 'border-accent bg-accent-tint' : 'border-border bg-surface',
+                  )}
+                >
+                  {option.icon && <Icon name={option.icon} size={15} tone={tone} />}
+                  <Text variant="label" tone={tone}>
+                    {option.label}
+                  </Text>
+                </View>
+              </Pressable>
+            );
+          })}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,36 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+
+import { Text } from '../Text';
+import type { ChoiceProps } from './choice';
+
+/** Switches between the sections of one screen. It spans the screen, under the header. */
+export function UnderlineTabs<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactElement {
+  return (
+    <View className="border-b border-border">
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="grow">
+        <View role="tablist" aria-label={label} className="grow flex-row px-1">
+          {options.map((option) => {
+            const isSelected = option.value === value;
+            return (
+              <Pressable
+                key={String(option.value)}
+                role="tab"
+                aria-selected={isSelected}
+                onPress={() => onChange(option.value)}
+                className="grow items-center active:opacity-70"
+              >
+                <View className={clsx('min-h-11 justify-center border-b-2 px-1', isSelected ? 'border-primary' : 'border-background')}>
+                  <Text variant="bodyStrong" tone={isSelected ? 'primary' : 'muted'}>
+                    {option.label}
+                  </Text>
+                </View>
+              </Pressable>
+            );
+          })}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Text } from '../Text';
+import type { Tone } from '../tones';
+
+// Only a correct pick has a solid outline, so right and wrong differ without colour too.
+const appearances = {
+  correct: { classes: 'border-success bg-success-tint', tone: 'success' },
+  wrong: { classes: 'border-danger-tint bg-danger-tint', tone: 'danger' },
+  pending: { classes: 'border-inset bg-inset', tone: 'default' },
+  void: { classes: 'border-inset bg-inset', tone: 'muted' },
+  empty: { classes: 'border-dashed border-border-strong bg-transparent', tone: 'muted' },
+} satisfies Record<string, { classes: string; tone: Tone }>;
+
+/** Undefined or null for a match that the column has no pick for. */
+type TilePick = { sign: string; outcome: Exclude<keyof typeof appearances, 'empty'> } | null | undefined;
+
+interface PickTileProps {
+  pick: TilePick;
+  /** Replaces the default width of 30 points. */
+  className?: string;
+}
+
+export function PickTile({ pick, className = 'w-[30px]' }: PickTileProps): ReactElement {
+  const { t } = useTranslation();
+  const { classes, tone } = appearances[pick?.outcome ?? 'empty'];
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={pick ? t(`common.pick.${pick.outcome}`, { sign: pick.sign }) : t('common.pick.empty')}
+      className={clsx('h-[30px] items-center justify-center rounded-lg border-[1.5px]', classes, className)}
+    >
+      <Text variant="label" weight="bold" tone={tone} maxFontSizeMultiplier={1.3} className={clsx(pick?.outcome === 'void' && 'line-through')}>
+        {pick?.sign ?? '–'}
+      </Text>
+    </View>
+  );
+}
+
+/** A whole column in match order, ten tiles to a line. */
+export function PickStrip({ picks }: { picks: readonly TilePick[] }): ReactElement {
+  return (
+    <View className="-m-[1.5px] flex-row flex-wrap">
+      {picks.map((pick, index) => (
+        // Just under 10%, so that rounding cannot wrap the tenth tile.
+        <View key={index} className="w-[9.99%] p-[1.5px]">
+          <PickTile pick={pick} className="w-full" />
+        </View>
+      ))}
+    </View>
+  );
+}

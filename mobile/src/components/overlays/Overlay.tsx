@@ -1,0 +1,50 @@
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useLayoutEffect } from 'react';
+import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+
+import { useAnnouncement } from '../useAnnouncement';
+import { Portal } from './OverlayHost';
+import { TRANSITION_DURATION_MS } from './transition';
+
+interface OverlayProps {
+  /** Announced to screen readers when the overlay opens. */
+  title: string;
+  /** Called for a press on the backdrop, Android's back and VoiceOver's escape gesture. */
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** The dimmed modal layer under a sheet or a dialog. */
+export function Overlay({ title, onDismiss, children }: OverlayProps): ReactElement {
+  useAnnouncement(title);
+
+  const handleBackPress = useEffectEvent(() => {
+    onDismiss();
+    return true;
+  });
+
+  // Android calls the newest listener first, so subscribing once gives back to the topmost overlay.
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
+
+  // A layout effect runs before the Portal's content mounts, so an autofocused field keeps its focus.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <Portal>
+      <View className="flex-1" onAccessibilityEscape={onDismiss}>
+        <Animated.View
+          entering={FadeIn.duration(TRANSITION_DURATION_MS)}
+          exiting={FadeOut.duration(TRANSITION_DURATION_MS)}
+          style={StyleSheet.absoluteFill}
+        >
+          <Pressable aria-hidden tabIndex={-1} onPress={() => onDismiss()} className="flex-1 bg-backdrop/60" />
+        </Animated.View>
+        {children}
+      </View>
+    </Portal>
+  );
+}
