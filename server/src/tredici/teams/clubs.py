@@ -114,13 +114,14 @@ _FALLBACK_KITS = (
 _LEGAL_FORM_WORDS = frozenset(
     {"ac", "acf", "as", "bc", "calcio", "cfc", "fbc", "fc", "sc", "ss", "ssc", "uc", "us"}
 )
+_ACCENT_OR_DOT = re.compile(r"[\u0300-\u036f.]")
+_WORD = re.compile(r"[^\W_]+")
 
 
 def split_name_words(name: str) -> list[str]:
     """Returns the words of `name` without case, accents, dots or other punctuation."""
     decomposed = unicodedata.normalize("NFKD", name.casefold())
-    unaccented = "".join(char for char in decomposed if not unicodedata.combining(char))
-    return re.findall(r"[^\W_]+", unaccented.replace(".", ""))
+    return _WORD.findall(_ACCENT_OR_DOT.sub("", decomposed))
 
 
 def _build_club_key(name: str) -> str:
