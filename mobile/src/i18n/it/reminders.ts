@@ -1,1 +1,3 @@
-export const reminders = {} as const;
+export const reminders = {
+  channelName: 'Promemoria delle schedine',
+} as const;

@@ -1,0 +1,2 @@
+export { DeviceContext, nativeDevice, useDevice } from './DeviceContext';
+export type * from './types';
