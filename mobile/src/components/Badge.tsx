@@ -27,7 +27,12 @@ export function Badge({ label, tone = 'muted', icon, className }: BadgeProps): R
   return (
     // The outer row keeps the pill as wide as its label inside a column that stretches its children.
     <View className={clsx('max-w-full flex-row', className)}>
-      <View className={clsx('shrink flex-row items-center gap-1 rounded-xl px-2.5 py-1', backgroundClasses[tone])}>
+      <View
+        className={clsx(
+          'shrink flex-row items-center gap-1 rounded-xl px-2.5 py-1',
+          backgroundClasses[tone],
+        )}
+      >
         {icon && <Icon name={icon} size={13} tone={tone} />}
         <Text variant="footnote" weight="semibold" tone={tone} className="shrink">
           {label}

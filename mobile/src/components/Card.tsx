@@ -9,7 +9,18 @@ interface CardProps extends ViewProps {
 }
 
 export function Card({ padded = true, onPress, className, ...viewProps }: CardProps): ReactElement {
-  const classes = clsx('overflow-hidden rounded-2xl border border-border bg-surface', padded && 'p-4', className);
+  const classes = clsx(
+    'overflow-hidden rounded-2xl border border-border bg-surface',
+    padded && 'p-4',
+    className,
+  );
   if (!onPress) return <View className={classes} {...viewProps} />;
-  return <Pressable role="button" onPress={() => onPress()} className={clsx(classes, 'active:opacity-70')} {...viewProps} />;
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      className={clsx(classes, 'active:opacity-70')}
+      {...viewProps}
+    />
+  );
 }

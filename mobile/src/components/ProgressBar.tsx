@@ -11,7 +11,12 @@ interface ProgressBarProps {
   segmented?: boolean;
 }
 
-export function ProgressBar({ value, max, label, segmented = false }: ProgressBarProps): ReactElement {
+export function ProgressBar({
+  value,
+  max,
+  label,
+  segmented = false,
+}: ProgressBarProps): ReactElement {
   const percentage = max === 0 ? 0 : Math.min(100, (value / max) * 100);
   return (
     <View
@@ -25,7 +30,10 @@ export function ProgressBar({ value, max, label, segmented = false }: ProgressBa
     >
       {segmented ? (
         Array.from({ length: max }, (_, index) => (
-          <View key={index} className={clsx('flex-1 rounded-full', index < value ? 'bg-accent' : 'bg-border')} />
+          <View
+            key={index}
+            className={clsx('flex-1 rounded-full', index < value ? 'bg-accent' : 'bg-border')}
+          />
         ))
       ) : (
         <View className="rounded-full bg-accent" style={{ width: `${percentage}%` }} />

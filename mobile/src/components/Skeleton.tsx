@@ -2,7 +2,12 @@ import { clsx } from 'clsx';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { useColors } from '@/theme';
 
@@ -12,7 +17,13 @@ import { ListCard } from './lists/ListCard';
 const PULSE_DURATION_MS = 800;
 
 /** A pulsing placeholder block. `className` sets its size. */
-export function Skeleton({ className, round = false }: { className: string; round?: boolean }): ReactElement {
+export function Skeleton({
+  className,
+  round = false,
+}: {
+  className: string;
+  round?: boolean;
+}): ReactElement {
   const colors = useColors();
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -23,7 +34,9 @@ export function Skeleton({ className, round = false }: { className: string; roun
 
   return (
     <View className={clsx('overflow-hidden', round ? 'rounded-full' : 'rounded-lg', className)}>
-      <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.border }, pulseStyle]} />
+      <Animated.View
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.border }, pulseStyle]}
+      />
     </View>
   );
 }
@@ -35,10 +48,19 @@ interface SkeletonListProps {
 }
 
 /** The first-load placeholder of a list screen. It has no outer padding. */
-export function SkeletonList({ rowCount = 6, withBanner = false }: SkeletonListProps): ReactElement {
+export function SkeletonList({
+  rowCount = 6,
+  withBanner = false,
+}: SkeletonListProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View accessible aria-busy role="progressbar" aria-label={t('common.loading')} className="gap-3">
+    <View
+      accessible
+      aria-busy
+      role="progressbar"
+      aria-label={t('common.loading')}
+      className="gap-3"
+    >
       {withBanner && (
         <Card className="gap-3">
           <Skeleton className="h-3 w-20" />

@@ -1,6 +1,10 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
 import { type Tone, useToneColor } from './tones';
 
@@ -13,8 +17,14 @@ const weightClasses = {
 const variantClasses = {
   hero: { font: 'font-display', size: 'text-[40px] leading-[48px]' },
   numeral: { font: 'font-display', size: 'text-[28px] leading-[34px]' },
-  screenTitle: { font: 'font-display', size: 'text-[20px] uppercase leading-[26px] tracking-[0.8px]' },
-  navigationTitle: { font: 'font-display', size: 'text-[15px] uppercase leading-[20px] tracking-[0.8px]' },
+  screenTitle: {
+    font: 'font-display',
+    size: 'text-[20px] uppercase leading-[26px] tracking-[0.8px]',
+  },
+  navigationTitle: {
+    font: 'font-display',
+    size: 'text-[15px] uppercase leading-[20px] tracking-[0.8px]',
+  },
   title: { font: 'font-bold', size: 'text-[21px] leading-[27px] tracking-[-0.3px]' },
   heading: { font: 'font-semibold', size: 'text-[17px] leading-[23px]' },
   input: { font: 'font-regular', size: 'text-[16px] leading-[21px]' },

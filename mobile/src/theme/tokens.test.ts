@@ -11,7 +11,11 @@ function linearizeChannel(channel: number): number {
 
 function computeLuminance(color: string): number {
   const [red, green, blue] = parseHexColor(color);
-  return 0.2126 * linearizeChannel(red) + 0.7152 * linearizeChannel(green) + 0.0722 * linearizeChannel(blue);
+  return (
+    0.2126 * linearizeChannel(red) +
+    0.7152 * linearizeChannel(green) +
+    0.0722 * linearizeChannel(blue)
+  );
 }
 
 /** Returns the contrast ratio as defined by WCAG 2. */
@@ -20,7 +24,10 @@ function computeContrast(foreground: string, background: string): number {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-function combineTokens(foregrounds: ColorToken[], backgrounds: ColorToken[]): [ColorToken, ColorToken][] {
+function combineTokens(
+  foregrounds: ColorToken[],
+  backgrounds: ColorToken[],
+): [ColorToken, ColorToken][] {
   return foregrounds.flatMap((foreground) =>
     backgrounds.map((background): [ColorToken, ColorToken] => [foreground, background]),
   );
@@ -28,7 +35,15 @@ function combineTokens(foregrounds: ColorToken[], backgrounds: ColorToken[]): [C
 
 const textPairs: [ColorToken, ColorToken][] = [
   ...combineTokens(
-    ['foreground', 'muted', 'primary-text', 'accent-text', 'success-text', 'danger-text', 'warning-text'],
+    [
+      'foreground',
+      'muted',
+      'primary-text',
+      'accent-text',
+      'success-text',
+      'danger-text',
+      'warning-text',
+    ],
     ['background', 'surface', 'inset', 'accent-tint'],
   ),
   ...combineTokens(['medal-foreground'], ['gold', 'silver', 'bronze']),
@@ -46,14 +61,21 @@ describe.each(['light', 'dark'] as const)('%s theme', (scheme) => {
   const colors = themeColors[scheme];
 
   test.each(textPairs)('%s text is readable on %s', (foreground, background) => {
-    expect(computeContrast(colors[foreground], colors[background])).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+    expect(computeContrast(colors[foreground], colors[background])).toBeGreaterThanOrEqual(
+      MIN_TEXT_CONTRAST,
+    );
   });
 
   test.each(graphicPairs)('a %s shape is visible on %s', (foreground, background) => {
-    expect(computeContrast(colors[foreground], colors[background])).toBeGreaterThanOrEqual(MIN_GRAPHIC_CONTRAST);
+    expect(computeContrast(colors[foreground], colors[background])).toBeGreaterThanOrEqual(
+      MIN_GRAPHIC_CONTRAST,
+    );
   });
 
-  test.each(avatarColors[scheme])('initials are readable on $background', ({ foreground, background }) => {
-    expect(computeContrast(foreground, background)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
-  });
+  test.each(avatarColors[scheme])(
+    'initials are readable on $background',
+    ({ foreground, background }) => {
+      expect(computeContrast(foreground, background)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+    },
+  );
 });

@@ -48,7 +48,12 @@ describe('formatDataAge', () => {
 
 describe('getCountdownParts', () => {
   test('splits the remaining time', () => {
-    expect(getCountdownParts('2027-01-11T18:23:05', now)).toEqual({ days: 2, hours: 3, minutes: 4, seconds: 5 });
+    expect(getCountdownParts('2027-01-11T18:23:05', now)).toEqual({
+      days: 2,
+      hours: 3,
+      minutes: 4,
+      seconds: 5,
+    });
   });
 
   test('shows one second until the deadline is reached', () => {
@@ -56,6 +61,11 @@ describe('getCountdownParts', () => {
   });
 
   test('stays at zero after the deadline', () => {
-    expect(getCountdownParts('2027-01-09T15:00:00', now)).toEqual({ days: 0, hours: 0, minutes: 0, seconds: 0 });
+    expect(getCountdownParts('2027-01-09T15:00:00', now)).toEqual({
+      days: 0,
+      hours: 0,
+      minutes: 0,
+      seconds: 0,
+    });
   });
 });

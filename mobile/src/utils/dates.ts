@@ -61,7 +61,10 @@ export function formatRelativeDay(date: DateInput, now: DateInput): string {
 
 /** "domani alle 15:00" */
 export function formatRelativeDateTime(date: DateInput, now: DateInput): string {
-  return i18n.t('common.dates.dayAtTime', { day: formatRelativeDay(date, now), time: formatTime(date) });
+  return i18n.t('common.dates.dayAtTime', {
+    day: formatRelativeDay(date, now),
+    time: formatTime(date),
+  });
 }
 
 /** "alle 14:32" on the same day, otherwise "ieri alle 14:32". */

@@ -39,7 +39,10 @@ export function formatList(items: readonly string[], maxItemCount = items.length
   const namedCount = maxItemCount - 1;
   const parts =
     items.length > maxItemCount
-      ? [...items.slice(0, namedCount), i18n.t('common.list.remainder', { count: items.length - namedCount })]
+      ? [
+          ...items.slice(0, namedCount),
+          i18n.t('common.list.remainder', { count: items.length - namedCount }),
+        ]
       : items;
   const last = parts.at(-1) ?? '';
   if (parts.length <= 1) return last;

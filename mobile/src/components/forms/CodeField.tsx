@@ -15,7 +15,15 @@ interface CodeFieldProps extends FieldProps, Omit<InputProps, 'onFocus' | 'onBlu
  * One box for each character. A single input covers the boxes, so paste and autofill work.
  * It sets no `maxLength`, which would cut a pasted "123 456" before the caller cleans it.
  */
-export function CodeField({ label, hint, error, className, value, length, ...inputProps }: CodeFieldProps): ReactElement {
+export function CodeField({
+  label,
+  hint,
+  error,
+  className,
+  value,
+  length,
+  ...inputProps
+}: CodeFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = Math.min(value.length, length - 1);
   return (
@@ -25,7 +33,10 @@ export function CodeField({ label, hint, error, className, value, length, ...inp
           {Array.from({ length }, (_, index) => (
             <View
               key={index}
-              className={clsx('h-14 flex-1 items-center justify-center', getFieldBoxClasses(error, isFocused && index === activeIndex))}
+              className={clsx(
+                'h-14 flex-1 items-center justify-center',
+                getFieldBoxClasses(error, isFocused && index === activeIndex),
+              )}
             >
               <Text variant="title">{value[index]}</Text>
             </View>

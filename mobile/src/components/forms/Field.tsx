@@ -20,7 +20,13 @@ export function getFieldBoxClasses(error: string | undefined, isFocused = false)
 }
 
 /** The label above a control and the hint or error under it. */
-export function Field({ label, hint, error, className, children }: FieldProps & { children: ReactNode }): ReactElement {
+export function Field({
+  label,
+  hint,
+  error,
+  className,
+  children,
+}: FieldProps & { children: ReactNode }): ReactElement {
   useAnnouncement(error);
   return (
     <View className={clsx('gap-1.5', className)}>

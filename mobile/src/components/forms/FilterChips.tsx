@@ -7,10 +7,19 @@ import { Text } from '../Text';
 import type { ChoiceProps } from './choice';
 
 /** A line of chips inside padded content. It scrolls to the edges of the screen. */
-export function FilterChips<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactElement {
+export function FilterChips<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactElement {
   return (
     <View className="-mx-4 -my-1">
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+      >
         <View role="radiogroup" aria-label={label} className="flex-row gap-2 px-4">
           {options.map((option) => {
             const isSelected = option.value === value;

@@ -3,8 +3,10 @@ import { type Control, Controller, type FieldPathByValue, type FieldValues } fro
 
 import { TextField, type TextFieldProps } from './TextField';
 
-interface FormTextFieldProps<Values extends FieldValues, Output>
-  extends Omit<TextFieldProps, 'ref' | 'value' | 'error' | 'onChangeText' | 'onBlur'> {
+interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
+  TextFieldProps,
+  'ref' | 'value' | 'error' | 'onChangeText' | 'onBlur'
+> {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
 }

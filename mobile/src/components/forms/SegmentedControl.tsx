@@ -6,7 +6,12 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import type { ChoiceProps } from './choice';
 
-export function SegmentedControl<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactElement {
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactElement {
   return (
     <View role="radiogroup" aria-label={label} className="flex-row rounded-[14px] bg-inset p-0.5">
       {options.map((option) => {

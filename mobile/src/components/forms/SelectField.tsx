@@ -34,10 +34,18 @@ export function SelectField({
         aria-label={`${fieldProps.label}: ${text}`}
         disabled={disabled}
         onPress={() => onPress()}
-        className={clsx('min-h-[50px] flex-row items-center gap-2 px-3.5 py-1 active:opacity-70', getFieldBoxClasses(fieldProps.error))}
+        className={clsx(
+          'min-h-[50px] flex-row items-center gap-2 px-3.5 py-1 active:opacity-70',
+          getFieldBoxClasses(fieldProps.error),
+        )}
       >
         {leading}
-        <Text variant="input" tone={value === undefined || disabled ? 'muted' : 'default'} numberOfLines={2} className="flex-1">
+        <Text
+          variant="input"
+          tone={value === undefined || disabled ? 'muted' : 'default'}
+          numberOfLines={2}
+          className="flex-1"
+        >
           {text}
         </Text>
         <Icon name={disabled ? 'lock-closed-outline' : icon} size={18} tone="muted" />

@@ -24,11 +24,27 @@ export function Stepper({ label, hint, value, min, max, onChange }: StepperProps
       subtitle={hint}
       trailing={
         <View className="flex-row items-center">
-          <IconButton icon="remove" label={t('common.fields.decrease', { label })} disabled={value <= min} onPress={() => onChange(value - 1)} />
-          <Text tabular aria-live="polite" aria-label={`${label}: ${value}`} variant="heading" className="min-w-10 text-center">
+          <IconButton
+            icon="remove"
+            label={t('common.fields.decrease', { label })}
+            disabled={value <= min}
+            onPress={() => onChange(value - 1)}
+          />
+          <Text
+            tabular
+            aria-live="polite"
+            aria-label={`${label}: ${value}`}
+            variant="heading"
+            className="min-w-10 text-center"
+          >
             {value}
           </Text>
-          <IconButton icon="add" label={t('common.fields.increase', { label })} disabled={value >= max} onPress={() => onChange(value + 1)} />
+          <IconButton
+            icon="add"
+            label={t('common.fields.increase', { label })}
+            disabled={value >= max}
+            onPress={() => onChange(value + 1)}
+          />
         </View>
       }
     />

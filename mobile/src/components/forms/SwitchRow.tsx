@@ -16,7 +16,14 @@ interface SwitchRowProps {
 }
 
 /** A ListCard row with the platform's switch. */
-export function SwitchRow({ label, hint, icon, value, onChange, disabled }: SwitchRowProps): ReactElement {
+export function SwitchRow({
+  label,
+  hint,
+  icon,
+  value,
+  onChange,
+  disabled,
+}: SwitchRowProps): ReactElement {
   const colors = useColors();
   return (
     <ListRow

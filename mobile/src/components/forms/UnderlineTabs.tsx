@@ -6,10 +6,19 @@ import { Text } from '../Text';
 import type { ChoiceProps } from './choice';
 
 /** Switches between the sections of one screen. It spans the screen, under the header. */
-export function UnderlineTabs<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactElement {
+export function UnderlineTabs<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactElement {
   return (
     <View className="border-b border-border">
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="grow">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="grow"
+      >
         <View role="tablist" aria-label={label} className="grow flex-row px-1">
           {options.map((option) => {
             const isSelected = option.value === value;
@@ -21,7 +30,12 @@ export function UnderlineTabs<Value>({ label, options, value, onChange }: Choice
                 onPress={() => onChange(option.value)}
                 className="grow items-center active:opacity-70"
               >
-                <View className={clsx('min-h-11 justify-center border-b-2 px-1', isSelected ? 'border-primary' : 'border-background')}>
+                <View
+                  className={clsx(
+                    'min-h-11 justify-center border-b-2 px-1',
+                    isSelected ? 'border-primary' : 'border-background',
+                  )}
+                >
                   <Text variant="bodyStrong" tone={isSelected ? 'primary' : 'muted'}>
                     {option.label}
                   </Text>

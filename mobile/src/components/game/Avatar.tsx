@@ -19,7 +19,10 @@ interface AvatarProps {
 }
 
 function hashText(text: string): number {
-  return Array.from(text).reduce((hash, character) => (hash * 31 + character.charCodeAt(0)) % 65521, 0);
+  return Array.from(text).reduce(
+    (hash, character) => (hash * 31 + character.charCodeAt(0)) % 65521,
+    0,
+  );
 }
 
 /** Initials on a colour derived from the name, so that it is the same on every screen and phone. */
@@ -29,15 +32,27 @@ export function Avatar({ name, size = 32, medal }: AvatarProps): ReactElement {
   const nameColors = name === null ? undefined : palette[hashText(name) % palette.length];
   const fontSize = Math.max(MIN_FONT_SIZE, Math.round(size * 0.36));
   return (
-    <View aria-hidden className="rounded-full" style={medal && { borderColor: colors[medal], borderWidth: 2, padding: 2 }}>
+    <View
+      aria-hidden
+      className="rounded-full"
+      style={medal && { borderColor: colors[medal], borderWidth: 2, padding: 2 }}
+    >
       <View
         className="items-center justify-center rounded-full"
-        style={{ width: size, height: size, backgroundColor: nameColors?.background ?? colors.inset }}
+        style={{
+          width: size,
+          height: size,
+          backgroundColor: nameColors?.background ?? colors.inset,
+        }}
       >
         {name === null ? (
           <Icon name="person" size={size / 2} tone="muted" />
         ) : (
-          <Text weight="bold" allowFontScaling={false} style={{ color: nameColors?.foreground, fontSize, lineHeight: fontSize + 4 }}>
+          <Text
+            weight="bold"
+            allowFontScaling={false}
+            style={{ color: nameColors?.foreground, fontSize, lineHeight: fontSize + 4 }}
+          >
             {getInitials(name)}
           </Text>
         )}

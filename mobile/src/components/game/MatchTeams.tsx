@@ -23,10 +23,21 @@ function TeamLabel({ name, primaryColor, secondaryColor }: TeamLabelProps): Reac
 }
 
 /** The home team above the away team. It takes the free width of its row. */
-export function MatchTeams({ home, away }: { home: TeamLabelProps; away: TeamLabelProps }): ReactElement {
+export function MatchTeams({
+  home,
+  away,
+}: {
+  home: TeamLabelProps;
+  away: TeamLabelProps;
+}): ReactElement {
   const { t } = useTranslation();
   return (
-    <View accessible role="group" aria-label={t('common.match', { home: home.name, away: away.name })} className="flex-1 gap-1">
+    <View
+      accessible
+      role="group"
+      aria-label={t('common.match', { home: home.name, away: away.name })}
+      className="flex-1 gap-1"
+    >
       <TeamLabel {...home} />
       <TeamLabel {...away} />
     </View>

@@ -16,7 +16,8 @@ const appearances = {
 } satisfies Record<string, { classes: string; tone: Tone }>;
 
 /** Undefined or null for a match that the column has no pick for. */
-type TilePick = { sign: string; outcome: Exclude<keyof typeof appearances, 'empty'> } | null | undefined;
+type TilePick =
+  { sign: string; outcome: Exclude<keyof typeof appearances, 'empty'> } | null | undefined;
 
 interface PickTileProps {
   pick: TilePick;
@@ -31,10 +32,22 @@ export function PickTile({ pick, className = 'w-[30px]' }: PickTileProps): React
     <View
       accessible
       role="img"
-      aria-label={pick ? t(`common.pick.${pick.outcome}`, { sign: pick.sign }) : t('common.pick.empty')}
-      className={clsx('h-[30px] items-center justify-center rounded-lg border-[1.5px]', classes, className)}
+      aria-label={
+        pick ? t(`common.pick.${pick.outcome}`, { sign: pick.sign }) : t('common.pick.empty')
+      }
+      className={clsx(
+        'h-[30px] items-center justify-center rounded-lg border-[1.5px]',
+        classes,
+        className,
+      )}
     >
-      <Text variant="label" weight="bold" tone={tone} maxFontSizeMultiplier={1.3} className={clsx(pick?.outcome === 'void' && 'line-through')}>
+      <Text
+        variant="label"
+        weight="bold"
+        tone={tone}
+        maxFontSizeMultiplier={1.3}
+        className={clsx(pick?.outcome === 'void' && 'line-through')}
+      >
         {pick?.sign ?? '–'}
       </Text>
     </View>

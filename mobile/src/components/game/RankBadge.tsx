@@ -13,7 +13,10 @@ export function RankBadge({ rank }: { rank: number | null }): ReactElement {
   const colors = useColors();
   const medal = getMedal(rank);
   return (
-    <View className="h-6 min-w-6 items-center justify-center rounded-full" style={medal && { backgroundColor: colors[medal] }}>
+    <View
+      className="h-6 min-w-6 items-center justify-center rounded-full"
+      style={medal && { backgroundColor: colors[medal] }}
+    >
       <Text
         tabular
         aria-label={rank === null ? undefined : t('common.rank', { rank })}

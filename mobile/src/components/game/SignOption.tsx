@@ -19,7 +19,14 @@ interface SignOptionProps {
   className: string;
 }
 
-export function SignOption({ text, matchLabel, selected, disabled, onSelect, className }: SignOptionProps): ReactElement {
+export function SignOption({
+  text,
+  matchLabel,
+  selected,
+  disabled,
+  onSelect,
+  className,
+}: SignOptionProps): ReactElement {
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
@@ -42,7 +49,13 @@ export function SignOption({ text, matchLabel, selected, disabled, onSelect, cla
       className={className}
     >
       <Animated.View style={scaleStyle}>
-        <View className={clsx('h-12 items-center justify-center rounded-xl', selected ? 'bg-accent' : 'bg-inset', disabled && 'opacity-60')}>
+        <View
+          className={clsx(
+            'h-12 items-center justify-center rounded-xl',
+            selected ? 'bg-accent' : 'bg-inset',
+            disabled && 'opacity-60',
+          )}
+        >
           <Text
             variant={text.length === 1 ? 'heading' : 'micro'}
             weight="bold"

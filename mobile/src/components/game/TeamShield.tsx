@@ -14,7 +14,11 @@ interface TeamShieldProps {
   size?: number;
 }
 
-export function TeamShield({ primaryColor, secondaryColor, size = 20 }: TeamShieldProps): ReactElement {
+export function TeamShield({
+  primaryColor,
+  secondaryColor,
+  size = 20,
+}: TeamShieldProps): ReactElement {
   const colors = useColors();
   return (
     <View aria-hidden>
@@ -22,7 +26,13 @@ export function TeamShield({ primaryColor, secondaryColor, size = 20 }: TeamShie
         <Path d={SHIELD_PATH} fill={primaryColor} />
         <Path d={RIGHT_HALF_PATH} fill={secondaryColor} />
         {/* The outline keeps a black or white kit visible in both themes. */}
-        <Path d={SHIELD_PATH} fill="none" stroke={colors.muted} strokeOpacity={0.7} strokeWidth={0.8} />
+        <Path
+          d={SHIELD_PATH}
+          fill="none"
+          stroke={colors.muted}
+          strokeOpacity={0.7}
+          strokeWidth={0.8}
+        />
       </Svg>
     </View>
   );

@@ -9,9 +9,17 @@ interface OfflineBannerProps {
   icon?: IconName;
 }
 
-export function OfflineBanner({ message, icon = 'cloud-offline-outline' }: OfflineBannerProps): ReactElement {
+export function OfflineBanner({
+  message,
+  icon = 'cloud-offline-outline',
+}: OfflineBannerProps): ReactElement {
   return (
-    <View accessible role="status" aria-live="polite" className="flex-row items-center gap-2 bg-warning-tint px-4 py-2">
+    <View
+      accessible
+      role="status"
+      aria-live="polite"
+      className="flex-row items-center gap-2 bg-warning-tint px-4 py-2"
+    >
       <Icon name={icon} size={17} tone="warning" />
       <Text variant="label" tone="warning" className="flex-1">
         {message}

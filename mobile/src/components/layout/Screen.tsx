@@ -19,7 +19,11 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
   const insets = useSafeAreaInsets();
   const banner = use(ScreenBannerContext);
   return (
-    <View testID="screen" className="flex-1 bg-background" style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}>
+    <View
+      testID="screen"
+      className="flex-1 bg-background"
+      style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
+    >
       {header}
       {banner}
       <View className="flex-1">{children}</View>

@@ -19,7 +19,11 @@ export function ScrollBody({ onRefresh, children }: ScrollBodyProps): ReactEleme
   );
 }
 
-export function ScrollScreen({ onRefresh, children, ...screenProps }: ScreenProps & ScrollBodyProps): ReactElement {
+export function ScrollScreen({
+  onRefresh,
+  children,
+  ...screenProps
+}: ScreenProps & ScrollBodyProps): ReactElement {
   return (
     <Screen {...screenProps}>
       <ScrollBody onRefresh={onRefresh}>{children}</ScrollBody>

@@ -14,7 +14,12 @@ interface TabHeaderProps {
   actions?: ReactNode;
 }
 
-export function TabHeader({ title, leagueName, onLeaguePress, actions }: TabHeaderProps): ReactElement {
+export function TabHeader({
+  title,
+  leagueName,
+  onLeaguePress,
+  actions,
+}: TabHeaderProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="min-h-[60px] flex-row items-center gap-2 px-4 py-2">

@@ -10,7 +10,10 @@ const SCREEN_PADDING = 16;
 /** The refresh indicator stays until the returned promise settles. */
 export type RefreshHandler = () => Promise<unknown>;
 
-interface ScrollProps extends Pick<ScrollViewProps, 'refreshControl' | 'keyboardShouldPersistTaps'> {
+interface ScrollProps extends Pick<
+  ScrollViewProps,
+  'refreshControl' | 'keyboardShouldPersistTaps'
+> {
   contentContainerStyle: ViewStyle;
 }
 

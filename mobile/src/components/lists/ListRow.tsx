@@ -37,7 +37,10 @@ export function ListRow({
   disabled = false,
 }: ListRowProps): ReactElement {
   const titleTone = disabled ? 'muted' : tone;
-  const classes = clsx('min-h-[52px] flex-row items-center gap-3 px-4 py-2.5', highlighted ? 'bg-accent-tint' : 'bg-surface');
+  const classes = clsx(
+    'min-h-[52px] flex-row items-center gap-3 px-4 py-2.5',
+    highlighted ? 'bg-accent-tint' : 'bg-surface',
+  );
   const content = (
     <>
       {icon && <Icon name={icon} size={22} tone={titleTone} />}
@@ -63,7 +66,12 @@ export function ListRow({
   );
   if (!onPress) return <View className={classes}>{content}</View>;
   return (
-    <Pressable role="button" disabled={disabled} onPress={() => onPress()} className={clsx(classes, 'active:bg-inset')}>
+    <Pressable
+      role="button"
+      disabled={disabled}
+      onPress={() => onPress()}
+      className={clsx(classes, 'active:bg-inset')}
+    >
       {content}
     </Pressable>
   );

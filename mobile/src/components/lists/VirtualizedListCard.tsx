@@ -26,7 +26,10 @@ export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): Re
   );
 }
 
-interface VirtualizedListCardProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem' | 'onRefresh'> {
+interface VirtualizedListCardProps<Item> extends Omit<
+  FlashListProps<Item>,
+  'data' | 'renderItem' | 'onRefresh'
+> {
   data: readonly Item[];
   renderRow: (item: Item, index: number) => ReactNode;
   /** Scrolls with the rows, above the card. */

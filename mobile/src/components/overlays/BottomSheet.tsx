@@ -48,17 +48,30 @@ export function BottomSheet({
   if (!visible) return null;
   return (
     <Overlay title={title} onDismiss={requestClose}>
-      <SheetPanel title={title} subtitle={subtitle} fullHeight={fullHeight} onDismiss={requestClose}>
+      <SheetPanel
+        title={title}
+        subtitle={subtitle}
+        fullHeight={fullHeight}
+        onDismiss={requestClose}
+      >
         {fullHeight ? (
           <View className="flex-1 gap-3 px-4 pt-2">{children}</View>
         ) : (
-          <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 px-4 pb-4 pt-2">
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="gap-4 px-4 pb-4 pt-2"
+          >
             {children}
           </ScrollView>
         )}
         {footer ? <View className="gap-2.5 px-4 pb-4 pt-1">{footer}</View> : null}
       </SheetPanel>
-      <DiscardDialog visible={isConfirmingDiscard} onConfirm={discardChanges} onCancel={() => setIsConfirmingDiscard(false)} />
+      <DiscardDialog
+        visible={isConfirmingDiscard}
+        onConfirm={discardChanges}
+        onCancel={() => setIsConfirmingDiscard(false)}
+      />
     </Overlay>
   );
 }

@@ -47,7 +47,11 @@ export function ConfirmDialog({
         exiting={FadeOut.duration(TRANSITION_DURATION_MS)}
         style={{ margin: 'auto', width: '88%', maxWidth: 380, maxHeight: '84%' }}
       >
-        <View role="alertdialog" aria-label={title} className="shrink gap-5 rounded-3xl border border-border bg-surface p-5">
+        <View
+          role="alertdialog"
+          aria-label={title}
+          className="shrink gap-5 rounded-3xl border border-border bg-surface p-5"
+        >
           <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2">
             <Text role="heading" variant="title">
               {title}
@@ -57,8 +61,17 @@ export function ConfirmDialog({
             {error !== undefined && <Notice tone="danger" message={error} />}
           </ScrollView>
           <View className="gap-2">
-            <Button variant={destructive ? 'danger' : 'primary'} label={confirmLabel} loading={loading} onPress={onConfirm} />
-            <Button variant="secondary" label={cancelLabel ?? t('common.actions.cancel')} onPress={onCancel} />
+            <Button
+              variant={destructive ? 'danger' : 'primary'}
+              label={confirmLabel}
+              loading={loading}
+              onPress={onConfirm}
+            />
+            <Button
+              variant="secondary"
+              label={cancelLabel ?? t('common.actions.cancel')}
+              onPress={onCancel}
+            />
           </View>
         </View>
       </Animated.View>

@@ -1,4 +1,10 @@
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useLayoutEffect } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+} from 'react';
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
@@ -41,7 +47,12 @@ export function Overlay({ title, onDismiss, children }: OverlayProps): ReactElem
           exiting={FadeOut.duration(TRANSITION_DURATION_MS)}
           style={StyleSheet.absoluteFill}
         >
-          <Pressable aria-hidden tabIndex={-1} onPress={() => onDismiss()} className="flex-1 bg-backdrop/60" />
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={() => onDismiss()}
+            className="flex-1 bg-backdrop/60"
+          />
         </Animated.View>
         {children}
       </View>

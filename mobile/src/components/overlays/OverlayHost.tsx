@@ -1,4 +1,13 @@
-import { createContext, type ReactElement, type ReactNode, use, useId, useLayoutEffect, useMemo, useState } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  use,
+  useId,
+  useLayoutEffect,
+  useMemo,
+  useState,
+} from 'react';
 import { View } from 'react-native';
 
 import { ToastOutlet } from './Toast';
@@ -21,7 +30,8 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
   const registry = useMemo<OverlayRegistry>(
     () => ({
       setOverlay: (id, content) => setOverlays((current) => new Map(current).set(id, content)),
-      removeOverlay: (id) => setOverlays((current) => new Map([...current].filter(([key]) => key !== id))),
+      removeOverlay: (id) =>
+        setOverlays((current) => new Map([...current].filter(([key]) => key !== id))),
     }),
     [],
   );
@@ -31,7 +41,12 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
         {children}
       </View>
       {[...overlays].map(([id, content], index) => (
-        <View key={id} collapsable={false} aria-hidden={index < overlays.size - 1} className="absolute inset-0 overflow-hidden">
+        <View
+          key={id}
+          collapsable={false}
+          aria-hidden={index < overlays.size - 1}
+          className="absolute inset-0 overflow-hidden"
+        >
           {content}
         </View>
       ))}

@@ -22,7 +22,13 @@ interface SheetPanelProps {
 }
 
 /** The sliding panel of a BottomSheet. It stays between the status bar and the keyboard. */
-export function SheetPanel({ title, subtitle, fullHeight, onDismiss, children }: SheetPanelProps): ReactElement {
+export function SheetPanel({
+  title,
+  subtitle,
+  fullHeight,
+  onDismiss,
+  children,
+}: SheetPanelProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { dragHandlers, dragStyle } = useDragToDismiss(onDismiss);
@@ -43,7 +49,10 @@ export function SheetPanel({ title, subtitle, fullHeight, onDismiss, children }:
           <View
             role="dialog"
             aria-label={title}
-            className={clsx('shrink rounded-t-3xl border-x border-t border-border bg-surface', fullHeight && 'grow')}
+            className={clsx(
+              'shrink rounded-t-3xl border-x border-t border-border bg-surface',
+              fullHeight && 'grow',
+            )}
             style={{ paddingBottom: insets.bottom }}
           >
             <View className="px-4 pb-2 pt-2" {...dragHandlers}>
@@ -52,7 +61,13 @@ export function SheetPanel({ title, subtitle, fullHeight, onDismiss, children }:
                 <Text role="heading" variant="title" numberOfLines={2} className="flex-1">
                   {title}
                 </Text>
-                <IconButton variant="plain" tone="muted" icon="close" label={t('common.actions.close')} onPress={onDismiss} />
+                <IconButton
+                  variant="plain"
+                  tone="muted"
+                  icon="close"
+                  label={t('common.actions.close')}
+                  onPress={onDismiss}
+                />
               </View>
               {subtitle !== undefined && <Text tone="muted">{subtitle}</Text>}
             </View>

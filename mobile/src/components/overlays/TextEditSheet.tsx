@@ -53,9 +53,23 @@ function TextEditForm({
     <BottomSheet
       {...sheetProps}
       hasUnsavedChanges={formState.isDirty}
-      footer={<Button label={submitLabel ?? t('common.actions.save')} loading={formState.isSubmitting} onPress={submitForm} />}
+      footer={
+        <Button
+          label={submitLabel ?? t('common.actions.save')}
+          loading={formState.isSubmitting}
+          onPress={submitForm}
+        />
+      }
     >
-      <FormTextField autoFocus control={control} name="text" returnKeyType="done" submitBehavior="submit" onSubmitEditing={submitForm} {...field} />
+      <FormTextField
+        autoFocus
+        control={control}
+        name="text"
+        returnKeyType="done"
+        submitBehavior="submit"
+        onSubmitEditing={submitForm}
+        {...field}
+      />
     </BottomSheet>
   );
 }

@@ -46,7 +46,10 @@ export function ToastOutlet(): ReactElement {
   return (
     <View className="pointer-events-none absolute left-4 right-4" style={{ top: insets.top + 6 }}>
       {toast && (
-        <Animated.View entering={FadeInUp.duration(TRANSITION_DURATION_MS)} exiting={FadeOutUp.duration(TRANSITION_DURATION_MS)}>
+        <Animated.View
+          entering={FadeInUp.duration(TRANSITION_DURATION_MS)}
+          exiting={FadeOutUp.duration(TRANSITION_DURATION_MS)}
+        >
           <View
             accessible
             role="alert"

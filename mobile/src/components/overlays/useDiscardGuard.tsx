@@ -28,7 +28,13 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
   }
 
   return {
-    discardDialog: <DiscardDialog visible={blockedAction !== null} onConfirm={discardChanges} onCancel={() => setBlockedAction(null)} />,
+    discardDialog: (
+      <DiscardDialog
+        visible={blockedAction !== null}
+        onConfirm={discardChanges}
+        onCancel={() => setBlockedAction(null)}
+      />
+    ),
     allowLeaving: () => {
       isLeavingAllowed.current = true;
     },

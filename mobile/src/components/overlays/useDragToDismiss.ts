@@ -1,6 +1,11 @@
 import { useRef } from 'react';
 import type { GestureResponderHandlers, ViewStyle } from 'react-native';
-import { type AnimatedStyle, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import {
+  type AnimatedStyle,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 
 const DISMISS_DISTANCE = 80;
 
@@ -26,7 +31,8 @@ export function useDragToDismiss(onDismiss: () => void): DragToDismiss {
       onResponderGrant: ({ nativeEvent }) => {
         startY.current = nativeEvent.pageY;
       },
-      onResponderMove: ({ nativeEvent }) => distance.set(Math.max(0, nativeEvent.pageY - startY.current)),
+      onResponderMove: ({ nativeEvent }) =>
+        distance.set(Math.max(0, nativeEvent.pageY - startY.current)),
       onResponderRelease: ({ nativeEvent }) => {
         // The view stays when `onDismiss` only asks about unsaved changes.
         resetPosition();
