@@ -7,6 +7,7 @@ from tests.cups.builders import (
     get_player_id,
     play_rounds,
 )
+from tredici.cups.replay import derive_cup_state
 from tredici.cups.state import CupStage, CupStatus, Tiebreak
 
 TWO_PLAYERS = build_rules(1, 2, 2)
