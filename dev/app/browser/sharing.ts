@@ -1,0 +1,38 @@
+import type { RefObject } from 'react';
+import type { View } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
+
+function downloadUrl(fileName: string, url: string): void {
+  const link = document.createElement('a');
+  link.download = fileName;
+  link.href = url;
+  link.click();
+}
+
+export async function downloadCsv(fileName: string, content: ArrayBuffer): Promise<void> {
+  downloadUrl(fileName, URL.createObjectURL(new Blob([content], { type: 'text/csv' })));
+}
+
+export async function downloadView(fileName: string, view: RefObject<View | null>): Promise<void> {
+  downloadUrl(fileName, await captureRef(view, { format: 'png', result: 'data-uri' }));
+}
+
+export async function showSharedText(text: string): Promise<void> {
+  const dialog = document.createElement('dialog');
+  dialog.ariaLabel = 'Testo condiviso';
+  dialog.style.cssText =
+    'border: 0; border-radius: 16px; font: 15px system-ui; padding: 8px 24px 24px';
+  dialog.onclose = () => dialog.remove();
+
+  const paragraph = document.createElement('p');
+  paragraph.style.cssText = 'overflow-wrap: anywhere; white-space: pre-wrap';
+  paragraph.textContent = text;
+
+  const closeButton = document.createElement('button');
+  closeButton.textContent = 'Chiudi';
+  closeButton.onclick = () => dialog.close();
+
+  dialog.append(paragraph, closeButton);
+  document.body.append(dialog);
+  dialog.showModal();
+}
