@@ -1,0 +1,46 @@
+from uuid import UUID
+
+from sqlalchemy import select
+
+from tredici.coupons.columns import get_own_columns
+from tredici.coupons.models import COUPON_ORDER, Coupon, CouponStatus
+from tredici.coupons.service import get_visible_coupon, is_received
+from tredici.coupons.splits import get_sign_splits
+from tredici.dashboards.schemas import PlayerCoupon, PlayerDashboard
+from tredici.leagues.context import LeagueContext
+
+
+async def get_player_dashboard(context: LeagueContext) -> PlayerDashboard:
+    statement = (
+        select(Coupon.id, Coupon.status, is_received(context).label("is_received"))
+        .where(Coupon.season_id == context.season_id, Coupon.status != CouponStatus.DRAFT)
+        .order_by(*COUPON_ORDER)
+    )
+    published = (await context.db.execute(statement)).all()
+    received = [coupon for coupon in published if coupon.is_received]
+    open_ids = [coupon.id for coupon in received if coupon.status is CouponStatus.OPEN]
+    closed_ids = [coupon.id for coupon in received if coupon.status is CouponStatus.CLOSED]
+    current_ids = [*open_ids, *reversed(closed_ids)]
+    latest_closed_ids = [received[-1].id] if received and not open_ids else []
+
+    coupons = await get_player_coupons(context, {*current_ids, *latest_closed_ids})
+    return PlayerDashboard(
+        coupons=[coupons[coupon_id] for coupon_id in current_ids],
+        latest_closed=coupons[latest_closed_ids[0]] if latest_closed_ids else None,
+        starts_from_next_coupon=bool(published) and not received,
+    )
+
+
+async def get_player_coupons(
+    context: LeagueContext, coupon_ids: set[UUID]
+) -> dict[UUID, PlayerCoupon]:
+    coupons = [await get_visible_coupon(context, coupon_id) for coupon_id in coupon_ids]
+    columns = await get_own_columns(context, coupons)
+    return {
+        coupon.id: PlayerCoupon(
+            coupon=coupon,
+            column=columns.get(coupon.id),
+            splits=await get_sign_splits(context, coupon),
+        )
+        for coupon in coupons
+    }

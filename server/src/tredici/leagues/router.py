@@ -1,0 +1,40 @@
+from fastapi import APIRouter
+
+from tredici.access import Access
+from tredici.auth.dependencies import CurrentUser, Limiter
+from tredici.auth.rate_limits import FAILED_INVITE_CODES
+from tredici.leagues import service
+from tredici.leagues.schemas import JoinInput, LeagueInput, LeagueView, ManagedLeagueView
+from tredici.runtime import AppRuntime, Database
+from tredici.schemas import IdPath
+
+router = APIRouter(prefix="/leagues", tags=["leagues"])
+
+
+@router.post("", status_code=201)
+async def create_league(
+    body: LeagueInput, user: CurrentUser, db: Database, runtime: AppRuntime
+) -> ManagedLeagueView:
+    league = await service.create_league(db, user.id, body.name, runtime.clock.now())
+    return ManagedLeagueView.model_validate(league)
+
+
+@router.post("/join")
+async def join_league(
+    body: JoinInput, user: CurrentUser, db: Database, runtime: AppRuntime, limiter: Limiter
+) -> LeagueView:
+    async with limiter.limit_failures(FAILED_INVITE_CODES, str(user.id)):
+        league = await service.join_league(db, user.id, body.code, runtime.clock.now())
+    return LeagueView.model_validate(league)
+
+
+@router.patch("/{id}")
+async def rename_league(league_id: IdPath, body: LeagueInput, access: Access) -> ManagedLeagueView:
+    context = await access.lock_as_organizer(league_id)
+    return ManagedLeagueView.model_validate(await service.rename_league(context, body.name))
+
+
+@router.post("/{id}/invite-code")
+async def regenerate_invite_code(league_id: IdPath, access: Access) -> ManagedLeagueView:
+    context = await access.lock_as_organizer(league_id)
+    return ManagedLeagueView.model_validate(await service.regenerate_invite_code(context))

@@ -1,0 +1,23 @@
+"""Production entry point: `uvicorn --factory tredici.main:create_production_app`."""
+
+from fastapi import FastAPI
+from pydantic import ValidationError
+
+from tredici.app import create_app
+from tredici.clock import SystemClock
+from tredici.mail.smtp import SmtpMailer
+from tredici.settings import ProductionSettings
+
+
+def load_settings() -> ProductionSettings:
+    """Exit with the name of each missing or invalid variable. Values are never printed."""
+    try:
+        return ProductionSettings()
+    except ValidationError as error:
+        problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        raise SystemExit(f"Invalid environment. {'; '.join(problems)}") from None
+
+
+def create_production_app() -> FastAPI:
+    settings = load_settings()
+    return create_app(settings, SmtpMailer(settings), SystemClock(), fixture_source=None)

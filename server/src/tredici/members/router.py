@@ -1,0 +1,25 @@
+from fastapi import APIRouter
+
+from tredici.access import Access
+from tredici.leagues.models import Player
+from tredici.members import register, service
+from tredici.members.schemas import MemberUpdate, MemberView
+from tredici.schemas import IdPath, LeagueIdQuery, PlayerIdPath
+
+router = APIRouter(tags=["members"])
+
+
+@router.get("/members")
+async def list_members(league_id: LeagueIdQuery, access: Access) -> list[MemberView]:
+    return await register.list_members(await access.require_organizer(league_id))
+
+
+@router.patch("/members/{playerId}")
+async def update_member(player_id: PlayerIdPath, body: MemberUpdate, access: Access) -> MemberView:
+    context = await access.lock_as_organizer(player_id, Player)
+    return await service.update_member(context, player_id, body)
+
+
+@router.post("/leagues/{id}/leave", status_code=204)
+async def leave_league(league_id: IdPath, access: Access) -> None:
+    await service.leave_league(await access.lock_as_member(league_id))

@@ -1,0 +1,67 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from tredici.cache import RevisionCache
+from tredici.categories.schemas import CategoryView
+from tredici.coupons.models import COUPON_ORDER, Coupon
+from tredici.leagues.context import LeagueContext
+from tredici.standings.position import find_position
+from tredici.standings.queries import (
+    is_scored_in_season,
+    select_player_totals,
+    select_standing_rows,
+)
+from tredici.standings.schemas import StandingRow, StandingsTable, StandingsView
+
+TABLE_CACHE = RevisionCache[StandingsTable](max_entries=256)
+
+
+async def get_standings(
+    context: LeagueContext, season_id: UUID, category_id: UUID | None
+) -> StandingsView:
+    table = await get_table(context.db, context.revision, season_id, category_id)
+    return StandingsView(**dict(table), position=find_position(table, context.player_id))
+
+
+async def get_table(
+    db: AsyncSession, revision: UUID, season_id: UUID, category_id: UUID | None = None
+) -> StandingsTable:
+    return await TABLE_CACHE.get_or_load(
+        revision, (season_id, category_id), lambda: load_table(db, season_id, category_id)
+    )
+
+
+async def load_table(db: AsyncSession, season_id: UUID, category_id: UUID | None) -> StandingsTable:
+    statement = (
+        select(Coupon)
+        .options(joinedload(Coupon.category))
+        .where(is_scored_in_season(season_id))
+        .order_by(*COUPON_ORDER)
+    )
+    season_coupons = (await db.scalars(statement)).all()
+    categories = dict.fromkeys(coupon.category for coupon in season_coupons)
+    coupons = [coupon for coupon in season_coupons if category_id in (None, coupon.category_id)]
+
+    rows = await load_rows(db, season_id, category_id)
+    if len(coupons) > 1:
+        previous_rows = await load_rows(db, season_id, category_id, through=coupons[-2])
+        previous_ranks = {row.player_id: row.rank for row in previous_rows}
+        for row in rows:
+            row.rank_change = previous_ranks.get(row.player_id, row.rank) - row.rank
+    return StandingsTable(
+        rows=rows,
+        scored_coupon_count=len(coupons),
+        latest_matchday=coupons[-1].matchday if coupons else None,
+        categories=[CategoryView.model_validate(category) for category in categories],
+    )
+
+
+async def load_rows(
+    db: AsyncSession, season_id: UUID, category_id: UUID | None, through: Coupon | None = None
+) -> list[StandingRow]:
+    totals = select_player_totals(season_id, category_id=category_id, through=through)
+    rows = await db.execute(select_standing_rows(season_id, totals))
+    return [StandingRow.model_validate(row._asdict()) for row in rows]
