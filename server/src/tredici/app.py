@@ -16,6 +16,7 @@ from tredici.dashboards.router import router as dashboards_router
 from tredici.database import create_engine
 from tredici.error_handlers import ErrorResponse, register_error_handlers
 from tredici.exports.router import router as exports_router
+from tredici.fixture_import.router import router as fixtures_router
 from tredici.fixture_import.source import FixtureSource
 from tredici.jobs import create_scheduler
 from tredici.leagues.router import router as leagues_router
@@ -47,6 +48,7 @@ ROUTERS = (
     teams_router,
     categories_router,
     publishing_router,
+    fixtures_router,
     results_router,
     seasons_router,
     audit_router,

@@ -76,7 +76,7 @@ class Line:
 
 
 def split_lines(text: str, teams: TeamIndex) -> list[Line]:
-    """Returns the non-blank lines of `text`, numbered from 1."""
+    """Return the non-blank lines of `text`, numbered from 1."""
     raw_lines = text.splitlines()
     contents = select_team_columns([_normalize_line(raw_line) for raw_line in raw_lines])
     contents = _remove_goal_counts(_remove_bare_numbering(contents, teams), teams)
@@ -113,7 +113,7 @@ def _normalize_line(raw_line: str) -> str:
 
 
 def _remove_bare_numbering(lines: list[str], teams: TeamIndex) -> list[str]:
-    """Removes leading numbers that form a sequence, which the 3 of "3 Torri" does not."""
+    """Remove leading numbers that form a sequence, which the 3 of "3 Torri" does not."""
     numbers = [int(match[1]) if (match := _LEADING_NUMBER.match(line)) else None for line in lines]
     sequence = {1} | {number + step for number in numbers if number for step in (-1, 1)}
     return [
@@ -123,7 +123,7 @@ def _remove_bare_numbering(lines: list[str], teams: TeamIndex) -> list[str]:
 
 
 def _remove_goal_counts(lines: list[str], teams: TeamIndex) -> list[str]:
-    """Removes the goals of "Inter 2 Milan 1", on one line or two. A lone "Roma 3" is a name."""
+    """Remove the goals of "Inter 2 Milan 1", on one line or two. A lone "Roma 3" is a name."""
     names_by_line = [_split_at_goal_counts(line, teams) for line in lines]
     if sum(map(len, names_by_line)) < 2:
         return lines
@@ -147,7 +147,7 @@ def _remove_details(line: str, teams: TeamIndex, *, has_picks: bool) -> str:
 def _replace_outside_names(
     pattern: re.Pattern[str], replacement: str, line: str, teams: TeamIndex
 ) -> str:
-    """Replaces the matches of `pattern`, except inside a league team's name ("Sky Bar")."""
+    """Replace the matches of `pattern`, except inside a league team's name ("Sky Bar")."""
     if not pattern.search(line):
         return line
     name_offsets = teams.find_name_offsets(line)

@@ -9,7 +9,7 @@ _COLUMN_DELIMITER = re.compile(r"[\t;,|]")
 
 
 def select_team_columns(lines: list[str]) -> list[str]:
-    """Rewrites as "home - away" each row under a header that names those two columns."""
+    """Rewrite as "home - away" each row under a header that names those two columns."""
     selected = []
     column_count, team_columns = 0, (0, 0)
     for line in lines:

@@ -23,7 +23,7 @@ class Pair:
 
 
 def find_line_pairs(line: Line, teams: TeamIndex) -> list[Pair]:
-    """Returns the reading of `line` that has the most known teams."""
+    """Return the reading of `line` that has the most known teams."""
     if pairs := _pair_known_names(line.cells, teams):
         return pairs
     across_cells = _select_pair(list(pairwise(dict.fromkeys(line.cells))), Separator.CELL, teams)
@@ -32,7 +32,7 @@ def find_line_pairs(line: Line, teams: TeamIndex) -> list[Pair]:
 
 
 def find_cell_pairs(cell: str, teams: TeamIndex) -> list[Pair]:
-    """Splits at a spaced dash ("Saint-Vincent - Como") unless hyphens give more known teams."""
+    """Split at a spaced dash ("Saint-Vincent - Como") unless hyphens give more known teams."""
     parts = [part.strip() for part in cell.split(Separator.SPACED_DASH)]
     across_parts = _select_pair(list(pairwise(parts)), Separator.SPACED_DASH, teams)
     within_parts = [pair for part in parts for pair in _split_at_hyphen(part, teams)]
@@ -40,7 +40,7 @@ def find_cell_pairs(cell: str, teams: TeamIndex) -> list[Pair]:
 
 
 def select_stacked_names(names: list[TeamName], *, has_match_details: bool) -> list[int]:
-    """Returns the indexes of the consecutive `names` that alternate between home and away.
+    """Return the indexes of the consecutive `names` that alternate between home and away.
 
     One stray name would shift every later pair, so an odd count selects nothing.
     """
@@ -55,7 +55,7 @@ def select_stacked_names(names: list[TeamName], *, has_match_details: bool) -> l
 
 
 def _pair_known_names(cells: list[str], teams: TeamIndex) -> list[Pair]:
-    """Pairs a line that holds only known teams, which needs no separator: "Roma Lazio"."""
+    """Pair a line that holds only known teams, which needs no separator: "Roma Lazio"."""
     fragments = [teams.split_known_names(part) for cell in cells for part in re.split("[-/]", cell)]
     names = [name for fragment in fragments for name in fragment]
     if not all(fragments) or len(names) % 2 == 1:
@@ -75,7 +75,7 @@ def _split_at_hyphen(text: str, teams: TeamIndex) -> list[Pair]:
 def _select_pair(
     candidates: list[tuple[str, str]], separator: Separator, teams: TeamIndex
 ) -> list[Pair]:
-    """Returns the candidate with the most known teams, or nothing if the choice is ambiguous.
+    """Return the candidate with the most known teams, or nothing if the choice is ambiguous.
 
     A tie that involves new teams goes to the first candidate, because a venue follows its match.
     """

@@ -36,7 +36,7 @@ class ParsedList:
 
 
 def parse_match_list(text: str, league_team_names: Iterable[str]) -> ParsedList:
-    """Returns the distinct matches of `text`, with league teams in the league's spelling."""
+    """Return the distinct matches of `text`, with league teams in the league's spelling."""
     teams = TeamIndex(league_team_names)
     lines = split_lines(text, teams)
     inline_matches = _find_inline_matches(lines, teams)
@@ -53,7 +53,7 @@ def _get_line_numbers(matches: list[ParsedMatch]) -> set[int]:
 
 
 def _find_inline_matches(lines: list[Line], teams: TeamIndex) -> list[ParsedMatch]:
-    """Keeps a doubtful pair ("pizza - birra") only if most of the list has the same style."""
+    """Keep a doubtful pair ("pizza - birra") only if most of the list has the same style."""
     candidates = [(line, pair) for line in lines for pair in find_line_pairs(line, teams)]
     style_counts = Counter(_get_style(pair) for _, pair in candidates)
     single_team_count = sum(bool(teams.find_known_name("".join(line.cells))) for line in lines)
@@ -86,7 +86,7 @@ def _is_doubtful(pair: Pair, line: Line, *, is_only_line: bool) -> bool:
 def _find_stacked_matches(
     lines: list[Line], used_line_numbers: set[int], teams: TeamIndex
 ) -> list[ParsedMatch]:
-    """Pairs each block of lines that hold either one name or only details, such as a time."""
+    """Pair each block of lines that hold either one name or only details, such as a time."""
     names_by_line_number = {
         line.number: name
         for line in lines
@@ -126,7 +126,7 @@ def _pair_block(block: list[Line], names_by_line_number: dict[int, TeamName]) ->
 def _find_skipped_text(
     lines: list[Line], used_line_numbers: set[int], teams: TeamIndex
 ) -> dict[int, str]:
-    """Returns each unused line, and the cells of a used line that look like an unread match."""
+    """Return each unused line, and the cells of a used line that look like an unread match."""
     skipped = {}
     for line in lines:
         if line.number not in used_line_numbers:

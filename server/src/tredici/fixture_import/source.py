@@ -13,4 +13,7 @@ class Fixture:
 
 class FixtureSource(Protocol):
     async def fetch_fixtures(self, matchday: int) -> list[Fixture]:
-        """Returns the fixtures of `matchday` in kick-off order; empty for an unknown matchday."""
+        """Return the fixtures of `matchday` in kick-off order; empty for an unknown matchday.
+
+        Raise OSError (such as ConnectionError or TimeoutError) if the provider is unavailable.
+        """

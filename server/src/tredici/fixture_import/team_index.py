@@ -32,14 +32,14 @@ class TeamIndex:
         self._key_prefixes = {key[:end] for key in self._names_by_key for end in range(len(key))}
 
     def find_known_name(self, text: str) -> str | None:
-        """Returns the league's spelling of the team that `text` denotes, else the club's name."""
+        """Return the league's spelling of the team that `text` denotes, else the club's name."""
         if name := self._names_by_key.get(_build_key(text)):
             return name
         club = find_club(text)
         return self._names_by_club.get(club, club.name) if club else None
 
     def resolve_name(self, text: str) -> TeamName | None:
-        """Returns the known or new team that `text` names, or None if `text` is not a name."""
+        """Return the known or new team that `text` names, or None if `text` is not a name."""
         if len(text) > 2 * MAX_NAME_LENGTH:
             return None
         known_name = self.find_known_name(text)
@@ -54,7 +54,7 @@ class TeamIndex:
         )
 
     def split_known_names(self, text: str) -> list[str]:
-        """Splits `text` into known names, longest first; empty if any word is left over."""
+        """Split `text` into known names, longest first; empty if any word is left over."""
         words = text.split()
         names: list[str] = []
         start = 0
@@ -69,7 +69,7 @@ class TeamIndex:
         return names
 
     def find_name_offsets(self, line: str) -> set[int]:
-        """Returns the offsets of the characters of `line` inside a league team's name."""
+        """Return the offsets of the characters of `line` inside a league team's name."""
         words = list(_WORD.finditer(line))
         word_keys = [_build_key(word.group()) for word in words]
         offsets: set[int] = set()
@@ -109,7 +109,7 @@ def _is_capitalized(text: str) -> bool:
 
 
 def _normalize_case(text: str) -> str:
-    """Capitalizes a name typed in one case; mixed case is the author's choice and stays."""
+    """Capitalize a name typed in one case; mixed case is the author's choice and stays."""
     if not (text.isupper() or text[1:].islower()):
         return text
     return _WORD.sub(_capitalize_word, text.lower())

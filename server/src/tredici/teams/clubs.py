@@ -119,7 +119,7 @@ _WORD = re.compile(r"[^\W_]+")
 
 
 def split_name_words(name: str) -> list[str]:
-    """Returns the words of `name` without case, accents, dots or other punctuation."""
+    """Return the words of `name` without case, accents, dots or other punctuation."""
     decomposed = unicodedata.normalize("NFKD", name.casefold())
     return _WORD.findall(_ACCENT_OR_DOT.sub("", decomposed))
 
@@ -137,12 +137,12 @@ _CLUBS_BY_KEY = {
 
 
 def find_club(name: str) -> Club | None:
-    """Returns the club that the whole of `name` denotes: "AS Roma", but not "Virtus Roma"."""
+    """Return the club that the whole of `name` denotes: "AS Roma", but not "Virtus Roma"."""
     return _CLUBS_BY_KEY.get(_build_club_key(name))
 
 
 def get_default_kit(name: str) -> tuple[str, str]:
-    """Returns the club's two #RRGGBB colours, or a palette pair that depends only on `name`."""
+    """Return the club's two #RRGGBB colours, or a palette pair that depends only on `name`."""
     if club := find_club(name):
         return club.kit
     checksum = zlib.crc32("".join(split_name_words(name)).encode())
