@@ -2,6 +2,8 @@
 
 import asyncio
 import os
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from pathlib import Path
 from urllib.parse import unquote, urlsplit
 
@@ -58,6 +60,19 @@ async def prepare_database(database_url: str) -> None:
 
 async def drop_database(database_url: str) -> None:
     await execute_maintenance_statement(database_url, "DROP DATABASE IF EXISTS %I WITH (FORCE)")
+
+
+@asynccontextmanager
+async def create_temporary_database(label: str) -> AsyncIterator[str]:
+    """Yield the URL of a migrated database beside the one that DATABASE_URL names."""
+    base_url = get_database_url()
+    name = f"{get_database_name(base_url)}_{label}_{os.getpid()}"
+    database_url = replace_database_name(base_url, name)
+    await prepare_database(database_url)
+    try:
+        yield database_url
+    finally:
+        await drop_database(database_url)
 
 
 def describe_connection_error(error: Exception) -> str:
