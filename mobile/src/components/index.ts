@@ -23,7 +23,7 @@ export { RESULT_OPTIONS, SIGN_OPTIONS, SignSelector } from './game/SignSelector'
 export { TeamShield } from './game/TeamShield';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
-export { FormScreen } from './layout/FormScreen';
+export { FormBody, FormScreen } from './layout/FormScreen';
 export { OfflineBanner } from './layout/OfflineBanner';
 export { Screen, ScreenBannerContext } from './layout/Screen';
 export { ScreenFooter } from './layout/ScreenFooter';

@@ -47,6 +47,7 @@ const textPairs: [ColorToken, ColorToken][] = [
     ['background', 'surface', 'inset', 'accent-tint'],
   ),
   ...combineTokens(['medal-foreground'], ['gold', 'silver', 'bronze']),
+  ['foreground', 'raised'],
   ['primary-foreground', 'primary'],
   ['accent-foreground', 'accent'],
   ['primary-text', 'primary-tint'],

@@ -26,7 +26,7 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             className={clsx(
               'min-h-11 flex-1 flex-row items-center justify-center gap-1.5 rounded-xl border px-1 active:opacity-70',
-              isSelected ? 'border-border-strong bg-surface' : 'border-inset bg-inset',
+              isSelected ? 'border-border-strong bg-raised' : 'border-inset bg-inset',
             )}
           >
             {option.icon && <Icon name={option.icon} size={16} tone={tone} />}

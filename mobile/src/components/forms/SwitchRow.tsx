@@ -1,10 +1,12 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
-
-import { useColors } from '@/theme';
+import { Pressable, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import type { IconName } from '../Icon';
 import { ListRow } from '../lists/ListRow';
+
+const THUMB_TRAVEL = 20;
 
 interface SwitchRowProps {
   label: string;
@@ -15,7 +17,7 @@ interface SwitchRowProps {
   disabled?: boolean;
 }
 
-/** A ListCard row with the platform's switch. */
+/** A ListCard row that toggles a setting. The whole row is the touch target. */
 export function SwitchRow({
   label,
   hint,
@@ -24,23 +26,42 @@ export function SwitchRow({
   onChange,
   disabled,
 }: SwitchRowProps): ReactElement {
-  const colors = useColors();
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) }],
+  }));
   return (
-    <ListRow
-      title={label}
-      subtitle={hint}
-      icon={icon}
-      trailing={
-        <Switch
-          aria-label={label}
-          value={value}
-          onValueChange={onChange}
-          disabled={disabled}
-          trackColor={{ false: colors['border-strong'], true: colors.accent }}
-          thumbColor={colors['switch-thumb']}
-          ios_backgroundColor={colors['border-strong']}
-        />
-      }
-    />
+    <Pressable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      accessibilityHint={hint}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      className="active:opacity-70"
+    >
+      <ListRow
+        title={label}
+        subtitle={hint}
+        icon={icon}
+        disabled={disabled}
+        trailing={
+          <View
+            className={clsx(
+              'w-12 items-start rounded-full p-[3px]',
+              value ? 'bg-accent' : 'bg-border-strong',
+            )}
+          >
+            <Animated.View style={thumbStyle}>
+              <View
+                className={clsx(
+                  'h-[22px] w-[22px] rounded-full',
+                  value ? 'bg-accent-foreground' : 'bg-switch-thumb',
+                )}
+              />
+            </Animated.View>
+          </View>
+        }
+      />
+    </Pressable>
   );
 }

@@ -42,10 +42,10 @@ export function PickTile({ pick, className = 'w-[30px]' }: PickTileProps): React
       )}
     >
       <Text
-        variant="label"
+        variant="bodyStrong"
         weight="bold"
         tone={tone}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={1.2}
         className={clsx(pick?.outcome === 'void' && 'line-through')}
       >
         {pick?.sign ?? '–'}

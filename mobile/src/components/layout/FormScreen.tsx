@@ -10,13 +10,13 @@ import { useScrollProps } from './useScrollProps';
 /** The space kept under the caret, enough for the rest of the field and its error. */
 const CARET_CLEARANCE = 64;
 
-/** Scrolls the focused field into view and keeps the footer above the keyboard. */
-export function FormScreen({ header, footer, children }: ScreenProps): ReactElement {
+/** A Screen body that scrolls the focused field into view and keeps the footer above the keyboard. */
+export function FormBody({ footer, children }: Omit<ScreenProps, 'header'>): ReactElement {
   const { contentContainerStyle, ...scrollProps } = useScrollProps();
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
-    <Screen header={header}>
+    <>
       <KeyboardAwareScrollView
         {...scrollProps}
         bottomOffset={footerHeight + CARET_CLEARANCE}
@@ -32,6 +32,14 @@ export function FormScreen({ header, footer, children }: ScreenProps): ReactElem
           <ScreenFooter>{footer}</ScreenFooter>
         </KeyboardStickyView>
       ) : null}
+    </>
+  );
+}
+
+export function FormScreen({ header, ...bodyProps }: ScreenProps): ReactElement {
+  return (
+    <Screen header={header}>
+      <FormBody {...bodyProps} />
     </Screen>
   );
 }

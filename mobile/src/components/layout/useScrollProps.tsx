@@ -6,6 +6,7 @@ import { useColors } from '@/theme';
 import { useBottomInset } from './useBottomInset';
 
 const SCREEN_PADDING = 16;
+const HEADER_GAP = 10;
 
 /** The refresh indicator stays until the returned promise settles. */
 export type RefreshHandler = () => Promise<unknown>;
@@ -32,7 +33,7 @@ export function useScrollProps(onRefresh?: RefreshHandler): ScrollProps {
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: {
       paddingHorizontal: SCREEN_PADDING,
-      paddingTop: SCREEN_PADDING / 2,
+      paddingTop: HEADER_GAP,
       paddingBottom: SCREEN_PADDING + bottomInset,
     },
     refreshControl: onRefresh && (

@@ -3,13 +3,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { SlideInDown, SlideOutDown } from 'react-native-reanimated';
+import Animated, { SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { TRANSITION_DURATION_MS } from './transition';
-import { useDragToDismiss } from './useDragToDismiss';
+import { useSheetPosition } from './useSheetPosition';
 
 const TOP_MARGIN = 24;
 
@@ -31,7 +31,7 @@ export function SheetPanel({
 }: SheetPanelProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { dragHandlers, dragStyle } = useDragToDismiss(onDismiss);
+  const { dragHandlers, positionStyle } = useSheetPosition(onDismiss);
   const sizeStyle = { flexShrink: 1, flexGrow: fullHeight ? 1 : 0 };
   return (
     <KeyboardAvoidingView
@@ -40,12 +40,8 @@ export function SheetPanel({
       keyboardVerticalOffset={-insets.bottom}
       style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + TOP_MARGIN }}
     >
-      <Animated.View
-        entering={SlideInDown.duration(TRANSITION_DURATION_MS)}
-        exiting={SlideOutDown.duration(TRANSITION_DURATION_MS)}
-        style={sizeStyle}
-      >
-        <Animated.View style={[sizeStyle, dragStyle]}>
+      <Animated.View exiting={SlideOutDown.duration(TRANSITION_DURATION_MS)} style={sizeStyle}>
+        <Animated.View style={[sizeStyle, positionStyle]}>
           <View
             role="dialog"
             aria-label={title}

@@ -59,6 +59,8 @@ export const common = {
   },
   switchLeague: '{{leagueName}}, cambia lega',
   fields: {
+    nameRequired: 'Scrivi un nome.',
+    nameTooLong: 'Al massimo {{max}} caratteri.',
     showPassword: 'Mostra la password',
     hidePassword: 'Nascondi la password',
     clearSearch: 'Cancella la ricerca',
