@@ -12,6 +12,7 @@ from tredici.auth.router import router as auth_router
 from tredici.categories.router import router as categories_router
 from tredici.clock import Clock
 from tredici.coupons.router import router as coupons_router
+from tredici.cups.router import router as cups_router
 from tredici.dashboards.router import router as dashboards_router
 from tredici.database import create_engine
 from tredici.error_handlers import ErrorResponse, register_error_handlers
@@ -41,6 +42,7 @@ ROUTERS = (
     standings_router,
     dashboards_router,
     archive_router,
+    cups_router,
     auth_router,
     accounts_router,
     leagues_router,

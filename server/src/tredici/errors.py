@@ -52,10 +52,15 @@ class ErrorCode(StrEnum):
     INVALID_RESULTS = auto()
     PICKS_HIDDEN = auto()
     SAME_TEAMS = auto()
+    # Cups
+    CUP_LIMIT_REACHED = auto()
+    CUP_STARTED = auto()
+    INVALID_CUP_RULES = auto()
     # Fixture import
     FIXTURE_SOURCE_UNAVAILABLE = auto()
     # Seasons
     SEASON_EMPTY = auto()
+    SEASON_HAS_CUP_UNDER_WAY = auto()
     SEASON_HAS_UNSCORED_COUPONS = auto()
 
 

@@ -19,10 +19,10 @@ def test_two_groups_of_four_play_three_rounds_then_semifinals_and_a_final() -> N
 
 
 def test_final_takes_the_winners_of_the_semifinals() -> None:
-    *_, first_semifinal, second_semifinal, final = build_schedule(build_rules(2, 4, 2))
+    final = build_schedule(build_rules(2, 4, 2))[-1]
 
-    assert final.slot_a == WinnerSlot(first_semifinal.tie_no)
-    assert final.slot_b == WinnerSlot(second_semifinal.tie_no)
+    assert final.slot_a == WinnerSlot(CupRoundKind.SEMIFINAL, 1)
+    assert final.slot_b == WinnerSlot(CupRoundKind.SEMIFINAL, 2)
 
 
 def test_two_qualifiers_go_straight_to_the_final() -> None:

@@ -38,7 +38,7 @@ def list_matchdays(coupons: Sequence[PublishedCoupon]) -> list[int]:
 
 
 def test_rounds_have_no_coupon_until_the_admission_matchday_is_published() -> None:
-    assert build_two_round_timeline([build_coupon(2, day=1)]).round_coupons == []
+    assert not build_two_round_timeline([build_coupon(2, day=1)]).round_coupons
 
 
 def test_rounds_follow_deadline_order_and_ignore_matchday_numbers() -> None:
@@ -66,7 +66,7 @@ def test_admission_awaits_an_earlier_coupon_of_another_category() -> None:
 
     timeline = build_two_round_timeline([other, build_coupon(1, day=2, scored=True)])
 
-    assert (timeline.is_admission_resolved, timeline.awaited_coupon) == (False, other)
+    assert (timeline.resolved_admission_coupon, timeline.awaited_coupon) == (None, other)
 
 
 def test_round_scored_out_of_order_awaits_the_earlier_round() -> None:

@@ -13,6 +13,7 @@ from tredici.reminders.models import Reminder
 from tredici.settings import Settings
 from tredici_dev.drivers import ApiDriver, UserDriver, open_api_driver, parse_response
 from tredici_dev.league_driver import build_results, create_league
+from tredici_dev.seed.cups import create_current_season_cups, create_past_season_cup
 from tredici_dev.seed.samples import PLAYER_NAMES
 from tredici_dev.seed.simulation import LeagueSimulation
 
@@ -58,6 +59,7 @@ async def start_simulation(api: ApiDriver, name: str, users: list[UserDriver]) -
 
 async def play_past_season(simulation: LeagueSimulation) -> None:
     league = simulation.league
+    await create_past_season_cup(league)
     for matchday in range(1, 4):
         await simulation.play_matchday(get_deadline(weeks=PAST_SEASON_START_WEEK + matchday))
     league.api.clock.set_time(get_deadline(weeks=PAST_SEASON_START_WEEK + 52))
@@ -70,6 +72,7 @@ async def play_past_season(simulation: LeagueSimulation) -> None:
 async def play_current_season(simulation: LeagueSimulation) -> None:
     league = simulation.league
     await league.update_member(simulation.players[2], role="organizer")
+    await create_current_season_cups(league)
     for matchday in range(1, SCORED_MATCHDAY_COUNT + 1):
         deadline = get_deadline(weeks=matchday - SCORED_MATCHDAY_COUNT - 1, days=-1)
         coupon = await simulation.play_matchday(deadline, matchday=matchday)

@@ -3,6 +3,7 @@
 from tredici.cups.rules import CupRules
 
 OFFERED_PRESET_COUNT = 4
+DEFAULT_ENTRANT_COUNT = 8
 
 PRESETS = (
     CupRules(admit_top_n=2, group_count=1, group_size=2, qualifiers_per_group=2),
@@ -22,3 +23,9 @@ def select_presets(member_count: int) -> list[CupRules]:
     """Return the largest presets that `member_count` members can fill, smallest first."""
     fitting_presets = [preset for preset in PRESETS if preset.admit_top_n <= member_count]
     return fitting_presets[-OFFERED_PRESET_COUNT:]
+
+
+def select_default_preset(member_count: int) -> CupRules:
+    """Return the offered preset nearest in size to DEFAULT_ENTRANT_COUNT."""
+    presets = select_presets(member_count) or PRESETS
+    return min(presets, key=lambda preset: abs(preset.admit_top_n - DEFAULT_ENTRANT_COUNT))

@@ -23,6 +23,9 @@ class CupRules:
     def group_numbers(self) -> range:
         return range(1, self.group_count + 1)
 
+    def count_missing_members(self, member_count: int) -> int:
+        return max(0, self.admit_top_n - member_count)
+
 
 class CupRuleViolation(StrEnum):
     GROUP_TOO_SMALL = "group_too_small"

@@ -34,9 +34,10 @@ class SeedSlot:
 
 @dataclass(frozen=True)
 class WinnerSlot:
-    """The player who wins tie `tie_no`."""
+    """The winner of the tie at `position`, from the top, in the round `round_kind`."""
 
-    tie_no: int
+    round_kind: CupRoundKind
+    position: int
 
 
 Slot = SeedSlot | GroupSlot | WinnerSlot
@@ -44,7 +45,10 @@ Slot = SeedSlot | GroupSlot | WinnerSlot
 
 @dataclass(frozen=True)
 class ScheduledTie:
-    """`tie_no` and `round` count from 1 through the whole cup. `slot_b` is None for a bye."""
+    """`tie_no` and `round` count from 1 through the whole cup.
+
+    `slot_b` is None for a bye. `winner_slot` is None for a group tie.
+    """
 
     tie_no: int
     stage: CupStage
@@ -52,6 +56,7 @@ class ScheduledTie:
     group_no: int | None
     slot_a: Slot
     slot_b: Slot | None
+    winner_slot: WinnerSlot | None = None
 
 
 def list_round_kinds(rules: CupRules) -> list[CupRoundKind]:
@@ -84,15 +89,19 @@ def _schedule_groups(rules: CupRules, tie_numbers: Iterator[int]) -> Iterator[Sc
 
 
 def _schedule_knockout(rules: CupRules, tie_numbers: Iterator[int]) -> Iterator[ScheduledTie]:
-    opening_round = count_group_rounds(rules.group_size) + 1
-    final_round = len(list_round_kinds(rules))
+    group_round_count = count_group_rounds(rules.group_size)
+    kinds = list_round_kinds(rules)[group_round_count:]
     pairings: list[tuple[Slot, Slot | None]] = list(build_opening_round(rules))
-    for round_no in range(opening_round, final_round + 1):
-        stage = CupStage.FINAL if round_no == final_round else CupStage.KNOCKOUT
-        ties = [
-            ScheduledTie(next(tie_numbers), stage, round_no, None, slot_a, slot_b)
-            for slot_a, slot_b in pairings
-        ]
-        yield from ties
-        winners = [WinnerSlot(tie.tie_no) for tie in ties]
-        pairings = list(zip(winners[::2], winners[1::2], strict=False))
+    for round_no, kind in enumerate(kinds, start=group_round_count + 1):
+        winner_slots = [WinnerSlot(kind, index + 1) for index in range(len(pairings))]
+        for (slot_a, slot_b), winner_slot in zip(pairings, winner_slots, strict=True):
+            yield ScheduledTie(
+                tie_no=next(tie_numbers),
+                stage=CupStage.FINAL if kind is CupRoundKind.FINAL else CupStage.KNOCKOUT,
+                round=round_no,
+                group_no=None,
+                slot_a=slot_a,
+                slot_b=slot_b,
+                winner_slot=winner_slot,
+            )
+        pairings = list(zip(winner_slots[::2], winner_slots[1::2], strict=False))

@@ -52,6 +52,10 @@ class Tie:
         """A drawn group tie has points and no winner; a bye has a winner and no points."""
         return self.points_a is not None or self.winner is not None
 
+    @property
+    def is_bye(self) -> bool:
+        return self.winner is not None and self.player_b is None
+
     def has_player(self, player_id: UUID) -> bool:
         return player_id in (self.player_a, self.player_b)
 

@@ -28,13 +28,14 @@ class CupTimeline:
 
     A coupon is resolved once it and every earlier coupon of the season are scored.
     `awaited_coupon` is the earliest unscored coupon that blocks the next decision.
+    `input_coupons` are those whose results count for a resolved decision, in any category.
     """
 
-    admission_coupon: PublishedCoupon | None
-    is_admission_resolved: bool
-    round_coupons: Sequence[PublishedCoupon]
-    resolved_round_coupons: Sequence[PublishedCoupon]
-    awaited_coupon: PublishedCoupon | None
+    resolved_admission_coupon: PublishedCoupon | None = None
+    round_coupons: Sequence[PublishedCoupon] = ()
+    resolved_round_coupons: Sequence[PublishedCoupon] = ()
+    awaited_coupon: PublishedCoupon | None = None
+    input_coupons: Sequence[PublishedCoupon] = ()
 
     def get_round_coupon(self, round_no: int) -> PublishedCoupon | None:
         return self.round_coupons[round_no - 1] if round_no <= len(self.round_coupons) else None
@@ -52,26 +53,19 @@ def build_timeline(
     category_coupons = [coupon for coupon in season_coupons if coupon.category_id == category_id]
     matchdays = [coupon.matchday for coupon in category_coupons]
     if admit_after_matchday not in matchdays:
-        return CupTimeline(
-            admission_coupon=None,
-            is_admission_resolved=False,
-            round_coupons=[],
-            resolved_round_coupons=[],
-            awaited_coupon=None,
-        )
+        return CupTimeline()
 
     admission_coupon, *later_coupons = category_coupons[matchdays.index(admit_after_matchday) :]
     playable_coupons = [coupon for coupon in later_coupons if coupon.deadline > created_at]
     round_coupons = playable_coupons[:round_count]
 
-    scored_prefix = takewhile(lambda coupon: coupon.scored_at is not None, season_coupons)
-    resolved_ids = {coupon.id for coupon in scored_prefix}
-    last_coupon = round_coupons[-1] if round_coupons else admission_coupon
-    is_blocked = last_coupon.id not in resolved_ids
+    scored_prefix = list(takewhile(lambda coupon: coupon.scored_at is not None, season_coupons))
+    cup_coupons = [admission_coupon, *round_coupons]
+    resolved = [coupon for coupon in cup_coupons if coupon in scored_prefix]
     return CupTimeline(
-        admission_coupon=admission_coupon,
-        is_admission_resolved=admission_coupon.id in resolved_ids,
+        resolved_admission_coupon=admission_coupon if resolved else None,
         round_coupons=round_coupons,
-        resolved_round_coupons=[coupon for coupon in round_coupons if coupon.id in resolved_ids],
-        awaited_coupon=season_coupons[len(resolved_ids)] if is_blocked else None,
+        resolved_round_coupons=resolved[1:],
+        awaited_coupon=None if resolved == cup_coupons else season_coupons[len(scored_prefix)],
+        input_coupons=scored_prefix[: scored_prefix.index(resolved[-1]) + 1] if resolved else [],
     )

@@ -15,6 +15,8 @@ from tredici.coupons.models import (
 )
 from tredici.coupons.schemas import CouponSummary
 from tredici.coupons.service import get_visible_coupon, list_coupon_summaries
+from tredici.cups.models import Cup
+from tredici.cups.service import list_dependent_cup_names
 from tredici.dashboards.schemas import (
     CouponDashboard,
     EditorDashboard,
@@ -34,6 +36,7 @@ NEEDS_ORGANIZER = or_(
 )
 COUNT_CONDITIONS = {
     "coupon_count": Coupon.season_id == Season.id,
+    "cup_count": Cup.season_id == Season.id,
     "member_count": (Player.league_id == League.id) & Player.active,
     "team_count": Team.league_id == League.id,
     "category_count": Category.league_id == League.id,
@@ -97,4 +100,5 @@ async def get_coupon_dashboard(context: LeagueContext, coupon_id: UUID) -> Coupo
     return CouponDashboard(
         coupon=await get_visible_coupon(context, coupon_id),
         column_count=await count_columns(context.db, coupon_id),
+        dependent_cup_names=await list_dependent_cup_names(context, coupon_id),
     )

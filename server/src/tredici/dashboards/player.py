@@ -6,6 +6,7 @@ from tredici.coupons.columns import get_own_columns
 from tredici.coupons.models import COUPON_ORDER, Coupon, CouponStatus
 from tredici.coupons.service import get_visible_coupon, is_received
 from tredici.coupons.splits import get_sign_splits
+from tredici.cups.service import get_own_ties
 from tredici.dashboards.schemas import PlayerCoupon, PlayerDashboard
 from tredici.leagues.context import LeagueContext
 
@@ -36,11 +37,13 @@ async def get_player_coupons(
 ) -> dict[UUID, PlayerCoupon]:
     coupons = [await get_visible_coupon(context, coupon_id) for coupon_id in coupon_ids]
     columns = await get_own_columns(context, coupons)
+    cup_ties = await get_own_ties(context)
     return {
         coupon.id: PlayerCoupon(
             coupon=coupon,
             column=columns.get(coupon.id),
             splits=await get_sign_splits(context, coupon),
+            cup_ties=cup_ties[coupon.id],
         )
         for coupon in coupons
     }

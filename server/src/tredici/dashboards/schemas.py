@@ -5,6 +5,7 @@ from pydantic import Field
 
 from tredici.categories.schemas import CategoryListItem
 from tredici.coupons.schemas import ColumnView, CouponSummary, CouponView, SignSplit
+from tredici.cups.schemas import OwnCupTie
 from tredici.leagues.models import Role
 from tredici.leagues.schemas import LeagueView, PlayerReference
 from tredici.publishing.schemas import CouponSuggestion
@@ -31,6 +32,7 @@ class PlayerCoupon(Schema):
     coupon: CouponView
     column: ColumnView | None
     splits: list[SignSplit] = Field(description="In match order; empty before the deadline.")
+    cup_ties: list[OwnCupTie] = Field(description="The caller's ties that this coupon decides.")
 
 
 class PlayerDashboard(Schema):
@@ -61,6 +63,7 @@ class OrganizerDashboard(Schema):
     drafts: list[CouponSummary]
     next_matchday: int
     coupon_count: int
+    cup_count: int
     member_count: int
     team_count: int
     category_count: int
@@ -79,3 +82,6 @@ class CouponDashboard(Schema):
 
     coupon: CouponView
     column_count: int
+    dependent_cup_names: list[str] = Field(
+        description="The cups that a correction replays. A postponed match's result changes none."
+    )

@@ -7,6 +7,7 @@ from tredici.coupons.models import STATUSES_AFTER_DEADLINE, Coupon, CouponStatus
 from tredici.coupons.schemas import CouponView
 from tredici.coupons.scoring import score_columns
 from tredici.coupons.service import load_coupon
+from tredici.cups.derivation import replay_season_cups
 from tredici.errors import ConflictError, ErrorCode, InvalidInputError
 from tredici.leagues.changes import publish_change
 from tredici.leagues.context import LeagueContext
@@ -53,6 +54,7 @@ async def confirm_results(
         coupon.scored_at = context.now
         record_coupon_event(context, AuditKind.RESULTS_CONFIRMED, coupon)
     await score_columns(context.db, coupon)
+    await replay_season_cups(context.db, coupon.season_id)
     await publish_change(context.db, context.league_id, Topic.RESULTS)
     return CouponView.model_validate(coupon)
 

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from tredici.cups.schemas import CupWinner
 from tredici.errors import ErrorCode
 from tredici.schemas import Name, Schema
 from tredici.standings.schemas import StandingRow
@@ -22,6 +23,7 @@ class SeasonView(Schema):
 
 class PastSeason(SeasonView):
     podium: list[StandingRow] = Field(description="Every row ranked 1 to 3.")
+    cup_winners: list[CupWinner]
 
 
 class SeasonOverview(Schema):

@@ -4,6 +4,10 @@ from tredici.audit.models import AuditKind
 from tredici.audit.schemas import AuditDetails
 from tredici.audit.service import record_event
 from tredici.coupons.models import Coupon, CouponStatus
+from tredici.cups.models import Cup
+from tredici.cups.service import list_cup_winners
+from tredici.cups.state import CupStatus
+from tredici.database import count_rows
 from tredici.errors import ConflictError, ErrorCode
 from tredici.leagues.changes import publish_change
 from tredici.leagues.context import LeagueContext
@@ -36,7 +40,11 @@ async def get_season_overview(context: LeagueContext) -> SeasonOverview:
 
 async def build_past_season(context: LeagueContext, season: SeasonView) -> PastSeason:
     table = await get_table(context.db, context.revision, season.id)
-    return PastSeason(**dict(season), podium=[row for row in table.rows if row.rank <= PODIUM_SIZE])
+    return PastSeason(
+        **dict(season),
+        podium=[row for row in table.rows if row.rank <= PODIUM_SIZE],
+        cup_winners=await list_cup_winners(context, season.id),
+    )
 
 
 async def find_season_blocker(context: LeagueContext) -> ErrorCode | None:
@@ -46,11 +54,14 @@ async def find_season_blocker(context: LeagueContext) -> ErrorCode | None:
         return ErrorCode.SEASON_HAS_UNSCORED_COUPONS
     if CouponStatus.SCORED not in statuses:
         return ErrorCode.SEASON_EMPTY
+    is_under_way = Cup.status.in_((CupStatus.GROUPS, CupStatus.KNOCKOUT))
+    if await count_rows(context.db, Cup.season_id == context.season_id, is_under_way):
+        return ErrorCode.SEASON_HAS_CUP_UNDER_WAY
     return None
 
 
 async def start_season(context: LeagueContext, name: str) -> SeasonView:
-    """End the current season and start the next, which inherits its drafts."""
+    """End the current season and start the next, which inherits its drafts and cups in setup."""
     if blocker := await find_season_blocker(context):
         raise ConflictError(blocker, f"The current season cannot end: {blocker}")
     db = context.db
@@ -63,6 +74,11 @@ async def start_season(context: LeagueContext, name: str) -> SeasonView:
     await db.execute(
         update(Coupon)
         .where(Coupon.season_id == context.season_id, Coupon.status == CouponStatus.DRAFT)
+        .values(season_id=season.id)
+    )
+    await db.execute(
+        update(Cup)
+        .where(Cup.season_id == context.season_id, Cup.status == CupStatus.SETUP)
         .values(season_id=season.id)
     )
     record_event(context, AuditKind.SEASON_STARTED, AuditDetails(season_name=name))
