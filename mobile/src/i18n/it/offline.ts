@@ -1,1 +1,12 @@
-export const offline = {} as const;
+export const offline = {
+  banner: 'Offline',
+  refreshFailed: 'Il server non risponde',
+  dataAge: 'dati aggiornati {{age}}',
+  queuedColumns_one: '{{count}} colonna in attesa',
+  queuedColumns_other: '{{count}} colonne in attesa',
+  connectionRequired: 'Serve una connessione. Riprova quando sei di nuovo online.',
+  noData: {
+    title: 'Sei offline',
+    message: 'Questi dati non sono ancora sul telefono. Compariranno appena torna la connessione.',
+  },
+} as const;

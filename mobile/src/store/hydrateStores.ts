@@ -1,0 +1,19 @@
+import { useColumnQueueStore } from './columnQueue';
+import { useDraftsStore } from './drafts';
+import { usePendingInviteStore } from './pendingInvite';
+import { usePreferencesStore } from './preferences';
+import { useServerClockStore } from './serverClock';
+import { useSessionStore } from './session';
+
+const PERSISTED_STORES = [
+  useColumnQueueStore,
+  useDraftsStore,
+  usePendingInviteStore,
+  usePreferencesStore,
+  useServerClockStore,
+  useSessionStore,
+];
+
+export async function hydrateStores(): Promise<void> {
+  await Promise.all(PERSISTED_STORES.map(async (store) => store.persist.rehydrate()));
+}
