@@ -1,0 +1,4 @@
+export * from './factories';
+export { FakeApi } from './FakeApi';
+export { createSession } from './resources/accounts';
+export type { FakePlayer } from './state';
