@@ -1,0 +1,1 @@
+export { LeagueLayout as default } from '@/features/shell/layouts/LeagueLayout';

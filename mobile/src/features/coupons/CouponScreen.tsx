@@ -1,0 +1,53 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton, Screen, SkeletonList } from '@/components';
+import { useDevice } from '@/device';
+import { LeagueHeader, QueryBoundary, useCurrentLeague } from '@/features/shell';
+import { useUserId } from '@/store/session';
+
+import { CouponBody } from './CouponBody';
+import { NoCouponBody } from './NoCouponBody';
+import { usePlayerDashboardQuery } from './queries';
+import { RefusalNotice } from './queue/RefusalNotice';
+import { buildCouponShareText } from './shareText';
+
+export function CouponScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { shareText } = useDevice();
+  const { couponId } = useLocalSearchParams<{ couponId?: string }>();
+  const league = useCurrentLeague();
+  const userId = useUserId();
+  const query = usePlayerDashboardQuery();
+
+  const coupons = query.data?.coupons ?? [];
+  const selected = coupons.find(({ coupon }) => coupon.id === couponId) ?? coupons[0];
+  const shareButton = selected?.coupon.status === 'open' && (
+    <IconButton
+      icon="share-outline"
+      label={t('coupons.share.action')}
+      onPress={() => void shareText(buildCouponShareText(selected.coupon, league.name))}
+    />
+  );
+
+  return (
+    <Screen header={<LeagueHeader title={t('common.tabs.coupon')} actions={shareButton} />}>
+      <RefusalNotice />
+      <QueryBoundary query={query} skeleton={<SkeletonList withBanner rowCount={8} />}>
+        {(dashboard) =>
+          selected && userId ? (
+            <CouponBody
+              playerCoupon={selected}
+              columnKey={{ userId, couponId: selected.coupon.id }}
+              coupons={coupons.map(({ coupon }) => coupon)}
+              onRefresh={query.refetch}
+            />
+          ) : (
+            <NoCouponBody dashboard={dashboard} onRefresh={query.refetch} />
+          )
+        }
+      </QueryBoundary>
+    </Screen>
+  );
+}

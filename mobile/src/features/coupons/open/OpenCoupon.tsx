@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import { ListCard } from '@/components';
+
+import { CouponBanner } from '../CouponBanner';
+import { type ColumnProps, useSubmittedSigns } from '../localColumn';
+import { Countdown } from './Countdown';
+import { OpenMatchRow } from './OpenMatchRow';
+
+export function OpenCoupon({ playerCoupon, columnKey }: ColumnProps): ReactElement {
+  const { coupon } = playerCoupon;
+  const submittedSigns = useSubmittedSigns({ playerCoupon, columnKey });
+  return (
+    <>
+      <CouponBanner coupon={coupon}>
+        <Countdown deadline={coupon.deadline} />
+      </CouponBanner>
+      <ListCard>
+        {coupon.matches.map((match) => (
+          <OpenMatchRow
+            key={match.id}
+            match={match}
+            columnKey={columnKey}
+            submittedSign={submittedSigns[match.id]}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { type ReactElement, useEffect, useState } from 'react';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { QueryProvider } from '@/api/QueryProvider';
+import { OverlayHost, ScreenBannerContext } from '@/components';
+import { hydrateStores } from '@/store/hydrateStores';
+import { usePreferencesStore } from '@/store/preferences';
+import { ThemeProvider, useAppFonts } from '@/theme';
+
+import { ConnectionBanner } from '../ConnectionBanner';
+import { CurrentLeagueProvider } from '../currentLeague';
+import { AppServices } from './AppServices';
+import { RootNavigator } from './RootNavigator';
+
+void preventAutoHideAsync();
+
+const connectionBanner = <ConnectionBanner />;
+
+/** Renders nothing, behind the splash screen, until fonts, stores and the query cache are loaded. */
+export function RootLayout(): ReactElement | null {
+  const areFontsLoaded = useAppFonts();
+  const [areStoresHydrated, setAreStoresHydrated] = useState(false);
+  const theme = usePreferencesStore((state) => state.theme);
+
+  useEffect(() => {
+    void hydrateStores().then(() => setAreStoresHydrated(true));
+  }, []);
+
+  if (!areFontsLoaded || !areStoresHydrated) return null;
+  return (
+    <ThemeProvider preference={theme}>
+      <KeyboardProvider>
+        <QueryProvider>
+          <CurrentLeagueProvider>
+            <ScreenBannerContext value={connectionBanner}>
+              <OverlayHost>
+                <RootNavigator />
+              </OverlayHost>
+            </ScreenBannerContext>
+          </CurrentLeagueProvider>
+          <AppServices />
+        </QueryProvider>
+      </KeyboardProvider>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,69 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon, Text } from '@/components';
+import { useColors } from '@/theme';
+
+import { useCurrentLeague } from '../currentLeague';
+import { useTabPrefetch } from './useTabPrefetch';
+
+const TAB_BAR_HEIGHT = 56;
+
+const TABS = [
+  { name: 'coupon', icon: 'football' },
+  { name: 'standings', icon: 'podium' },
+  { name: 'cups', icon: 'trophy' },
+  { name: 'archive', icon: 'albums' },
+  { name: 'profile', icon: 'person' },
+] as const;
+
+export function TabsLayout(): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const league = useCurrentLeague();
+  useTabPrefetch(league.id);
+
+  return (
+    <Tabs
+      // The key resets each tab's filters and scroll position when the league changes.
+      screenLayout={({ children }) => <Fragment key={league.id}>{children}</Fragment>}
+      screenOptions={{
+        headerShown: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, elevation: 0 },
+      }}
+    >
+      {TABS.map(({ name, icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            tabBarAccessibilityLabel: t(`common.tabs.${name}`),
+            tabBarIcon: ({ focused }) => (
+              <Icon
+                name={focused ? icon : `${icon}-outline`}
+                size={24}
+                color={focused ? colors.primary : colors.muted}
+              />
+            ),
+            tabBarLabel: ({ focused }) => (
+              <Text
+                variant="micro"
+                weight="semibold"
+                tone={focused ? 'primary' : 'muted'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.1}
+                className="-mx-1"
+              >
+                {t(`common.tabs.${name}`)}
+              </Text>
+            ),
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}

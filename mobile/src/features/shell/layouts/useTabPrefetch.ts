@@ -1,0 +1,19 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useApi, useIsOnline } from '@/api';
+import { useIsInForeground } from '@/api/connectivity';
+import { buildPlayerDashboardQueryOptions } from '@/features/coupons/queries';
+
+/** Caches every tab of `leagueId`, so that a tab that was never opened still works offline. */
+export function useTabPrefetch(leagueId: string): void {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+  const isInForeground = useIsInForeground();
+
+  useEffect(() => {
+    if (!isOnline || !isInForeground) return;
+    void queryClient.prefetchQuery(buildPlayerDashboardQueryOptions(api, leagueId));
+  }, [api, queryClient, leagueId, isOnline, isInForeground]);
+}
