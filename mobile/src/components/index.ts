@@ -6,6 +6,7 @@ export { EmptyState } from './EmptyState';
 export { CodeField } from './forms/CodeField';
 export { Field } from './forms/Field';
 export { FilterChips } from './forms/FilterChips';
+export { FormIntro } from './forms/FormIntro';
 export { FormTextField } from './forms/FormTextField';
 export { SearchField } from './forms/SearchField';
 export { SegmentedControl } from './forms/SegmentedControl';

@@ -9,6 +9,7 @@ import { Input, type InputProps } from './Input';
 interface CodeFieldProps extends FieldProps, Omit<InputProps, 'onFocus' | 'onBlur'> {
   value: string;
   length: number;
+  onChangeText: (text: string) => void;
 }
 
 /**
@@ -22,10 +23,18 @@ export function CodeField({
   className,
   value,
   length,
+  onChangeText,
   ...inputProps
 }: CodeFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = Math.min(value.length, length - 1);
+
+  function handleChangeText(text: string): void {
+    // The hidden caret is at the end, so pasted or autofilled text arrives after the old value.
+    const isReplacement = text.startsWith(value) && text.length >= value.length + length;
+    onChangeText(isReplacement ? text.slice(value.length) : text);
+  }
+
   return (
     <Field label={label} hint={hint} error={error} className={className}>
       <View>
@@ -47,6 +56,7 @@ export function CodeField({
           aria-label={label}
           accessibilityHint={error ?? hint}
           value={value}
+          onChangeText={handleChangeText}
           autoCorrect={false}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}

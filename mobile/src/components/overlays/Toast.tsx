@@ -43,6 +43,8 @@ export function ToastOutlet(): ReactElement {
     return () => clearTimeout(timeout);
   }, [toast]);
 
+  useEffect(() => hideToast, []);
+
   return (
     <View className="pointer-events-none absolute left-4 right-4" style={{ top: insets.top + 6 }}>
       {toast && (

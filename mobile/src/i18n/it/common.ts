@@ -67,6 +67,12 @@ export const common = {
     decrease: 'Diminuisci: {{label}}',
     increase: 'Aumenta: {{label}}',
   },
+  notFound: {
+    header: 'Fuorigioco',
+    title: 'Questa pagina non esiste',
+    message: 'Il link potrebbe essere incompleto o non più valido.',
+    action: 'Torna all’inizio',
+  },
   discard: {
     title: 'Uscire senza salvare?',
     message: 'Le modifiche che hai fatto andranno perse.',
