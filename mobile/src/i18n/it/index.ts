@@ -18,6 +18,7 @@ import { reminders } from './reminders';
 import { results } from './results';
 import { rules } from './rules';
 import { seasons } from './seasons';
+import { sharing } from './sharing';
 import { shell } from './shell';
 import { standings } from './standings';
 import { teams } from './teams';
@@ -43,6 +44,7 @@ export const italian = {
   results,
   rules,
   seasons,
+  sharing,
   shell,
   standings,
   teams,
