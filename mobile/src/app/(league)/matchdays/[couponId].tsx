@@ -1,0 +1,1 @@
+export { MatchdayScreen as default } from '@/features/archive/matchday/MatchdayScreen';

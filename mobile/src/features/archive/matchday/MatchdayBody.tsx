@@ -1,0 +1,45 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card, Notice, ScrollBody, useBottomInset } from '@/components';
+
+import { ColumnGrid } from '../grid/ColumnGrid';
+import type { Matchday } from '../queries';
+import { BestOfDaySummary } from './BestOfDaySummary';
+import { ColumnSheet } from './ColumnSheet';
+import { MatchList } from './MatchList';
+import { ProgressBanner } from './ProgressBanner';
+
+export function MatchdayBody({ matchday }: { matchday: Matchday }): ReactElement {
+  const { t } = useTranslation();
+  const bottomInset = useBottomInset();
+  const [selectedPlayerId, setSelectedPlayerId] = useState<string | null>(null);
+  const { coupon, columns } = matchday;
+  const selectedColumn = columns.find((column) => column.playerId === selectedPlayerId);
+
+  if (columns.length === 0) {
+    return (
+      <ScrollBody>
+        <Notice message={t('archive.grid.noColumns')} />
+        <MatchList matches={coupon.matches} />
+      </ScrollBody>
+    );
+  }
+  return (
+    <View className="flex-1 gap-3 px-4 pb-3 pt-2" style={{ marginBottom: bottomInset }}>
+      <Card padded={false}>
+        <BestOfDaySummary matchday={matchday} />
+        <ProgressBanner coupon={coupon} />
+      </Card>
+      <ColumnGrid matchday={matchday} onColumnPress={setSelectedPlayerId} />
+      {selectedColumn && (
+        <ColumnSheet
+          matches={coupon.matches}
+          column={selectedColumn}
+          onClose={() => setSelectedPlayerId(null)}
+        />
+      )}
+    </View>
+  );
+}

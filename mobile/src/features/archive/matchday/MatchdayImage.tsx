@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components';
+import { ImageFrame, RankingExcerpt } from '@/features/sharing';
+import { formatDate } from '@/utils/dates';
+import { joinLabels } from '@/utils/joinLabels';
+
+import { MatchAbbreviation } from '../MatchAbbreviation';
+import type { Matchday } from '../queries';
+import { ResultSign } from '../ResultSign';
+import { BestOfDaySummary } from './BestOfDaySummary';
+import { ProgressBanner } from './ProgressBanner';
+
+export function MatchdayImage({ matchday }: { matchday: Matchday }): ReactElement {
+  const { t } = useTranslation();
+  const { coupon, columns } = matchday;
+  return (
+    <ImageFrame
+      title={t('common.matchday', { matchday: coupon.matchday })}
+      subtitle={joinLabels([coupon.category.name, formatDate(coupon.deadline)])}
+    >
+      <Card padded={false}>
+        <BestOfDaySummary matchday={matchday} />
+        <ProgressBanner coupon={coupon} />
+        <RankingExcerpt rows={columns} />
+      </Card>
+      <Card padded={false} className="flex-row flex-wrap justify-center gap-y-2.5 px-1.5 py-2.5">
+        {coupon.matches.map((match) => (
+          <View key={match.id} className="w-[30px] gap-1">
+            <MatchAbbreviation match={match} />
+            <ResultSign match={match} />
+          </View>
+        ))}
+      </Card>
+    </ImageFrame>
+  );
+}

@@ -1,0 +1,3 @@
+export { ImageFrame } from './ImageFrame';
+export { RankingExcerpt } from './RankingExcerpt';
+export { ShareImageSheet } from './ShareImageSheet';

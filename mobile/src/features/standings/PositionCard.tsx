@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Schemas } from '@/api';
+import { Badge, Card, Icon, Text } from '@/components';
+import { formatOrdinal } from '@/utils/text';
+
+import type { StandingRow } from './queries';
+
+interface AdjacentRowProps {
+  side: 'above' | 'below';
+  row: StandingRow | null;
+}
+
+function AdjacentRow({ side, row }: AdjacentRowProps): ReactElement {
+  const { t } = useTranslation();
+  const emptyLabel = t(`standings.position.${side}.none`);
+  const label = row
+    ? t(`standings.position.${side}.label`, {
+        name: row.displayName,
+        points: t('common.points', { count: row.points }),
+      })
+    : emptyLabel;
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={label}
+      className="min-h-8 flex-row items-center gap-2 rounded-lg bg-inset px-2.5"
+    >
+      <Icon name={side === 'above' ? 'arrow-up' : 'arrow-down'} size={14} tone="muted" />
+      <Text variant="caption" tone={row ? 'default' : 'muted'} numberOfLines={1} className="flex-1">
+        {row?.displayName ?? emptyLabel}
+      </Text>
+      {row && (
+        <Text tabular variant="label" weight="bold">
+          {row.points}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function PositionCard({ position }: { position: Schemas['Position'] }): ReactElement {
+  const { t } = useTranslation();
+  const { rank, points, podiumGap } = position;
+  return (
+    <Card className="gap-2.5">
+      <View className="flex-row flex-wrap items-center justify-between gap-y-1">
+        <Text role="heading" variant="overline">
+          {t('standings.position.title')}
+        </Text>
+        {podiumGap === null ? (
+          <Badge tone="accent" icon="podium" label={t('standings.position.onPodium')} />
+        ) : (
+          <Badge
+            tone="accent"
+            icon="trending-up"
+            label={t('standings.position.podiumGap', { count: podiumGap })}
+          />
+        )}
+      </View>
+      <View className="flex-row items-center gap-4">
+        <View
+          accessible
+          role="group"
+          aria-label={`${t('common.rank', { rank })}, ${t('common.points', { count: points })}`}
+          className="min-w-14"
+        >
+          <Text variant="hero" maxFontSizeMultiplier={1.1}>
+            {formatOrdinal(rank)}
+          </Text>
+          <Text variant="caption" tone="muted">
+            <Text variant="label" weight="bold">
+              {points}
+            </Text>{' '}
+            {t('common.pointsUnit', { count: points })}
+          </Text>
+        </View>
+        <View className="flex-1 gap-1.5">
+          <AdjacentRow side="above" row={position.above} />
+          <AdjacentRow side="below" row={position.below} />
+        </View>
+      </View>
+    </Card>
+  );
+}

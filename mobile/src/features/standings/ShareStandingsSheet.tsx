@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components';
+import { ImageFrame, RankingExcerpt, ShareImageSheet } from '@/features/sharing';
+import { joinLabels } from '@/utils/joinLabels';
+
+import { Podium } from './Podium';
+import type { FilteredStandings } from './useFilteredStandings';
+
+const PODIUM_STEP_COUNT = 3;
+
+interface ShareStandingsSheetProps {
+  standings: FilteredStandings;
+  /** Omitted for the current season. */
+  seasonName?: string;
+  visible: boolean;
+  onClose: () => void;
+}
+
+export function ShareStandingsSheet({
+  standings: { query, selectedCategory },
+  seasonName,
+  ...sheetProps
+}: ShareStandingsSheetProps): ReactElement | null {
+  const { t } = useTranslation();
+  if (!query.data) return null;
+  const { rows, scoredCouponCount } = query.data;
+  const subtitle = joinLabels([
+    seasonName,
+    selectedCategory?.name,
+    t('standings.afterMatchdays', { count: scoredCouponCount }),
+  ]);
+  return (
+    <ShareImageSheet
+      {...sheetProps}
+      title={t('standings.share.title')}
+      fileName={t('standings.share.fileName')}
+    >
+      <ImageFrame title={t('common.tabs.standings')} subtitle={subtitle}>
+        <Card padded={false}>
+          <Podium rows={rows} />
+          <RankingExcerpt rows={rows.slice(PODIUM_STEP_COUNT)} />
+        </Card>
+      </ImageFrame>
+    </ShareImageSheet>
+  );
+}
