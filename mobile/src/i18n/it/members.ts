@@ -1,1 +1,64 @@
-export const members = {} as const;
+export const members = {
+  title: 'Partecipanti',
+  search: 'Cerca un partecipante',
+  noMatchTitle: 'Nessun partecipante trovato',
+  noMatchMessage: 'Controlla il nome o scrivine solo una parte.',
+  activeCount_one: '{{count}} attivo',
+  activeCount_other: '{{count}} attivi',
+  activeCountOfTotal_one: '{{count}} attivo su {{total}}',
+  activeCountOfTotal_other: '{{count}} attivi su {{total}}',
+  membership: '{{role}} · dal {{date}}',
+  membershipElided: '{{role}} · dall’{{date}}',
+  removed: 'Non attivo · rimosso',
+  left: 'Non attivo · ha lasciato la lega',
+  carriedOverStreak_one: 'Ultima colonna riportata',
+  carriedOverStreak_other: '{{count}} colonne riportate di fila',
+  promote: {
+    action: 'Nomina organizzatore',
+    title: 'Nominare {{name}} organizzatore?',
+    message: 'Potrà gestire schedine, risultati, coppe e partecipanti, proprio come te.',
+    confirm: 'Nomina',
+    done: '{{name}} ora organizza la lega',
+  },
+  demote: {
+    action: 'Togli il ruolo di organizzatore',
+    title: 'Togliere il ruolo a {{name}}?',
+    message: 'Continuerà a giocare, ma non potrà più gestire la lega.',
+    confirm: 'Togli il ruolo',
+    done: '{{name}} non organizza più la lega',
+  },
+  demoteSelf: {
+    action: 'Lascia il ruolo di organizzatore',
+    title: 'Lasciare il ruolo di organizzatore?',
+    message: 'Continuerai a giocare, ma solo un altro organizzatore potrà ridarti il ruolo.',
+    confirm: 'Lascia il ruolo',
+    done: 'Non organizzi più la lega',
+  },
+  remove: {
+    action: 'Rimuovi dalla lega',
+    title: 'Rimuovere {{name}}?',
+    message:
+      'Perde subito l’accesso e le colonne inviate per le schedine ancora aperte. I suoi punti restano in classifica. Per rientrare servirà il sì di un organizzatore.',
+    confirm: 'Rimuovi',
+    done: '{{name}} non fa più parte della lega',
+  },
+  readmit: {
+    action: 'Riammetti nella lega',
+    title: 'Riammettere {{name}}?',
+    message: 'Ritrova i suoi punti e può tornare subito a giocare.',
+    confirm: 'Riammetti',
+    done: '{{name}} è di nuovo nella lega',
+  },
+  rename: {
+    action: 'Rinomina la lega',
+    label: 'Nome della lega',
+  },
+  regenerate: {
+    action: 'Genera un nuovo codice',
+    title: 'Cambiare il codice di invito?',
+    message:
+      'Il codice {{inviteCode}} e gli inviti già mandati smettono di funzionare. Chi è già nella lega ci resta.',
+    confirm: 'Cambia il codice',
+    done: 'Nuovo codice di invito pronto',
+  },
+} as const;

@@ -1,1 +1,44 @@
-export const results = {} as const;
+export const results = {
+  title: 'Risultati',
+  hint: 'La lega li vede subito. La classifica cambia con Conferma.',
+  clearHint: 'Per togliere un risultato, tocca di nuovo il suo segno.',
+  progress: '{{resultCount}} di {{matchCount}}',
+  progressUnit: 'risultati',
+  progressLabel: 'Risultati inseriti',
+  saving: 'Salvataggio in corso',
+  confirmed: 'Risultati confermati: classifica aggiornata',
+  notClosed: {
+    title: 'La giornata {{matchday}} non è ancora chiusa',
+    message: 'I risultati si inseriscono dopo la chiusura della schedina.',
+    action: 'Apri la schedina',
+  },
+  voidReason: {
+    subtitle: 'Una partita nulla non dà punti a nessuno.',
+    cancelled: 'Annullata',
+    cancelledDescription: 'Non si giocherà più.',
+    postponedDescription: 'Resta tra le cose da fare: inserirai il risultato dopo il recupero.',
+    clear: 'Togli il risultato',
+  },
+  failure: {
+    badge: 'Non salvato',
+    toast: '{{match}}: risultato non salvato. {{reason}}',
+    count_one: '{{count}} risultato non salvato',
+    count_other: '{{count}} risultati non salvati',
+  },
+  correction: {
+    hint: 'Tocca un segno per correggerlo. Non cambia niente finché non confermi.',
+    none: 'Nessuna correzione',
+    count_one: '{{count}} correzione',
+    count_other: '{{count}} correzioni',
+    change: 'Da {{oldResult}} a {{newResult}}',
+    dialogTitle_one: 'Correggere il risultato?',
+    dialogTitle_other: 'Correggere {{count}} risultati?',
+    dialogMessage:
+      'Punti e classifica vengono ricalcolati. Tutti vedono la modifica in Cronologia.',
+    cupWarningTitle_one: 'Si ricalcola anche una coppa',
+    cupWarningTitle_other: 'Si ricalcolano anche {{count}} coppe',
+    cupWarning: '{{cupNames}}: ammessi, sfide e vincitore possono cambiare.',
+    confirm: 'Correggi e ricalcola',
+    confirmed: 'Risultati corretti: classifica aggiornata',
+  },
+} as const;

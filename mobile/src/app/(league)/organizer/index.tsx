@@ -1,0 +1,1 @@
+export { OrganizerHomeScreen as default } from '@/features/organizer/home/OrganizerHomeScreen';

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card, IconButton, ProgressBar, Text } from '@/components';
+import { getServerTime } from '@/store/serverClock';
+import { formatRelativeDay } from '@/utils/dates';
+
+import { openCoupon } from '../navigation';
+import { type SubmissionProgress, useShareCouponMutation } from '../queries';
+import { MissingPlayers } from './MissingPlayers';
+
+interface OpenCouponCardProps {
+  progress: SubmissionProgress;
+  withCategory: boolean;
+}
+
+export function OpenCouponCard({ progress, withCategory }: OpenCouponCardProps): ReactElement {
+  const { t } = useTranslation();
+  const shareCoupon = useShareCouponMutation();
+  const { coupon, recipientCount } = progress;
+  const { matchday, columnCount } = coupon;
+  return (
+    <Card className="gap-2.5">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text role="heading" variant="overline" className="shrink">
+          {withCategory
+            ? t('coupons.titleWithCategory', { category: coupon.categoryName, matchday })
+            : t('organizer.openCoupon.title', { matchday })}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {t('organizer.openCoupon.closes', {
+            day: formatRelativeDay(coupon.deadline, getServerTime()),
+          })}
+        </Text>
+      </View>
+      <View className="flex-row items-center gap-2">
+        <View accessible className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+          <Text variant="numeral">{columnCount}</Text>
+          <Text tone="muted">
+            {t('organizer.openCoupon.columns', { count: columnCount, recipientCount })}
+          </Text>
+        </View>
+        <IconButton
+          icon="create-outline"
+          label={t('organizer.openCoupon.edit')}
+          onPress={() => openCoupon(coupon)}
+        />
+        <IconButton
+          icon="share-outline"
+          label={t('coupons.share.action')}
+          loading={shareCoupon.isPending}
+          onPress={() => shareCoupon.mutate(coupon.id)}
+        />
+      </View>
+      <ProgressBar
+        value={columnCount}
+        max={recipientCount}
+        label={t('organizer.openCoupon.progressLabel')}
+      />
+      <MissingPlayers progress={progress} />
+    </Card>
+  );
+}

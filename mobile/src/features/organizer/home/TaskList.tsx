@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon, type IconName, ListCard, ListRow, SectionHeader } from '@/components';
+import { i18n } from '@/i18n';
+
+import { openCoupon } from '../navigation';
+import type { CouponSummary } from '../queries';
+
+interface Task {
+  icon: IconName;
+  title: string;
+  progress?: string;
+}
+
+function buildTask({ status, resultCount, matchCount, postponedCount }: CouponSummary): Task {
+  if (status === 'draft') {
+    return { icon: 'document-text-outline', title: i18n.t('organizer.tasks.publishDraft') };
+  }
+  if (status === 'scored') {
+    return {
+      icon: 'calendar-outline',
+      title: i18n.t('organizer.tasks.postponed', { count: postponedCount }),
+    };
+  }
+  return {
+    icon: 'football-outline',
+    title: i18n.t(
+      resultCount < matchCount ? 'organizer.tasks.enterResults' : 'organizer.tasks.confirmResults',
+    ),
+    progress: i18n.t('organizer.tasks.resultCount', { resultCount, matchCount }),
+  };
+}
+
+function TaskRow({ coupon }: { coupon: CouponSummary }): ReactElement {
+  const { t } = useTranslation();
+  const { icon, title, progress } = buildTask(coupon);
+  return (
+    <ListRow
+      title={title}
+      subtitle={t('coupons.titleWithCategory', {
+        category: coupon.categoryName,
+        matchday: coupon.matchday,
+      })}
+      value={progress}
+      leading={
+        <View className="h-9 w-9 items-center justify-center rounded-full bg-warning-tint">
+          <Icon name={icon} size={18} tone="warning" />
+        </View>
+      }
+      onPress={() => openCoupon(coupon)}
+    />
+  );
+}
+
+/** One row for each draft, closed coupon and scored coupon with a postponed match. */
+export function TaskList({ coupons }: { coupons: CouponSummary[] }): ReactElement | null {
+  const { t } = useTranslation();
+  if (coupons.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title={t('organizer.tasks.title')} />
+      <ListCard>
+        {coupons.map((coupon) => (
+          <TaskRow key={coupon.id} coupon={coupon} />
+        ))}
+      </ListCard>
+    </>
+  );
+}
