@@ -5,6 +5,7 @@ import { useApi, useIsOnline } from '@/api';
 import { useIsInForeground } from '@/api/connectivity';
 import { buildArchiveQueryOptions } from '@/features/archive/queries';
 import { buildPlayerDashboardQueryOptions } from '@/features/coupons/queries';
+import { buildAccountQueryOptions } from '@/features/profile/queries';
 import { buildStandingsQueryOptions } from '@/features/standings/queries';
 
 /** Caches every tab of `leagueId`, so that a tab that was never opened still works offline. */
@@ -17,6 +18,7 @@ export function useTabPrefetch(leagueId: string): void {
   useEffect(() => {
     if (!isOnline || !isInForeground) return;
     void queryClient.prefetchQuery(buildPlayerDashboardQueryOptions(api, leagueId));
+    void queryClient.prefetchQuery(buildAccountQueryOptions(api));
     void queryClient.prefetchQuery(buildStandingsQueryOptions(api, leagueId));
     void queryClient.prefetchQuery(buildArchiveQueryOptions(api, leagueId));
   }, [api, queryClient, leagueId, isOnline, isInForeground]);

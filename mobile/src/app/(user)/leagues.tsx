@@ -1,0 +1,1 @@
+export { LeaguePickerScreen as default } from '@/features/leagues/LeaguePickerScreen';

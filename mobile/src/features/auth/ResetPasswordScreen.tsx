@@ -1,0 +1,65 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Button, FormScreen, FormTextField, ScreenHeader, showToast } from '@/components';
+import { useFormSubmission } from '@/utils/useFormSubmission';
+
+import { codeSchema, newPasswordFieldProps, newPasswordSchema } from './fields';
+import { MailedCodeField } from './MailedCodeField';
+import { useForgotPasswordMutation, useLoginMutation, useResetPasswordMutation } from './queries';
+import { ResendCode } from './ResendCode';
+
+const resolver = zodResolver(z.object({ code: codeSchema, password: newPasswordSchema }));
+
+function ResetPasswordForm({ email }: { email: string }): ReactElement {
+  const { t } = useTranslation();
+  const passwordReset = useResetPasswordMutation();
+  const login = useLoginMutation();
+  const resend = useForgotPasswordMutation();
+  const form = useForm({ resolver, defaultValues: { code: '', password: '' } });
+  const { submitForm, isSubmitting } = useFormSubmission(form, async ({ code, password }) => {
+    // A code works once, so a retry after a failed login repeats only the login.
+    if (!passwordReset.isSuccess) await passwordReset.mutateAsync({ email, code, password });
+    await login.mutateAsync({ email, password });
+    showToast(t('auth.passwordChanged'));
+  });
+
+  return (
+    <FormScreen
+      header={<ScreenHeader title={t('auth.forgotPassword.title')} />}
+      footer={
+        <Button
+          label={t('auth.resetPassword.submit')}
+          loading={isSubmitting}
+          onPress={submitForm}
+        />
+      }
+    >
+      <MailedCodeField
+        email={email}
+        control={form.control}
+        name="code"
+        onComplete={() => form.setFocus('password')}
+      />
+      <FormTextField
+        {...newPasswordFieldProps}
+        control={form.control}
+        name="password"
+        returnKeyType="go"
+        onSubmitEditing={submitForm}
+      />
+      <ResendCode
+        onResend={() => resend.mutateAsync({ email }, { onSuccess: () => form.resetField('code') })}
+      />
+    </FormScreen>
+  );
+}
+
+export function ResetPasswordScreen(): ReactElement {
+  const { email } = useLocalSearchParams<{ email?: string }>();
+  return email ? <ResetPasswordForm email={email} /> : <Redirect href="/forgot-password" />;
+}

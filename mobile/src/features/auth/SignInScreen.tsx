@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, FormScreen, Logo, Notice, Text } from '@/components';
+import { usePendingInviteStore } from '@/store/pendingInvite';
+
+import { SignInForm } from './SignInForm';
+
+export function SignInScreen(): ReactElement {
+  const { t } = useTranslation();
+  const hasPendingInvite = usePendingInviteStore((state) => state.code !== null);
+  return (
+    <FormScreen>
+      <View className="grow justify-center gap-4 px-2">
+        <View className="gap-1 pb-4">
+          <Logo />
+          <Text
+            role="heading"
+            variant="hero"
+            maxFontSizeMultiplier={1.2}
+            className="mt-4 uppercase tracking-[2px]"
+          >
+            {t('common.appName')}
+          </Text>
+          <Text variant="heading" weight="regular" tone="muted">
+            {t('common.tagline')}
+          </Text>
+        </View>
+        {hasPendingInvite && (
+          <Notice
+            tone="success"
+            icon="mail-open-outline"
+            message={t('auth.signIn.pendingInvite')}
+          />
+        )}
+        <SignInForm />
+        <Button
+          variant="secondary"
+          label={t('auth.signIn.createAccount')}
+          onPress={() => router.push('/sign-up')}
+        />
+        <Text variant="caption" tone="muted" className="mt-4 text-center">
+          {t('auth.signIn.motto')}
+        </Text>
+      </View>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListCard, ListRow, SectionHeader } from '@/components';
+import { useLeaveLeagueMutation } from '@/features/leagues/queries';
+import { RulesRow } from '@/features/rules/RulesRow';
+import { useCurrentLeague } from '@/features/shell';
+
+import { DestructiveRow } from './DestructiveRow';
+
+export function LeagueSection(): ReactElement {
+  const { t } = useTranslation();
+  const league = useCurrentLeague();
+  const leaveLeague = useLeaveLeagueMutation(league);
+  return (
+    <>
+      <SectionHeader title={league.name} />
+      <ListCard>
+        {league.role === 'organizer' && (
+          <ListRow
+            icon="options-outline"
+            title={t('profile.league.manage')}
+            onPress={() => router.push('/organizer')}
+          />
+        )}
+        <RulesRow />
+        <ListRow
+          icon="time-outline"
+          title={t('profile.league.history')}
+          onPress={() => router.push('/history')}
+        />
+        <ListRow
+          icon="ribbon-outline"
+          title={t('profile.league.hallOfFame')}
+          onPress={() => router.push('/hall-of-fame')}
+        />
+        <ListRow
+          icon="swap-horizontal-outline"
+          title={t('profile.league.switch')}
+          onPress={() => router.push('/leagues')}
+        />
+        <DestructiveRow
+          icon="person-remove-outline"
+          label={t('profile.leave.action')}
+          dialog={{
+            title: t('profile.leave.title', { name: league.name }),
+            message: t('profile.leave.message'),
+            confirmLabel: t('profile.leave.action'),
+          }}
+          mutation={leaveLeague}
+        />
+      </ListCard>
+    </>
+  );
+}

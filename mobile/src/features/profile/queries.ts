@@ -1,0 +1,83 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { type ApiClient, type Schemas, unwrap, useApi, type User } from '@/api';
+import { showToast } from '@/components';
+import { i18n } from '@/i18n';
+import { signOut } from '@/store/session';
+
+const ACCOUNT_QUERY_KEY = ['account'];
+
+export function buildAccountQueryOptions(api: ApiClient): UseQueryOptions<User> {
+  return {
+    queryKey: ACCOUNT_QUERY_KEY,
+    queryFn: () => unwrap(api.GET('/me')),
+    meta: { isEssential: true },
+  };
+}
+
+export function useAccountQuery(): UseQueryResult<User> {
+  return useQuery(buildAccountQueryOptions(useApi()));
+}
+
+export function useUpdateAccountMutation(): UseMutationResult<
+  User,
+  Error,
+  Schemas['AccountUpdate']
+> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body) => unwrap(api.PATCH('/me', { body })),
+    // A response that arrives after signing out must not put this account back into the cache.
+    onSuccess: (account) =>
+      queryClient.setQueryData<User>(ACCOUNT_QUERY_KEY, (cached) =>
+        cached?.id === account.id ? account : cached,
+      ),
+    // Quick successive changes are sent one at a time, so the last one is the one that is saved.
+    scope: { id: 'account' },
+    meta: { skipErrorToast: true },
+  });
+}
+
+export function useChangePasswordMutation(): UseMutationResult<
+  unknown,
+  Error,
+  Schemas['PasswordChangeInput']
+> {
+  const api = useApi();
+  return useMutation({
+    mutationFn: (body) => unwrap(api.PUT('/me/password', { body })),
+    meta: { skipErrorToast: true, skipInvalidation: true },
+  });
+}
+
+/** Signs out without waiting for the server to revoke the session, so that it works offline. */
+export function useLogoutMutation(): UseMutationResult<unknown, Error, void> {
+  const api = useApi();
+  return useMutation({
+    mutationFn: () => {
+      signOut();
+      return api.POST('/auth/logout');
+    },
+    meta: { skipErrorToast: true, skipInvalidation: true },
+  });
+}
+
+export function useDeleteAccountMutation(): UseMutationResult<unknown, Error, void> {
+  const api = useApi();
+  return useMutation({
+    mutationFn: () => unwrap(api.DELETE('/me')),
+    onSuccess: () => {
+      signOut();
+      showToast(i18n.t('profile.deletion.success'));
+    },
+    meta: { skipErrorToast: true, skipInvalidation: true },
+  });
+}
