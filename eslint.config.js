@@ -1,0 +1,46 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+
+const TEST_FILES = ['**/*.test.*', '**/*.spec.ts'];
+
+module.exports = defineConfig([
+  globalIgnores(['build', 'server', '**/.expo', 'mobile/{android,ios}', '**/*.generated.ts']),
+  expoConfig,
+  {
+    files: ['**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    // TypeScript already checks what packages export, and parsing them again is slow.
+    settings: { 'import/ignore': ['node_modules'] },
+    rules: {
+      '@typescript-eslint/ban-ts-comment': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    name: 'The shipped app has no development or browser code',
+    files: ['mobile/src/**'],
+    ignores: [...TEST_FILES, 'mobile/src/testing/**'],
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          basePath: __dirname,
+          zones: [{ target: 'mobile/src', from: ['dev', 'mobile/src/testing'] }],
+        },
+      ],
+      'no-restricted-globals': ['error', '__DEV__', 'document', 'localStorage', 'window'],
+    },
+  },
+]);
