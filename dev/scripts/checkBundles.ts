@@ -25,7 +25,7 @@ async function exportProductionApp(): Promise<void> {
   const args = ['export', ...platformArgs, '--source-maps', '--output-dir', OUTPUT_DIRECTORY];
   await waitForSuccess(
     spawnExpo('mobile', canCompileBytecode ? args : [...args, '--no-bytecode'], {
-      EXPO_PUBLIC_API_URL: 'https://api.example.com',
+      variables: { EXPO_PUBLIC_API_URL: 'https://api.example.com' },
     }),
   );
 }

@@ -42,7 +42,7 @@ runScript(async () => {
 
   printAddresses();
   const expo = spawnExpo('dev/app', ['start', '--port', APP_PORT, ...process.argv.slice(2)], {
-    EXPO_PUBLIC_API_PORT: PORT,
+    variables: { EXPO_PUBLIC_API_PORT: PORT },
   });
   stopOnSignal(expo);
 

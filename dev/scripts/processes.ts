@@ -1,5 +1,11 @@
-import type { ChildProcess } from 'node:child_process';
+import type { ChildProcess, StdioOptions } from 'node:child_process';
 import { once } from 'node:events';
+
+export interface SpawnOptions {
+  /** Added to the child's environment. */
+  variables?: Record<string, string>;
+  stdio?: StdioOptions;
+}
 
 export function hasExited(child: ChildProcess): boolean {
   return child.exitCode !== null || child.signalCode !== null;

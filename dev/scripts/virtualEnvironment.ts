@@ -1,8 +1,9 @@
-import { type ChildProcess, spawn, type StdioOptions } from 'node:child_process';
+import { type ChildProcess, spawn } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import { environment, ROOT_DIRECTORY } from './environment';
+import type { SpawnOptions } from './processes';
 
 const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
 const EXECUTABLE_DIRECTORY = path.join(SERVER_DIRECTORY, '.venv/bin');
@@ -11,11 +12,6 @@ const PYTHONPATH = ['server/src', 'dev/server']
   .join(path.delimiter);
 const INSTALL_COMMAND =
   'python3 -m venv server/.venv && server/.venv/bin/pip install --retries 1 -r server/requirements-dev.txt';
-
-interface SpawnOptions {
-  variables?: Record<string, string>;
-  stdio?: StdioOptions;
-}
 
 /** Starts an executable of server/.venv in server/, so that no script needs an activated venv. */
 export function spawnVenvCommand(

@@ -1,0 +1,110 @@
+import path from 'node:path';
+import { expect, type Page, type Route } from '@playwright/test';
+
+import type { ErrorResponse } from '@/api/types';
+
+import { BUILD_DIRECTORY } from '../../dev/scripts/environment';
+import { restartWithoutCache } from './session';
+
+const OUTPUT_DIRECTORY = path.join(BUILD_DIRECTORY, 'screenshots');
+const NARROW_VIEWPORT = { width: 320, height: 568 };
+const BUSY_SELECTOR = '[aria-busy="true"]:visible';
+
+type RequestState = 'loading' | 'error' | 'no-access' | 'offline-empty';
+
+function failRequest(route: Route, status: number, code: ErrorResponse['code']): Promise<void> {
+  const json: ErrorResponse = { code, detail: 'Injected for a screenshot' };
+  return route.fulfill({ status, json });
+}
+
+const REQUEST_HANDLERS: Record<RequestState, (route: Route) => unknown> = {
+  // The request stays pending.
+  loading: () => undefined,
+  error: (route) => failRequest(route, 500, 'internal_error'),
+  'no-access': (route) => failRequest(route, 403, 'not_a_member'),
+  'offline-empty': (route) => route.abort('internetdisconnected'),
+};
+
+async function waitForRender(page: Page): Promise<void> {
+  await page.evaluate(async () => {
+    // The first frame delivers the media query or resize event, and the second shows React's update.
+    await new Promise(requestAnimationFrame);
+    await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 }));
+    await document.fonts.ready;
+    await new Promise(requestAnimationFrame);
+  });
+}
+
+async function waitUntilLoaded(page: Page): Promise<void> {
+  await expect(page.locator('#root')).toContainText(/\S/);
+  await expect(page.locator(BUSY_SELECTOR)).toHaveCount(0);
+}
+
+async function captureBothSchemes(page: Page, name: string): Promise<void> {
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await waitForRender(page);
+    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}-${colorScheme}.png`) });
+  }
+}
+
+/** Writes build/screenshots/`name`-light.png and `name`-dark.png once nothing is loading. */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  await waitUntilLoaded(page);
+  await captureBothSchemes(page, name);
+}
+
+/** Captures the screen in another viewport: 320 pt wide by default, or a tall one for a long page. */
+export async function captureResizedScreen(
+  page: Page,
+  name: string,
+  viewport = NARROW_VIEWPORT,
+): Promise<void> {
+  const originalViewport = page.viewportSize();
+  await page.setViewportSize(viewport);
+  await captureScreen(page, name);
+  if (originalViewport) await page.setViewportSize(originalViewport);
+}
+
+async function captureOfflineScreen(page: Page, name: string): Promise<void> {
+  // A response that arrives later would mark the app as online again.
+  await page.waitForLoadState('networkidle');
+  await page.context().setOffline(true);
+  await expect(page.getByText(/^Offline/).filter({ visible: true })).not.toHaveCount(0);
+  await captureScreen(page, name);
+  await page.context().setOffline(false);
+}
+
+async function captureRequestState(
+  page: Page,
+  name: string,
+  apiPath: string,
+  state: RequestState,
+): Promise<void> {
+  const apiUrl = await page.evaluate(() => window.testApiUrl);
+  const matchesUrl = (url: URL): boolean => url.href.startsWith(`${apiUrl}${apiPath}`);
+  await page.route(matchesUrl, REQUEST_HANDLERS[state]);
+  const interceptedRequest = page.waitForRequest((request) => matchesUrl(new URL(request.url())));
+  await Promise.all([interceptedRequest, restartWithoutCache(page)]);
+  await waitForRender(page);
+  if (state === 'loading') await expect(page.locator(BUSY_SELECTOR)).not.toHaveCount(0);
+  else await waitUntilLoaded(page);
+  await captureBothSchemes(page, `${name}-${state}`);
+  await page.unroute(matchesUrl);
+}
+
+/**
+ * Captures the open screen as it is, 320 pt wide, offline, and in each of `requestStates`, which
+ * are forced on the requests whose path starts with `apiPath`. Leaves the page in the last state.
+ */
+export async function captureStates(
+  page: Page,
+  name: string,
+  apiPath: string,
+  requestStates: RequestState[] = ['loading', 'error', 'no-access', 'offline-empty'],
+): Promise<void> {
+  await captureScreen(page, name);
+  await captureResizedScreen(page, `${name}-320`);
+  await captureOfflineScreen(page, `${name}-offline`);
+  for (const state of requestStates) await captureRequestState(page, name, apiPath, state);
+}
