@@ -18,6 +18,8 @@ module.exports = defineConfig([
       '@typescript-eslint/ban-ts-comment': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
+      // Playwright requires a pattern as the first parameter of a fixture.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },

@@ -1,4 +1,5 @@
 import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 
 import type { Column, Coupon, MatchResult, Sign } from '@/api/types';
@@ -122,7 +123,9 @@ export class LeagueDriver implements League {
     results: (MatchResult | 'postponed')[],
     options?: CouponOptions,
   ): Promise<Coupon> {
-    const coupon = await this.publishCoupon(options);
+    // The shortest allowed lead, so that the server's other open coupons stay open.
+    const deadline = addMinutes(await this.api.getServerTime(), 16);
+    const coupon = await this.publishCoupon({ deadline, ...options });
     for (const [user, signs] of columns) await this.submitColumn(user, coupon, signs);
     await this.passDeadline(coupon);
     return this.confirmResults(coupon, results);

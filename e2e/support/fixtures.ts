@@ -1,6 +1,7 @@
 import { test as baseTest } from '@playwright/test';
 
-import { startTestServer, type TestServer } from '../../dev/scripts/testServer';
+import { environment } from '../../dev/scripts/environment';
+import { startTestServer } from '../../dev/scripts/testServer';
 import { ApiDriver } from './ApiDriver';
 import type { LeagueDriver } from './LeagueDriver';
 import { createLeague, loadSeededLeague } from './leagues';
@@ -12,8 +13,8 @@ export interface ServerOptions {
 }
 
 interface WorkerFixtures extends ServerOptions {
-  /** One for each worker, because moving the clock affects every test on a server. */
-  server: TestServer;
+  /** Each worker has its own server, because moving the clock affects every test on it. */
+  apiUrl: string;
   webApp: WebAppServer;
 }
 
@@ -21,7 +22,7 @@ interface TestFixtures {
   api: ApiDriver;
   /** A new league, "Bar dello Sport", whose only member is its organizer, Luca Ferri. */
   league: LeagueDriver;
-  /** The seed's main league. Tests share it, so they must not change it or move the clock. */
+  /** The seed's main league. Tests share it, so they must not change it or pass its deadline. */
   seededLeague: LeagueDriver;
   network: NetworkDriver;
 }
@@ -29,10 +30,11 @@ interface TestFixtures {
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   seed: [false, { scope: 'worker', option: true }],
 
-  server: [
+  apiUrl: [
     async ({ seed }, provide) => {
+      if (environment.TEST_API_URL) return provide(environment.TEST_API_URL);
       const server = await startTestServer({ seed });
-      await provide(server);
+      await provide(server.url);
       await server.stop();
     },
     { scope: 'worker', timeout: 180_000 },
@@ -49,17 +51,17 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
 
   baseURL: ({ webApp }, provide) => provide(webApp.url),
 
-  context: async ({ context, server }, provide) => {
+  context: async ({ context, apiUrl }, provide) => {
     const uncaughtErrors: Error[] = [];
     context.on('weberror', (webError) => uncaughtErrors.push(webError.error()));
     await context.addInitScript((url) => {
       window.testApiUrl = url;
-    }, server.url);
+    }, apiUrl);
     await provide(context);
     baseTest.expect(uncaughtErrors, 'uncaught errors in the app').toEqual([]);
   },
 
-  api: ({ server, request }, provide) => provide(new ApiDriver(server.url, request)),
+  api: ({ apiUrl, request }, provide) => provide(new ApiDriver(apiUrl, request)),
 
   league: async ({ api }, provide) => provide(await createLeague(api, await api.createUser())),
 

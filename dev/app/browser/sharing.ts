@@ -20,8 +20,7 @@ export async function downloadView(fileName: string, view: RefObject<View | null
 export async function showSharedText(text: string): Promise<void> {
   const dialog = document.createElement('dialog');
   dialog.ariaLabel = 'Testo condiviso';
-  dialog.style.cssText =
-    'border: 0; border-radius: 16px; font: 15px system-ui; padding: 8px 24px 24px';
+  dialog.style.cssText = 'border-radius: 16px; font: 15px system-ui; padding: 24px; width: 320px';
   dialog.onclose = () => dialog.remove();
 
   const paragraph = document.createElement('p');
@@ -29,6 +28,7 @@ export async function showSharedText(text: string): Promise<void> {
   paragraph.textContent = text;
 
   const closeButton = document.createElement('button');
+  closeButton.style.cssText = 'font-weight: bold; margin-top: 16px; padding: 12px; width: 100%';
   closeButton.textContent = 'Chiudi';
   closeButton.onclick = () => dialog.close();
 
