@@ -1,12 +1,13 @@
 import createClient, { type Client } from 'openapi-fetch';
 
 import type { paths } from '@/api/schema.generated';
+import type { ErrorResponse } from '@/api/types';
 
 export type ApiClient = Client<paths>;
 
 type ApiResult<Data> =
-  | { data: Data; error?: never; response: Response }
-  | { data?: never; error: object; response: Response };
+  | { data: Data; error?: undefined; response: Response }
+  | { data?: undefined; error: ErrorResponse; response: Response };
 
 export function createApiClient(baseUrl: string, token?: string): ApiClient {
   return createClient<paths>({ baseUrl, headers: { Authorization: token && `Bearer ${token}` } });

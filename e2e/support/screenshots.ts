@@ -13,7 +13,7 @@ const BUSY_SELECTOR = '[aria-busy="true"]:visible';
 type RequestState = 'loading' | 'error' | 'no-access' | 'offline-empty';
 
 function failRequest(route: Route, status: number, code: ErrorResponse['code']): Promise<void> {
-  const json: ErrorResponse = { code, detail: 'Injected for a screenshot' };
+  const json: ErrorResponse = { code, detail: 'Injected for a screenshot', field: null };
   return route.fulfill({ status, json });
 }
 
