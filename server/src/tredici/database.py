@@ -14,7 +14,6 @@ from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
 from tredici.errors import DomainError, ErrorCode, UnavailableError
 
 CONNECT_TIMEOUT_SECONDS = 5
-POOL_TIMEOUT_SECONDS = 10
 
 PrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 ItalianText = Annotated[str, mapped_column(Text(collation="it-x-icu"))]
@@ -61,7 +60,6 @@ def create_engine(database_url: str, pool_size: int) -> AsyncEngine:
         async_creator=partial(open_connection, database_url),
         pool_size=pool_size,
         max_overflow=0,
-        pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
     )
 
