@@ -19,11 +19,18 @@ def validate_bcrypt_input(password: str) -> str:
     return password
 
 
+def reject_encoded_word(email: str) -> str:
+    """A mail header decodes RFC 2047 encoded words, so the code would go to another address."""
+    if "=?" in email:
+        raise ValueError('must not contain "=?"')
+    return email
+
+
 def remove_non_digits(code: str) -> str:
     return re.sub(r"[^0-9]", "", code)
 
 
-Email = Annotated[EmailStr, AfterValidator(str.lower)]
+Email = Annotated[EmailStr, AfterValidator(str.lower), AfterValidator(reject_encoded_word)]
 Password = Annotated[str, Field(min_length=1), AfterValidator(validate_bcrypt_input)]
 NewPassword = Annotated[
     str, Field(min_length=MIN_PASSWORD_LENGTH), AfterValidator(validate_bcrypt_input)
