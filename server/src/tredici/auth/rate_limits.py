@@ -5,7 +5,7 @@ from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from datetime import timedelta
 
-from sqlalchemy import case, update
+from sqlalchemy import case, delete, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -58,6 +58,10 @@ class RateLimiter:
         await self._count_attempt(CODE_COOLDOWN, f"{purpose}:{email}")
         await self._count_attempt(DAILY_CODES, email)
         await self.db.commit()
+
+    async def clear_attempts(self, limit: RateLimit, subject: str) -> None:
+        key = self._build_key(limit, subject)
+        await self.db.execute(delete(AttemptCounter).where(AttemptCounter.key == key))
 
     def _get_ip_limit(self, limit: RateLimit) -> RateLimit:
         return RateLimit(f"{limit.name} per IP address", self.runtime.settings.ip_attempt_limit)

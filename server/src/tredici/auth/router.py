@@ -55,5 +55,8 @@ async def request_password_reset(
 
 
 @router.post("/reset-password", status_code=204)
-async def reset_password(body: PasswordResetInput, db: Database, runtime: AppRuntime) -> None:
+async def reset_password(
+    body: PasswordResetInput, db: Database, runtime: AppRuntime, limiter: Limiter
+) -> None:
     await service.reset_password(db, runtime, body)
+    await limiter.clear_attempts(FAILED_PASSWORDS, body.email)
