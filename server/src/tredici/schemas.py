@@ -11,6 +11,7 @@ from pydantic.alias_generators import to_camel
 
 SUPPORTED_YEARS = range(1970, 2200)
 CONTROL_AND_SURROGATE_CATEGORIES = {"Cc", "Cs"}
+FORMAT_AND_SPACE_CATEGORIES = {"Cf", "Zs"}
 
 
 class Schema(BaseModel):
@@ -25,8 +26,11 @@ class Schema(BaseModel):
 
 def normalize_name(name: str) -> str:
     """Trim `name`, collapse its spaces and compose its accents. Reject control characters."""
-    if any(unicodedata.category(char) in CONTROL_AND_SURROGATE_CATEGORIES for char in name.strip()):
+    categories = {unicodedata.category(char) for char in name.strip()}
+    if categories & CONTROL_AND_SURROGATE_CATEGORIES:
         raise ValueError("must not contain control characters")
+    if categories <= FORMAT_AND_SPACE_CATEGORIES:
+        raise ValueError("must contain a visible character")
     return unicodedata.normalize("NFC", " ".join(name.split()))
 
 
