@@ -8,6 +8,8 @@ from tredici.clock import ROME_TIME_ZONE
 DEFAULT_WEEKDAY_AND_TIME = (int(calendar.SATURDAY), time(15))
 SAMPLE_SIZE = 5
 MIN_LEAD = timedelta(hours=1)
+# A matchday that starts on Friday is still being played on Saturday.
+MIN_MATCHDAY_INTERVAL = timedelta(days=2)
 
 
 def suggest_deadline(deadlines: Sequence[datetime], now: datetime) -> datetime:
@@ -20,7 +22,8 @@ def suggest_deadline(deadlines: Sequence[datetime], now: datetime) -> datetime:
     samples = [(deadline.weekday(), deadline.time()) for deadline in local_deadlines]
     weekday, local_time = mode(samples or [DEFAULT_WEEKDAY_AND_TIME])
 
-    earliest = (max([now, *deadlines]) + MIN_LEAD).astimezone(ROME_TIME_ZONE)
+    lower_bounds = [now + MIN_LEAD, *(deadline + MIN_MATCHDAY_INTERVAL for deadline in deadlines)]
+    earliest = max(lower_bounds).astimezone(ROME_TIME_ZONE)
     date = earliest.date() + timedelta(days=(weekday - earliest.weekday()) % 7)
     suggestion = datetime.combine(date, local_time, ROME_TIME_ZONE)
     if suggestion < earliest:
