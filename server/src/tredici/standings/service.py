@@ -5,9 +5,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from tredici.cache import RevisionCache
+from tredici.categories.models import Category
 from tredici.categories.schemas import CategoryView
 from tredici.coupons.models import COUPON_ORDER, Coupon
-from tredici.leagues.context import LeagueContext
+from tredici.errors import ErrorCode, NotFoundError
+from tredici.leagues.context import LeagueContext, belongs_to_league
 from tredici.standings.position import find_position
 from tredici.standings.queries import (
     is_scored_in_season,
@@ -22,6 +24,8 @@ TABLE_CACHE = RevisionCache[StandingsTable](max_entries=256)
 async def get_standings(
     context: LeagueContext, season_id: UUID, category_id: UUID | None
 ) -> StandingsView:
+    if category_id and not await belongs_to_league(context, Category, category_id):
+        raise NotFoundError(ErrorCode.NOT_FOUND, f"No category {category_id} in this league")
     table = await get_table(context.db, context.revision, season_id, category_id)
     return StandingsView(**dict(table), position=find_position(table, context.player_id))
 
