@@ -1,10 +1,9 @@
 from fastapi import APIRouter
 
 from tredici.access import Access
-from tredici.auth.dependencies import CurrentUser, Limiter
-from tredici.auth.rate_limits import FAILED_INVITE_CODES
+from tredici.auth.dependencies import CurrentUser
 from tredici.leagues import service
-from tredici.leagues.schemas import JoinInput, LeagueInput, LeagueView, ManagedLeagueView
+from tredici.leagues.schemas import LeagueInput, ManagedLeagueView
 from tredici.runtime import AppRuntime, Database
 from tredici.schemas import IdPath
 
@@ -17,15 +16,6 @@ async def create_league(
 ) -> ManagedLeagueView:
     league = await service.create_league(db, user.id, body.name, runtime.clock.now())
     return ManagedLeagueView.model_validate(league)
-
-
-@router.post("/join")
-async def join_league(
-    body: JoinInput, user: CurrentUser, db: Database, runtime: AppRuntime, limiter: Limiter
-) -> LeagueView:
-    async with limiter.limit_failures(FAILED_INVITE_CODES, str(user.id)):
-        league = await service.join_league(db, user.id, body.code, runtime.clock.now())
-    return LeagueView.model_validate(league)
 
 
 @router.patch("/{id}")

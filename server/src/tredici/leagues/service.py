@@ -2,14 +2,12 @@ import secrets
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tredici.database import count_rows
-from tredici.errors import ErrorCode, ForbiddenError, NotFoundError
-from tredici.leagues.changes import lock_league, publish_change
+from tredici.leagues.changes import publish_change
 from tredici.leagues.context import LeagueContext
-from tredici.leagues.limits import check_league_limit, check_member_limit
+from tredici.leagues.limits import check_league_limit
 from tredici.leagues.models import League, Player, Role, Season
 from tredici.leagues.season_names import build_season_name
 from tredici.realtime.events import AccessEvent, Topic, emit_event
@@ -36,45 +34,6 @@ async def create_league(db: AsyncSession, user_id: UUID, name: str, now: datetim
     db.add(Player(league_id=league.id, user_id=user_id, role=Role.ORGANIZER, joined_at=now))
     await emit_event(db, AccessEvent(user_id=user_id))
     return league
-
-
-async def get_league_by_invite_code(db: AsyncSession, code: str) -> League:
-    league = await db.scalar(select(League).where(League.invite_code == code))
-    if league is None:
-        raise NotFoundError(ErrorCode.INVALID_INVITE_CODE, "No league has this invite code", "code")
-    return league
-
-
-async def join_league(db: AsyncSession, user_id: UUID, code: str, now: datetime) -> League:
-    league = await get_league_by_invite_code(db, code)
-    await lock_league(db, league.id)
-    # The league can be deleted, or its code replaced, while the lock is awaited.
-    await get_league_by_invite_code(db, code)
-    player = await db.scalar(
-        select(Player).where(Player.league_id == league.id, Player.user_id == user_id)
-    )
-    if player is None:
-        player = Player(league_id=league.id, user_id=user_id, role=Role.PLAYER, joined_at=now)
-    elif player.removed:
-        raise ForbiddenError(
-            ErrorCode.MEMBER_REMOVED, "Only an organizer can readmit a removed member", "code"
-        )
-    elif player.active:
-        return league
-    await activate_player(db, player, user_id)
-    await publish_change(db, league.id, Topic.MEMBERS)
-    return league
-
-
-async def activate_player(db: AsyncSession, player: Player, user_id: UUID) -> None:
-    """Make a new or inactive `player` an active member. The caller holds the league's lock."""
-    await check_member_limit(db, player.league_id)
-    await check_league_limit(db, user_id)
-    player.active = True
-    player.removed = False
-    player.deactivated_at = None
-    db.add(player)
-    await emit_event(db, AccessEvent(user_id=user_id))
 
 
 async def rename_league(context: LeagueContext, name: str) -> League:

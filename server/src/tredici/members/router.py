@@ -1,9 +1,13 @@
 from fastapi import APIRouter
 
 from tredici.access import Access
+from tredici.auth.dependencies import CurrentUser, Limiter
+from tredici.auth.rate_limits import FAILED_INVITE_CODES
 from tredici.leagues.models import Player
-from tredici.members import register, service
+from tredici.leagues.schemas import JoinInput, LeagueView
+from tredici.members import joining, register, service
 from tredici.members.schemas import MemberUpdate, MemberView
+from tredici.runtime import AppRuntime, Database
 from tredici.schemas import IdPath, LeagueIdQuery, PlayerIdPath
 
 router = APIRouter(tags=["members"])
@@ -18,6 +22,15 @@ async def list_members(league_id: LeagueIdQuery, access: Access) -> list[MemberV
 async def update_member(player_id: PlayerIdPath, body: MemberUpdate, access: Access) -> MemberView:
     context = await access.lock_as_organizer(player_id, Player)
     return await service.update_member(context, player_id, body)
+
+
+@router.post("/leagues/join")
+async def join_league(
+    body: JoinInput, user: CurrentUser, db: Database, runtime: AppRuntime, limiter: Limiter
+) -> LeagueView:
+    async with limiter.limit_failures(FAILED_INVITE_CODES, str(user.id)):
+        league = await joining.join_league(db, runtime.clock, user.id, body.code)
+    return LeagueView.model_validate(league)
 
 
 @router.post("/leagues/{id}/leave", status_code=204)

@@ -13,8 +13,8 @@ from tredici.database import count_rows
 from tredici.errors import ConflictError, ErrorCode, NotFoundError
 from tredici.leagues.changes import publish_change
 from tredici.leagues.context import LeagueContext
+from tredici.leagues.limits import check_league_limit, check_member_limit
 from tredici.leagues.models import Player, Role
-from tredici.leagues.service import activate_player
 from tredici.members.register import list_members
 from tredici.members.schemas import MemberUpdate, MemberView
 from tredici.realtime.events import AccessEvent, Topic, emit_event
@@ -55,6 +55,17 @@ async def leave_league(context: LeagueContext) -> None:
     await deactivate_player(context.db, player, context.now)
     record_event(context, AuditKind.MEMBER_LEFT)
     await finish_member_change(context, player)
+
+
+async def activate_player(db: AsyncSession, player: Player, user_id: UUID) -> None:
+    """Make a new or inactive `player` an active member. The caller holds the league's lock."""
+    await check_member_limit(db, player.league_id)
+    await check_league_limit(db, user_id)
+    player.active = True
+    player.removed = False
+    player.deactivated_at = None
+    db.add(player)
+    await emit_event(db, AccessEvent(user_id=user_id))
 
 
 async def deactivate_player(db: AsyncSession, player: Player, now: datetime) -> None:
