@@ -1,4 +1,3 @@
-import os
 from datetime import UTC, datetime
 
 import asyncpg
@@ -7,22 +6,20 @@ import pytest
 from tredici.database import Model, open_transaction
 from tredici_dev import databases
 from tredici_dev.app import create_dev_settings
-from tredici_dev.drivers import open_api_driver
+from tredici_dev.drivers import open_api_driver, parse_response
 from tredici_dev.league_driver import create_league
 
 
 @pytest.fixture(scope="session")
 async def database_url():
-    """A migrated database of this test run, beside the one that DATABASE_URL names."""
-    base_url = databases.get_database_url()
-    name = f"{databases.get_database_name(base_url)}_pytest_{os.getpid()}"
-    url = databases.replace_database_name(base_url, name)
     try:
-        await databases.prepare_database(url)
+        async with databases.create_temporary_database("pytest") as url:
+            await databases.execute_maintenance_statement(
+                url, "ALTER DATABASE %I SET synchronous_commit = off"
+            )
+            yield url
     except (OSError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:
         pytest.exit(databases.describe_connection_error(error), returncode=1)
-    yield url
-    await databases.drop_database(url)
 
 
 @pytest.fixture(scope="session")
@@ -32,12 +29,18 @@ async def session_api(database_url):
 
 
 @pytest.fixture
-async def api(session_api):
-    """The application on empty tables, with an empty outbox and the clock at the real time."""
+def start_time():
+    """Parametrize `start_time` to run a test on a given date."""
+    return datetime.now(UTC)
+
+
+@pytest.fixture
+async def api(session_api, start_time):
+    """The application on empty tables, with an empty outbox and the clock at `start_time`."""
     async with open_transaction(session_api.runtime.engine) as db:
         for table in reversed(Model.metadata.sorted_tables):
             await db.execute(table.delete())
-    session_api.clock.set_time(datetime.now(UTC))
+    session_api.clock.set_time(start_time)
     session_api.mailer.outbox.clear()
     session_api.mailer.is_available = True
     return session_api
@@ -61,3 +64,19 @@ async def player(league):
 @pytest.fixture
 async def other_league(api):
     return await create_league(api, await api.create_user("Ettore"), "Altra lega")
+
+
+@pytest.fixture
+async def open_coupon(league, player):
+    """Three matches, published to `organizer` and `player`, with no column yet."""
+    return await league.publish_coupon()
+
+
+@pytest.fixture
+async def closed_coupon(league, organizer, player):
+    """Three matches past the deadline. `organizer` picked 1X2 and `player` picked 122."""
+    coupon = await league.publish_coupon()
+    parse_response(await organizer.submit_column(coupon, "1X2"))
+    parse_response(await player.submit_column(coupon, "122"))
+    league.pass_deadline(coupon)
+    return coupon

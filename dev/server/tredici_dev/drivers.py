@@ -9,6 +9,10 @@ from uuid import uuid4
 
 from httpx import ASGITransport, AsyncClient, Response
 
+from tredici.auth.hashing import hash_password
+from tredici.auth.models import User
+from tredici.auth.sessions import create_session
+from tredici.database import open_transaction
 from tredici.runtime import Runtime
 from tredici.settings import Settings
 from tredici_dev.app import create_dev_app
@@ -86,8 +90,21 @@ class ApiDriver:
         code: str = re.findall(r"\b\d{6}\b", self.mailer.list_messages(email)[-1].text)[0]
         return code
 
-    async def create_user(self, display_name: str, email: str | None = None) -> UserDriver:
-        email = email or f"{uuid4().hex}@example.com"
+    async def create_user(self, display_name: str) -> UserDriver:
+        """Insert a signed-in user: one transaction instead of the three requests of a sign-up."""
+        user = User(
+            email=f"{uuid4().hex}@example.com",
+            password_hash=await hash_password(self.runtime.settings, PASSWORD),
+            display_name=display_name,
+            created_at=self.clock.now(),
+        )
+        async with open_transaction(self.runtime.engine) as db:
+            db.add(user)
+            await db.flush()
+            token = await create_session(db, self.runtime, user.id)
+        return UserDriver(self.client, user.email, display_name, token)
+
+    async def sign_up_user(self, display_name: str, email: str) -> UserDriver:
         signup = {"email": email, "password": PASSWORD, "displayName": display_name}
         parse_response(await self.post("/auth/signup", **signup))
         code = self.get_mailed_code(email)

@@ -36,7 +36,7 @@ async def seed_empty_database(settings: Settings) -> None:
         print("Seeding the sample leagues...", flush=True)
         api.clock.set_time(get_deadline(weeks=PAST_SEASON_START_WEEK))
         users = [
-            await api.create_user(name, f"{name.split()[0].lower()}@example.com")
+            await api.sign_up_user(name, f"{name.split()[0].lower()}@example.com")
             for name in PLAYER_NAMES
         ]
         simulation = await start_simulation(api, "Bar dello Sport", users)
