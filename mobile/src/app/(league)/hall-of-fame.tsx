@@ -1,0 +1,1 @@
+export { HallOfFameScreen as default } from '@/features/seasons/HallOfFameScreen';

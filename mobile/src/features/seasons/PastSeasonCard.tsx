@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Schemas } from '@/api';
+import { Icon, ListCard, ListRow, Text } from '@/components';
+import { formatPlayerName } from '@/features/players/labels';
+import { Podium } from '@/features/standings/Podium';
+import { useColors } from '@/theme';
+import { formatDate } from '@/utils/dates';
+import { joinLabels } from '@/utils/joinLabels';
+
+export function PastSeasonCard({ season }: { season: Schemas['PastSeason'] }): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { startedAt, endedAt } = season;
+  return (
+    <ListCard>
+      <View>
+        <View className="px-4 pt-4">
+          <Text variant="overline">{t('seasons.title')}</Text>
+          <Text role="heading" variant="title">
+            {season.name}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {joinLabels([formatDate(startedAt), endedAt && formatDate(endedAt)], ' – ')}
+          </Text>
+        </View>
+        <Podium rows={season.podium} />
+      </View>
+      {season.cupWinners.map(({ cupId, cupName, champion }) => (
+        <ListRow
+          key={cupId}
+          leading={<Icon name="trophy" size={22} color={colors.gold} />}
+          title={formatPlayerName(champion)}
+          subtitle={cupName}
+          onPress={() => router.push(`/cup/${cupId}`)}
+        />
+      ))}
+      <ListRow
+        icon="podium-outline"
+        title={t('seasons.hallOfFame.openSeason')}
+        onPress={() => router.push(`/seasons/${season.id}`)}
+      />
+    </ListCard>
+  );
+}
