@@ -50,8 +50,9 @@ async def test_invalid_rules_return_422(organizer, body, change):
     assert (response.status_code, response.json()["code"]) == (422, "invalid_cup_rules")
 
 
-async def test_category_of_another_league_returns_422(organizer, body, other_league):
-    response = await organizer.post("/cups", **body | {"categoryId": other_league.category_id})
+@pytest.mark.parametrize("path", ["/cups", "/cups/preview"])
+async def test_category_of_another_league_returns_422(organizer, body, other_league, path):
+    response = await organizer.post(path, **body | {"categoryId": other_league.category_id})
 
     assert (response.status_code, response.json()["field"]) == (422, "categoryId")
 

@@ -57,11 +57,13 @@ async def delete_cup(context: LeagueContext, cup_id: UUID) -> None:
 async def validate_settings(context: LeagueContext, settings: CupSettings) -> None:
     if violation := find_rule_violation(settings.rules):
         raise InvalidInputError(ErrorCode.INVALID_CUP_RULES, f"Invalid cup rules: {violation}")
-    if not await belongs_to_league(context, Category, settings.category_id):
+    await check_category(context, settings.category_id)
+
+
+async def check_category(context: LeagueContext, category_id: UUID) -> None:
+    if not await belongs_to_league(context, Category, category_id):
         raise InvalidInputError(
-            ErrorCode.INVALID_REFERENCE,
-            f"No category {settings.category_id} in this league",
-            "categoryId",
+            ErrorCode.INVALID_REFERENCE, f"No category {category_id} in this league", "categoryId"
         )
 
 

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from tredici.categories.service import list_categories
 from tredici.coupons.models import MAX_MATCHDAY
+from tredici.cups.editing import check_category
 from tredici.cups.inputs import load_published_coupons
 from tredici.cups.models import Cup
 from tredici.cups.presets import select_default_preset, select_presets
@@ -67,6 +68,7 @@ def suggest_matchday(coupons: Sequence[PublishedCoupon], category_id: UUID) -> i
 
 
 async def preview_cup(context: LeagueContext, settings: CupSettings) -> CupPreview:
+    await check_category(context, settings.category_id)
     if violation := find_rule_violation(settings.rules):
         return CupPreview(
             violation=violation, format=None, missing_member_count=0, starts_immediately=False
