@@ -5,6 +5,7 @@ import { useApi, useIsOnline } from '@/api';
 import { useIsInForeground } from '@/api/connectivity';
 import { buildArchiveQueryOptions } from '@/features/archive/queries';
 import { buildPlayerDashboardQueryOptions } from '@/features/coupons/queries';
+import { buildCupsQueryOptions } from '@/features/cups/queries';
 import { buildAccountQueryOptions } from '@/features/profile/queries';
 import { buildStandingsQueryOptions } from '@/features/standings/queries';
 
@@ -20,6 +21,7 @@ export function useTabPrefetch(leagueId: string): void {
     void queryClient.prefetchQuery(buildPlayerDashboardQueryOptions(api, leagueId));
     void queryClient.prefetchQuery(buildAccountQueryOptions(api));
     void queryClient.prefetchQuery(buildStandingsQueryOptions(api, leagueId));
+    void queryClient.prefetchQuery(buildCupsQueryOptions(api, leagueId));
     void queryClient.prefetchQuery(buildArchiveQueryOptions(api, leagueId));
   }, [api, queryClient, leagueId, isOnline, isInForeground]);
 }

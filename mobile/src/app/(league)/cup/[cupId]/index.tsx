@@ -1,0 +1,1 @@
+export { CupScreen as default } from '@/features/cups/detail/CupScreen';

@@ -1,0 +1,1 @@
+export { TieScreen as default } from '@/features/cups/tie/TieScreen';

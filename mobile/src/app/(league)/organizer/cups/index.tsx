@@ -1,0 +1,1 @@
+export { ManageCupsScreen as default } from '@/features/cups/organizer/ManageCupsScreen';

@@ -1,0 +1,1 @@
+export { CupFormScreen as default } from '@/features/cups/organizer/CupFormScreen';

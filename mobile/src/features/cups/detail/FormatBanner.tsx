@@ -1,0 +1,23 @@
+import { joinLabels } from '@/utils/joinLabels';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BannerCard, Text } from '@/components';
+
+import { formatCupOutline, formatCupStage } from '../labels';
+import type { Cup } from '../types';
+
+export function FormatBanner({ cup }: { cup: Cup }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <BannerCard>
+      <Text variant="overline">
+        {joinLabels([t(`cups.status.${cup.status}`), cup.category.name])}
+      </Text>
+      <Text variant="title">{formatCupStage(cup)}</Text>
+      <Text variant="caption" tone="muted">
+        {formatCupOutline(cup)}
+      </Text>
+    </BannerCard>
+  );
+}

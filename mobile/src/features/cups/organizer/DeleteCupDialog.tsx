@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '@/api';
+import { ConfirmDialog, showToast } from '@/components';
+
+import { useDeleteCupMutation } from '../queries';
+import type { CupSummary } from '../types';
+
+interface DeleteCupDialogProps {
+  cup: CupSummary;
+  onClose: () => void;
+}
+
+export function DeleteCupDialog({ cup, onClose }: DeleteCupDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const deletion = useDeleteCupMutation();
+
+  function handleSuccess(): void {
+    showToast(t('cups.manage.deleted'), 'success');
+    onClose();
+  }
+
+  return (
+    <ConfirmDialog
+      visible
+      destructive
+      title={t('cups.manage.deleteTitle', { name: cup.name })}
+      message={t('cups.manage.deleteMessage')}
+      confirmLabel={t('common.actions.delete')}
+      loading={deletion.isPending}
+      error={deletion.error ? getErrorMessage(deletion.error) : undefined}
+      onConfirm={() => deletion.mutate(cup.id, { onSuccess: handleSuccess })}
+      onCancel={onClose}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { formatMatch } from '@/features/coupons/labels';
+import { View } from 'react-native';
+
+import type { Column, Match } from '@/api';
+import { PickTile, Text } from '@/components';
+import { i18n } from '@/i18n';
+
+function formatResult({ result, postponed }: Match): string {
+  if (result === null) return i18n.t('cups.tie.pending');
+  if (result === 'void') return i18n.t(postponed ? 'common.postponed' : 'common.void');
+  return i18n.t('cups.tie.result', { result });
+}
+
+interface TieMatchRowProps {
+  match: Match;
+  columnA: Column | null;
+  columnB: Column | null;
+}
+
+export function TieMatchRow({ match, columnA, columnB }: TieMatchRowProps): ReactElement {
+  const [pickA, pickB] = [columnA, columnB].map((column) =>
+    column?.picks.find(({ matchId }) => matchId === match.id),
+  );
+  return (
+    <View className="flex-row items-center gap-2 px-4 py-2">
+      <PickTile pick={pickA} className="w-11" />
+      <View className="flex-1">
+        <Text variant="bodyStrong" className="text-center">
+          {formatMatch(match)}
+        </Text>
+        <Text variant="footnote" tone="muted" className="text-center">
+          {formatResult(match)}
+        </Text>
+      </View>
+      <PickTile pick={pickB} className="w-11" />
+    </View>
+  );
+}
