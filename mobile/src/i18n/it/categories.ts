@@ -1,1 +1,20 @@
-export const categories = {} as const;
+export const categories = {
+  title: 'Categorie',
+  defaultName: 'Serie A',
+  create: 'Nuova categoria',
+  rename: 'Rinomina la categoria',
+  name: 'Nome della categoria',
+  namePlaceholder: 'Es. Serie B, Amatori',
+  emptyTitle: 'Ancora nessuna categoria',
+  description:
+    'Una categoria raggruppa le schedine di un campionato e ha la sua numerazione delle giornate.',
+  couponCount_zero: 'Nessuna schedina',
+  couponCount_one: '{{count}} schedina',
+  couponCount_other: '{{count}} schedine',
+  delete: 'Elimina la categoria',
+  inUse_one: 'Non si può eliminare: contiene {{count}} schedina.',
+  inUse_other: 'Non si può eliminare: contiene {{count}} schedine.',
+  deleteTitle: 'Eliminare «{{name}}»?',
+  deleteMessage: 'Non potrai più sceglierla per le nuove schedine.',
+  deleted: 'Categoria eliminata',
+} as const;

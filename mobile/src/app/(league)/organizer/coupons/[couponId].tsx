@@ -1,0 +1,1 @@
+export { EditCouponScreen as default } from '@/features/coupon-editor/EditCouponScreen';

@@ -1,0 +1,1 @@
+export { NewCouponScreen as default } from '@/features/coupon-editor/NewCouponScreen';

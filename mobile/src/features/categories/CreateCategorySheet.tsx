@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CategoryNameSheet } from './CategoryNameSheet';
+import { type Category, useCreateCategoryMutation } from './queries';
+
+interface CreateCategorySheetProps {
+  visible: boolean;
+  onCreated?: (category: Category) => void;
+  onClose: () => void;
+}
+
+export function CreateCategorySheet({
+  onCreated,
+  ...sheetProps
+}: CreateCategorySheetProps): ReactElement {
+  const { t } = useTranslation();
+  const creation = useCreateCategoryMutation();
+  return (
+    <CategoryNameSheet
+      {...sheetProps}
+      title={t('categories.create')}
+      submitLabel={t('common.actions.create')}
+      onSubmit={(name) => creation.mutateAsync(name).then(onCreated)}
+    />
+  );
+}

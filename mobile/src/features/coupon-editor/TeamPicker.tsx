@@ -1,0 +1,103 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getErrorMessage, type Team } from '@/api';
+import {
+  Button,
+  ListRow,
+  Notice,
+  SearchField,
+  TeamShield,
+  VirtualizedListCard,
+} from '@/components';
+import { useCreateTeamMutation } from '@/features/teams/queries';
+import { MAX_NAME_LENGTH } from '@/utils/nameSchema';
+import { matchesSearch } from '@/utils/text';
+
+import { countTeamMatches, isSameTeam } from './matches';
+import type { FixtureTeam, Fixture } from './types';
+
+interface TeamPickerProps {
+  teams: Team[];
+  couponMatches: Fixture[];
+  opponent?: FixtureTeam;
+  onSelect: (team: Team) => void;
+}
+
+/** Lists the teams that are not on the coupon first, and creates a team from the search text. */
+export function TeamPicker({
+  teams,
+  couponMatches,
+  opponent,
+  onSelect,
+}: TeamPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const creation = useCreateTeamMutation();
+  const name = query.trim();
+  const isOnCoupon = (team: Team): boolean => countTeamMatches(couponMatches, team) > 0;
+  const results = teams
+    .filter((team) => matchesSearch(team.name, query))
+    .sort((first, second) => Number(isOnCoupon(first)) - Number(isOnCoupon(second)));
+  const canCreate =
+    name !== '' && ![...teams, opponent].some((team) => team && isSameTeam(team, { name }));
+
+  function changeQuery(text: string): void {
+    setQuery(text);
+    creation.reset();
+  }
+
+  function selectTeam(team: Team): void {
+    setQuery('');
+    onSelect(team);
+  }
+
+  function renderTeam(team: Team): ReactElement {
+    const isOpponent = opponent !== undefined && isSameTeam(team, opponent);
+    return (
+      <ListRow
+        title={team.name}
+        subtitle={isOpponent ? t('editor.teamPicker.isOpponent') : undefined}
+        value={!isOpponent && isOnCoupon(team) ? t('editor.matches.alreadyAdded') : undefined}
+        leading={<TeamShield {...team} size={24} />}
+        chevron={false}
+        disabled={isOpponent}
+        onPress={() => selectTeam(team)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <SearchField
+        label={t('editor.teamPicker.search')}
+        autoCapitalize="words"
+        autoFocus={teams.length === 0}
+        maxLength={MAX_NAME_LENGTH}
+        value={query}
+        onChangeText={changeQuery}
+      />
+      {creation.error && <Notice tone="danger" message={getErrorMessage(creation.error)} />}
+      {teams.length < 2 && name === '' && <Notice message={t('editor.teamPicker.empty')} />}
+      <View className="-mx-4 -mt-2 flex-1">
+        <VirtualizedListCard
+          data={results}
+          keyExtractor={(team) => team.id}
+          renderRow={renderTeam}
+          footer={
+            canCreate && (
+              <Button
+                variant="secondary"
+                icon="add"
+                label={t('editor.teamPicker.create', { name })}
+                loading={creation.isPending}
+                onPress={() => creation.mutate(name, { onSuccess: selectTeam })}
+              />
+            )
+          }
+        />
+      </View>
+    </>
+  );
+}
