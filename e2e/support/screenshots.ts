@@ -2,6 +2,8 @@ import path from 'node:path';
 import { expect, type Page, type Route } from '@playwright/test';
 
 import type { ErrorResponse } from '@/api/types';
+import { parseHexColor } from '@/theme/color';
+import { type ColorScheme, themeColors } from '@/theme/tokens';
 
 import { BUILD_DIRECTORY } from '../../dev/scripts/environment';
 import { restartWithoutCache } from './session';
@@ -12,9 +14,15 @@ const BUSY_SELECTOR = '[aria-busy="true"]:visible';
 
 type RequestState = 'loading' | 'error' | 'no-access' | 'offline-empty';
 
-function failRequest(route: Route, status: number, code: ErrorResponse['code']): Promise<void> {
+async function failRequest(
+  route: Route,
+  status: number,
+  code: ErrorResponse['code'],
+): Promise<void> {
   const json: ErrorResponse = { code, detail: 'Injected for a screenshot', field: null };
-  return route.fulfill({ status, json });
+  // The app takes a response without the server's X-Server-Time header for a captive portal's.
+  const headers = (await route.fetch()).headers();
+  await route.fulfill({ status, json, headers });
 }
 
 const REQUEST_HANDLERS: Record<RequestState, (route: Route) => unknown> = {
@@ -27,7 +35,7 @@ const REQUEST_HANDLERS: Record<RequestState, (route: Route) => unknown> = {
 
 async function waitForRender(page: Page): Promise<void> {
   await page.evaluate(async () => {
-    // The first frame delivers the media query or resize event, and the second shows React's update.
+    // The first frame delivers layout events, and the second shows React's update.
     await new Promise(requestAnimationFrame);
     await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 }));
     await document.fonts.ready;
@@ -40,9 +48,22 @@ async function waitUntilLoaded(page: Page): Promise<void> {
   await expect(page.locator(BUSY_SELECTOR)).toHaveCount(0);
 }
 
+/** Retries, because Chromium drops the change event if the app renders before it is delivered. */
+async function switchColorScheme(page: Page, colorScheme: ColorScheme): Promise<void> {
+  const expectedColor = `rgb(${parseHexColor(themeColors[colorScheme].background).join(', ')})`;
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme: colorScheme === 'dark' ? 'light' : 'dark' });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await page.emulateMedia({ colorScheme });
+    await expect(page.locator('body')).toHaveCSS('background-color', expectedColor, {
+      timeout: 1500,
+    });
+  }).toPass({ timeout: 15_000 });
+}
+
 async function captureBothSchemes(page: Page, name: string): Promise<void> {
   for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
+    await switchColorScheme(page, colorScheme);
     await waitForRender(page);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}-${colorScheme}.png`) });
   }
@@ -82,15 +103,20 @@ async function captureRequestState(
   state: RequestState,
 ): Promise<void> {
   const apiUrl = await page.evaluate(() => window.testApiUrl);
-  const matchesUrl = (url: URL): boolean => url.href.startsWith(`${apiUrl}${apiPath}`);
+  // While offline the app probes /health, and an answer would make it load again.
+  const matchesUrl = (url: URL): boolean =>
+    [apiPath, '/health'].some((prefix) => url.href.startsWith(`${apiUrl}${prefix}`));
   await page.route(matchesUrl, REQUEST_HANDLERS[state]);
   const interceptedRequest = page.waitForRequest((request) => matchesUrl(new URL(request.url())));
   await Promise.all([interceptedRequest, restartWithoutCache(page)]);
-  await waitForRender(page);
-  if (state === 'loading') await expect(page.locator(BUSY_SELECTOR)).not.toHaveCount(0);
-  else await waitUntilLoaded(page);
+  if (state === 'loading') {
+    await expect(page.locator(BUSY_SELECTOR)).not.toHaveCount(0);
+  } else {
+    await page.waitForLoadState('networkidle');
+    await waitUntilLoaded(page);
+  }
   await captureBothSchemes(page, `${name}-${state}`);
-  await page.unroute(matchesUrl);
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 }
 
 /**
