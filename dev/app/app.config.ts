@@ -8,6 +8,7 @@ const config: ExpoConfig = {
   slug: expo.slug,
   version: expo.version,
   scheme: expo.scheme,
+  updates: expo.updates,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   platforms: ['ios', 'android', 'web'],
