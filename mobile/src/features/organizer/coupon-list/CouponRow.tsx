@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, type BadgeTone, ListRow } from '@/components';
 import { i18n } from '@/i18n';
 import { formatShortDate } from '@/utils/dates';
+import { joinLabels } from '@/utils/joinLabels';
 
 import { openCoupon } from '../navigation';
 import type { CouponSummary } from '../queries';
@@ -48,7 +49,7 @@ export function CouponRow({ coupon }: { coupon: CouponSummary }): ReactElement {
   return (
     <ListRow
       title={t('common.matchday', { matchday: coupon.matchday })}
-      subtitle={`${coupon.categoryName} · ${describeCoupon(coupon)}`}
+      subtitle={joinLabels([coupon.categoryName, describeCoupon(coupon)])}
       trailing={<StatusBadge coupon={coupon} />}
       onPress={() => openCoupon(coupon)}
     />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, BottomSheet, ListRow, VirtualizedListCard } from '@/components';
+import { joinLabels } from '@/utils/joinLabels';
 
 import type { CouponSummary } from '../queries';
 import { ReminderButton } from './ReminderButton';
@@ -23,7 +24,10 @@ export function MissingPlayersSheet({
     <BottomSheet
       fullHeight
       title={t('organizer.missing.title')}
-      subtitle={`${t('common.matchday', { matchday: coupon.matchday })} · ${t('common.players', { count: names.length })}`}
+      subtitle={joinLabels([
+        t('common.matchday', { matchday: coupon.matchday }),
+        t('common.players', { count: names.length }),
+      ])}
       footer={<ReminderButton variant="primary" coupon={coupon} names={names} />}
       {...sheetProps}
     >

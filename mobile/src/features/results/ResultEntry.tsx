@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type Coupon, getErrorMessage } from '@/api';
+import { ListCard, ScrollBody, showToast, Text, useDiscardGuard } from '@/components';
+import { goBack } from '@/utils/navigation';
+
+import { applyEdits, buildResultInputs } from './edits';
+import { FailedSavesFooter } from './FailedSavesFooter';
+import { ProgressFooter } from './ProgressFooter';
+import { useConfirmResultsMutation } from './queries';
+import { EntryBadge } from './ResultBadges';
+import { ResultRow } from './ResultRow';
+import { ResultsHeading } from './ResultsHeading';
+import type { ResultEditor } from './useResultEditor';
+
+interface ResultEntryProps {
+  coupon: Coupon;
+  editor: ResultEditor;
+}
+
+/** The results of a closed coupon: each tap is saved at once, and Conferma scores the coupon. */
+export function ResultEntry({ coupon, editor }: ResultEntryProps): ReactElement {
+  const { t } = useTranslation();
+  const confirmMutation = useConfirmResultsMutation(coupon.id);
+  const editedMatches = applyEdits(coupon.matches, editor.edits);
+  const failedMatches = editedMatches.filter(({ hasFailed }) => hasFailed);
+  const results = buildResultInputs(editedMatches);
+  const { discardDialog, allowLeaving } = useDiscardGuard(failedMatches.length > 0);
+
+  function retryFailedSaves(): void {
+    for (const { match, value } of failedMatches) editor.saveResult(match, value);
+  }
+
+  function confirmResults(): void {
+    confirmMutation.mutate(results, {
+      onSuccess: () => {
+        showToast(t('results.confirmed'));
+        allowLeaving();
+        goBack('/organizer');
+      },
+      onError: (error) => showToast(getErrorMessage(error), 'error'),
+    });
+  }
+
+  return (
+    <>
+      <ScrollBody>
+        <ResultsHeading coupon={coupon} />
+        <ListCard>
+          {editedMatches.map((editedMatch) => (
+            <ResultRow
+              key={editedMatch.match.id}
+              isClearable
+              editedMatch={editedMatch}
+              disabled={confirmMutation.isPending}
+              onChange={editor.saveResult}
+              badge={<EntryBadge editedMatch={editedMatch} />}
+            />
+          ))}
+        </ListCard>
+        <Text variant="footnote" tone="muted" className="text-center">
+          {t('results.clearHint')}
+        </Text>
+      </ScrollBody>
+      {failedMatches.length > 0 ? (
+        <FailedSavesFooter failureCount={failedMatches.length} onRetry={retryFailedSaves} />
+      ) : (
+        <ProgressFooter
+          resultCount={results.length}
+          matchCount={editedMatches.length}
+          isSaving={editor.edits.length > 0}
+          isConfirming={confirmMutation.isPending}
+          onConfirm={confirmResults}
+        />
+      )}
+      {discardDialog}
+    </>
+  );
+}
