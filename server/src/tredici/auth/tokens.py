@@ -24,6 +24,7 @@ def encode_token(settings: Settings, claims: TokenClaims) -> str:
 def decode_token(settings: Settings, token: str) -> TokenClaims:
     try:
         payload = jwt.decode(token, settings.secret_key.get_secret_value(), [ALGORITHM])
-    except JWTError as error:
+    # The header is parsed before the signature is checked, and can nest to any depth.
+    except (JWTError, RecursionError) as error:
         raise UnauthorizedError(ErrorCode.UNAUTHENTICATED, "Invalid bearer token") from error
     return TokenClaims(UUID(payload["sub"]), UUID(payload["sid"]))
