@@ -42,8 +42,8 @@ async def api(session_api, start_time):
             await db.execute(table.delete())
     session_api.clock.set_time(start_time)
     session_api.mailer.outbox.clear()
+    yield session_api
     session_api.mailer.is_available = True
-    return session_api
 
 
 @pytest.fixture
