@@ -32,7 +32,7 @@ function removeError(query: DehydratedQuery): DehydratedQuery {
 }
 
 /** Serializes the queries that fit in MAX_CACHE_LENGTH: essential ones, then the most recent. */
-export function serializeCache(client: PersistedClient): string {
+function serializeCache(client: PersistedClient): string {
   const queries: DehydratedQuery[] = [];
   const boundedClient = { ...client, clientState: { mutations: [], queries } };
   let length = JSON.stringify(boundedClient).length;

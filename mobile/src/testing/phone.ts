@@ -3,6 +3,8 @@ import { addEventListener, NetInfoStateType } from '@react-native-community/neti
 import { act, waitFor } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
+import { useSessionStore } from '@/store/session';
+
 import type { FakeApi } from '../../../dev/fake-api';
 
 /** Takes the phone off the network. */
@@ -40,18 +42,19 @@ export async function setAppState(status: AppStateStatus): Promise<void> {
   });
 }
 
-/** Waits until the persisted query cache, whose writes are throttled, contains `text`. */
+/**
+ * Waits until the signed-in user's persisted cache contains `text`. Writes are throttled, so the
+ * stored cache can still be that of the previous test.
+ */
 export async function waitForPersistedCache(text: string): Promise<void> {
-  await waitFor(async () => expect(await AsyncStorage.getItem('query-cache')).toContain(text));
+  await waitFor(async () => {
+    const storedCache = await AsyncStorage.getItem('query-cache');
+    expect(storedCache).toContain(useSessionStore.getState().session?.userId);
+    expect(storedCache).toContain(text);
+  });
 }
 
-const readRealTime = Date.now;
-
-afterEach(() => {
-  Date.now = readRealTime;
-});
-
-/** Moves the clocks of both the phone and the fake server. Timers are not affected. */
+/** Moves the phone's and the fake server's clocks for the rest of the file. No timer fires. */
 export function skipTime(seconds: number): void {
   const readPreviousTime = Date.now;
   Date.now = () => readPreviousTime() + seconds * 1000;

@@ -39,6 +39,8 @@ export async function renderApp(
   Object.assign(globalThis, {
     fetch: fakeApi.fetch,
     WebSocket: jest.fn((socketUrl: string) => fakeApi.live.openSocket(socketUrl)),
+    // The app runs on real timers, so the countdown and retries update it outside `act`.
+    IS_REACT_ACT_ENVIRONMENT: false,
   });
   onlineManager.setOnline(true);
   focusManager.setFocused(true);

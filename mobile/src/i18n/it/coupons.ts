@@ -65,7 +65,10 @@ export const coupons = {
     title: 'Ultima giornata',
     outOf: 'su {{matchCount}}',
   },
-  cupTie: 'Questa schedina vale anche per la tua sfida con {{opponent}}',
+  cupTie: {
+    withOpponent: 'Vale per la sfida con {{opponent}}',
+    withoutOpponent: 'Vale per la tua sfida di coppa',
+  },
   share: {
     action: 'Condividi la schedina',
     heading: '⚽ {{leagueName}}',

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Button, ListCard, Notice, Text } from '@/components';
 
 import { CouponBanner } from '../CouponBanner';
+import { CupTieList } from '../CupTieList';
 import { type ColumnProps, useLocalColumn } from '../localColumn';
 import { ClosedMatchRow } from './ClosedMatchRow';
 import { ProvisionalScore } from './ProvisionalScore';
@@ -13,13 +14,14 @@ import { ProvisionalScore } from './ProvisionalScore';
 /** Shows the column that the server holds, which is the one that counts. */
 export function ClosedCoupon({ playerCoupon, columnKey }: ColumnProps): ReactElement {
   const { t } = useTranslation();
-  const { coupon, column, splits } = playerCoupon;
+  const { coupon, column, splits, cupTies } = playerCoupon;
   const { isQueued, hasUnsentChanges } = useLocalColumn({ playerCoupon, columnKey });
   return (
     <>
       <CouponBanner coupon={coupon}>
         <ProvisionalScore playerCoupon={playerCoupon} />
       </CouponBanner>
+      <CupTieList cupTies={cupTies} />
       {isQueued && (
         <Notice
           tone="warning"

@@ -3,18 +3,20 @@ import type { ReactElement } from 'react';
 import { ListCard } from '@/components';
 
 import { CouponBanner } from '../CouponBanner';
+import { CupTieList } from '../CupTieList';
 import { type ColumnProps, useSubmittedSigns } from '../localColumn';
 import { Countdown } from './Countdown';
 import { OpenMatchRow } from './OpenMatchRow';
 
 export function OpenCoupon({ playerCoupon, columnKey }: ColumnProps): ReactElement {
-  const { coupon } = playerCoupon;
+  const { coupon, cupTies } = playerCoupon;
   const submittedSigns = useSubmittedSigns({ playerCoupon, columnKey });
   return (
     <>
       <CouponBanner coupon={coupon}>
         <Countdown deadline={coupon.deadline} />
       </CouponBanner>
+      <CupTieList cupTies={cupTies} />
       <ListCard>
         {coupon.matches.map((match) => (
           <OpenMatchRow

@@ -1,0 +1,92 @@
+import {
+  captureResizedScreen,
+  captureScreen,
+  captureStates,
+  createLeague,
+  expect,
+  openApp,
+  parseResponse,
+  test,
+} from '../support';
+
+const LONG_MATCHES: [string, string][] = [
+  ['Polisportiva Dilettantistica San Martino', 'Atletico Castelnuovo di Garfagnana 1922'],
+  ['Borussia Mönchengladbach', 'Sampdoria'],
+  ['Cremonese', 'Salernitana'],
+];
+
+test('open coupon', async ({ page, seededLeague }) => {
+  await openApp(page, seededLeague.organizer, seededLeague);
+  const selectors = page.getByRole('radiogroup', { name: '–' });
+  for (const [index, sign] of ['1', '2', '2', '1', 'X'].entries()) {
+    await selectors.nth(index).getByText(sign).click();
+  }
+
+  await captureStates(page, 'coupon-open', '/dashboards/player');
+});
+
+test('closed coupon', async ({ page, seededLeague }) => {
+  await openApp(page, seededLeague.organizer, seededLeague);
+  await page.getByRole('radio', { name: 'Giornata 18' }).click();
+  await expect(page.getByText('Tutte le colonne')).toBeVisible();
+
+  await captureScreen(page, 'coupon-closed');
+  await captureResizedScreen(page, 'coupon-closed-320');
+});
+
+test('column statuses', async ({ page, league, network }) => {
+  const player = await league.addPlayer('Giulia Riva');
+  const coupon = await league.publishCoupon();
+  await league.submitColumn(player, coupon, ['1', 'X', '2']);
+  await openApp(page, player, league);
+  await captureScreen(page, 'coupon-received');
+
+  await page.getByRole('radio', { name: 'Inter – Milan, 2' }).click();
+  await captureScreen(page, 'coupon-unsent');
+  await captureResizedScreen(page, 'coupon-unsent-320');
+
+  await network.goOffline();
+  await page.getByRole('button', { name: 'Invia colonna' }).click();
+  await captureScreen(page, 'coupon-queued');
+
+  await league.passDeadline(coupon);
+  await network.goOnline();
+  await expect(page.getByText('Tutte le colonne')).toBeVisible();
+  await captureScreen(page, 'coupon-refused');
+});
+
+test('long names and a postponed match', async ({ page, api }) => {
+  const organizer = await api.createUser();
+  const league = await createLeague(api, organizer, 'Amici del calcetto del giovedì sera 1998');
+  const coupon = await league.publishCoupon({ matchday: 138, matches: LONG_MATCHES });
+  const { picks } = await league.submitColumn(organizer, coupon, ['1', 'X', '2']);
+  await openApp(page, organizer, league);
+  await captureResizedScreen(page, 'coupon-long-names-320');
+
+  await league.passDeadline(coupon);
+  await parseResponse(
+    organizer.client.PATCH('/coupons/{id}/results', {
+      params: { path: { id: coupon.id } },
+      body: { matchId: picks[2]?.matchId ?? '', result: 'void', postponed: true },
+    }),
+  );
+  await expect(page.getByText('Rinviata')).toBeVisible();
+  await captureScreen(page, 'coupon-postponed');
+});
+
+test('no open coupon', async ({ page, league }) => {
+  await openApp(page, league.organizer, league);
+  await captureScreen(page, 'coupon-new-league');
+
+  const player = await league.addPlayer('Giulia Riva');
+  await league.playMatchday(
+    [[player, ['1', '2', '2', '1', 'X', '1', '1', '1', '2', 'X']]],
+    ['1', 'X', '2', '1', 'X', '1', '1', '2', '2', 'X'],
+    { matchday: 18, matches: Array.from({ length: 10 }, () => ['Inter', 'Milan']) },
+  );
+  await openApp(page, player, league);
+  await captureStates(page, 'coupon-none', '/dashboards/player', []);
+
+  await openApp(page, await league.addPlayer('Rita Costa'), league);
+  await captureScreen(page, 'coupon-late-joiner');
+});

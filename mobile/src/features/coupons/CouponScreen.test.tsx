@@ -1,0 +1,140 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import {
+  addColumn,
+  addCoupon,
+  addLeague,
+  addPlayer,
+  createLeagueFixture,
+  type LeagueFixture,
+  renderApp,
+  type RenderedApp,
+} from '@/testing';
+
+let fixture: LeagueFixture;
+
+beforeEach(() => {
+  fixture = createLeagueFixture();
+});
+
+function renderCouponTab(signedInAs = fixture.player): Promise<RenderedApp> {
+  return renderApp('/coupon', { fakeApi: fixture.fakeApi, signedInAs });
+}
+
+describe('with several coupons', () => {
+  beforeEach(() => {
+    addCoupon(fixture, { matchday: 18, status: 'closed' });
+    addCoupon(fixture, { matchday: 20, matches: [['Como', 'Parma']] });
+    addCoupon(fixture, { matchday: 19, deadline: fixture.fakeApi.state.getTimestamp(3600) });
+  });
+
+  it('starts on the open coupon with the nearest deadline', async () => {
+    await renderCouponTab();
+
+    expect(await screen.findByRole('heading', { name: 'Giornata 19' })).toBeOnTheScreen();
+  });
+
+  it('shows the coupon whose chip is pressed', async () => {
+    await renderCouponTab();
+
+    await userEvent.press(await screen.findByRole('radio', { name: 'Giornata 20' }));
+
+    expect(await screen.findByText('Como')).toBeOnTheScreen();
+  });
+
+  it('names the category on the chips when categories differ', async () => {
+    addCoupon(fixture, { matchday: 19, categoryName: 'Amatori' });
+    await renderCouponTab();
+
+    expect(await screen.findByRole('radio', { name: 'Amatori · Giornata 19' })).toBeOnTheScreen();
+  });
+});
+
+describe('with no open coupon', () => {
+  it('tells a player that the organizer publishes the next one', async () => {
+    await renderCouponTab();
+
+    expect(await screen.findByText('Nessuna schedina aperta')).toBeOnTheScreen();
+    expect(screen.getByText(/appena l’organizzatore la pubblica/)).toBeOnTheScreen();
+  });
+
+  it('says so above a coupon that awaits its results', async () => {
+    addCoupon(fixture, { matchday: 18, status: 'closed' });
+    await renderCouponTab();
+
+    expect(await screen.findByText('Nessuna schedina aperta')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Giornata 18' })).toBeOnTheScreen();
+  });
+
+  it('shows the latest scored coupon with its tints', async () => {
+    const coupon = addCoupon(fixture, { matchday: 18, status: 'scored', results: ['1', 'X', '2'] });
+    addColumn(fixture, coupon, fixture.player, ['1', '2', '2']);
+    await renderCouponTab();
+
+    expect(await screen.findByText('Serie A · Giornata 18')).toBeOnTheScreen();
+    expect(screen.getByRole('img', { name: '1, indovinato' })).toBeOnTheScreen();
+    expect(screen.getByRole('img', { name: '2, sbagliato' })).toBeOnTheScreen();
+  });
+
+  it('tells a late joiner that they start from the next coupon', async () => {
+    addCoupon(fixture);
+    await renderCouponTab(
+      addPlayer(fixture, 'Rita Costa', { joinedAt: fixture.fakeApi.state.getTimestamp() }),
+    );
+
+    expect(await screen.findByText(/giochi dalla prossima/)).toBeOnTheScreen();
+  });
+
+  it('leads the organizer of a new league to invite friends', async () => {
+    const league = addLeague(fixture.fakeApi, 'Ufficio');
+    await renderCouponTab(addPlayer({ ...fixture, league }, 'Rita Costa', { role: 'organizer' }));
+
+    expect(await screen.findByRole('button', { name: 'Invita gli amici' })).toBeOnTheScreen();
+  });
+
+  it('leads the organizer of a league with players to prepare a coupon', async () => {
+    await renderCouponTab(fixture.organizer);
+
+    expect(await screen.findByRole('button', { name: 'Prepara la schedina' })).toBeOnTheScreen();
+  });
+});
+
+it('shares the open coupon as text, without the picks', async () => {
+  const coupon = addCoupon(fixture, { matchday: 19, deadline: '2100-01-16T14:00:00Z' });
+  addColumn(fixture, coupon, fixture.player, ['1', 'X', '2']);
+  const { device } = await renderCouponTab();
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Condividi la schedina' }));
+
+  expect(device.shareText.mock.lastCall?.[0].split('\n')).toEqual([
+    '⚽ Bar dello Sport',
+    'Serie A · Giornata 19',
+    '',
+    '1. Inter – Milan',
+    '2. Napoli – Juventus',
+    '3. Roma – Lazio',
+    '',
+    'Chiusura: sabato 16 gennaio, 15:00',
+    'Invia la tua colonna su Tredici.',
+  ]);
+});
+
+it('says that the coupon is also a cup tie', async () => {
+  const cupTie = {
+    cupId: 'cup',
+    cupName: 'Coppa d’inverno',
+    tieNo: 1,
+    decided: false,
+    round: { round: 5, kind: 'final', coupon: null },
+    opponent: { playerId: fixture.organizer.playerId, displayName: 'Giulia Riva' },
+  } as const;
+  fixture.fakeApi.stub('GET /dashboards/player', {
+    coupons: [{ coupon: addCoupon(fixture), column: null, splits: [], cupTies: [cupTie] }],
+    latestClosed: null,
+    startsFromNextCoupon: false,
+  });
+  await renderCouponTab();
+
+  expect(await screen.findByText('Vale per la sfida con Giulia Riva')).toBeOnTheScreen();
+  expect(screen.getByText('Coppa d’inverno · Finale')).toBeOnTheScreen();
+});

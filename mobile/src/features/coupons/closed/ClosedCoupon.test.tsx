@@ -1,0 +1,108 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  addColumn,
+  addCoupon,
+  createLeagueFixture,
+  goOffline,
+  type LeagueFixture,
+  pickSigns,
+  renderApp,
+  type RenderedApp,
+  skipTime,
+} from '@/testing';
+
+const SECONDS_IN_DAY = 86_400;
+
+let fixture: LeagueFixture;
+
+beforeEach(() => {
+  fixture = createLeagueFixture();
+});
+
+function renderCouponTab(): Promise<RenderedApp> {
+  return renderApp('/coupon', { fakeApi: fixture.fakeApi, signedInAs: fixture.player });
+}
+
+describe('with partial results', () => {
+  beforeEach(async () => {
+    const coupon = addCoupon(fixture, { status: 'closed', results: ['1', 'X'] });
+    addColumn(fixture, coupon, fixture.player, ['1', '2', '2'], { rank: 2 });
+    addColumn(fixture, coupon, fixture.organizer, ['1', 'X', '1']);
+    await renderCouponTab();
+  });
+
+  it.each([
+    'Inter – Milan, 1, indovinato, 100% della lega',
+    'Napoli – Juventus, 2, sbagliato, 50% della lega',
+    'Roma – Lazio, 2, in attesa del risultato, 50% della lega',
+  ])('shows the pick "%s"', async (expectedLabel) => {
+    expect(await screen.findByLabelText(expectedLabel)).toBeChecked();
+  });
+
+  it('marks the result of a missed match', async () => {
+    expect(await screen.findByLabelText(/Napoli – Juventus, X, risultato/)).not.toBeChecked();
+  });
+
+  it('shows the provisional points and rank', async () => {
+    expect(await screen.findByText('punto dopo 2 partite · 2° di giornata')).toBeOnTheScreen();
+  });
+});
+
+it('shows a pick on a postponed match as neutral', async () => {
+  const coupon = addCoupon(fixture, {
+    status: 'closed',
+    matches: [['Inter', 'Milan']],
+    results: ['void'],
+  });
+  coupon.matches = coupon.matches.map((match) => ({ ...match, postponed: true }));
+  addColumn(fixture, coupon, fixture.player, ['1']);
+  await renderCouponTab();
+
+  expect(await screen.findByLabelText(/Inter – Milan, 1, partita nulla/)).toBeChecked();
+  expect(screen.getByText('Rinviata')).toBeOnTheScreen();
+});
+
+it('says that the player has no column', async () => {
+  addCoupon(fixture, { status: 'closed' });
+  await renderCouponTab();
+
+  expect(await screen.findByText('Nessuna colonna inviata')).toBeOnTheScreen();
+});
+
+describe('when the deadline passes on screen', () => {
+  it('turns read-only without the server', async () => {
+    addColumn(fixture, addCoupon(fixture), fixture.player, ['1', 'X', '2']);
+    await renderCouponTab();
+    await screen.findByRole('timer');
+    await goOffline(fixture.fakeApi);
+
+    skipTime(SECONDS_IN_DAY);
+
+    expect(await screen.findByText('Chiusa')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Inter – Milan, X')).toBeDisabled();
+  });
+
+  it('fetches the carried-over column', async () => {
+    addColumn(fixture, addCoupon(fixture, { status: 'scored' }), fixture.player, ['2', '2', '2']);
+    addCoupon(fixture);
+    await renderCouponTab();
+    await screen.findByRole('timer');
+
+    skipTime(SECONDS_IN_DAY);
+
+    expect(await screen.findByText('Colonna riportata')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Inter – Milan, 2/)).toBeChecked();
+  });
+
+  it('says that unsent picks do not count', async () => {
+    const coupon = addCoupon(fixture);
+    await renderCouponTab();
+    await pickSigns(coupon, ['1']);
+
+    skipTime(SECONDS_IN_DAY);
+
+    expect(await screen.findByText(/senza inviarli non contano/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Inter – Milan, 1/)).not.toBeChecked();
+  });
+});

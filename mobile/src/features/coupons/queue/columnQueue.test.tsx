@@ -1,0 +1,208 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import type { Coupon } from '@/api';
+import {
+  addColumn,
+  addCoupon,
+  createLeagueFixture,
+  type FakeApi,
+  goOffline,
+  goOnline,
+  type LeagueFixture,
+  pickSigns,
+  renderApp,
+  type RenderedApp,
+  setAppState,
+  skipTime,
+  submitSigns,
+  waitForPersistedCache,
+} from '@/testing';
+
+const SUBMIT_ROUTE = 'PUT /coupons/{id}/column';
+const SECONDS_IN_DAY = 86_400;
+
+let fixture: LeagueFixture;
+let fakeApi: FakeApi;
+let coupon: Coupon;
+let app: RenderedApp;
+
+beforeEach(async () => {
+  fixture = createLeagueFixture();
+  fakeApi = fixture.fakeApi;
+  coupon = addCoupon(fixture, { matchday: 19 });
+  app = await renderApp('/coupon', { fakeApi, signedInAs: fixture.player });
+  await screen.findByRole('timer');
+});
+
+describe('a column submitted offline', () => {
+  beforeEach(async () => {
+    await goOffline(fakeApi);
+    await submitSigns(coupon, ['1', 'X', '2']);
+  });
+
+  it('shows as waiting, with what the player must do', () => {
+    expect(screen.getByText('Colonna in attesa di invio')).toBeOnTheScreen();
+    expect(screen.getByText(/apri l’app online prima della chiusura/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Offline · .* · 1 colonna in attesa$/)).toBeOnTheScreen();
+  });
+
+  it('survives a restart and arrives on reconnect', async () => {
+    await waitForPersistedCache('Juventus');
+    await app.restart();
+    expect(await screen.findByText('Colonna in attesa di invio')).toBeOnTheScreen();
+
+    await goOnline(fakeApi);
+
+    expect(await screen.findByText(/^Ricevuta oggi/)).toBeOnTheScreen();
+    expect(fakeApi.state.columns).toMatchObject([{ signs: ['1', 'X', '2'] }]);
+  });
+
+  it('is sent at launch', async () => {
+    await setAppState('background');
+    fakeApi.reconnect();
+
+    await app.restart();
+
+    expect(await screen.findByText('Colonna inviata')).toBeOnTheScreen();
+  });
+
+  it('is sent on return to the foreground', async () => {
+    await setAppState('background');
+    fakeApi.reconnect();
+
+    await setAppState('active');
+
+    expect(await screen.findByText('Colonna inviata')).toBeOnTheScreen();
+  });
+
+  it('is replaced by a newer one', async () => {
+    await submitSigns(coupon, ['2']);
+
+    await goOnline(fakeApi);
+
+    await screen.findByText('Colonna inviata');
+    expect(fakeApi.getRequests(SUBMIT_ROUTE)).toHaveLength(1);
+    expect(fakeApi.state.columns).toMatchObject([{ signs: ['2', 'X', '2'] }]);
+  });
+
+  it('does not overwrite a newer column from another phone', async () => {
+    skipTime(60);
+    addColumn(fixture, coupon, fixture.player, ['X', 'X', 'X'], {
+      editedAt: fakeApi.state.getTimestamp(),
+    });
+
+    await goOnline(fakeApi);
+
+    expect(await screen.findByText(/^Hai inviato una colonna più recente/)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByLabelText('Inter – Milan, X')).toBeChecked());
+  });
+
+  describe('and still queued at the deadline', () => {
+    beforeEach(() => skipTime(SECONDS_IN_DAY));
+
+    it('warns that it has not arrived', async () => {
+      expect(
+        await screen.findByText(/^Non risulta arrivata prima della chiusura/),
+      ).toBeOnTheScreen();
+    });
+
+    it('is refused with a toast', async () => {
+      await goOnline(fakeApi);
+
+      expect(await screen.findByText(/^Colonna rifiutata\. Tempo scaduto/)).toBeOnTheScreen();
+    });
+
+    it('leaves a status that outlasts a restart', async () => {
+      await goOnline(fakeApi);
+      await screen.findByText('Giornata 19: colonna rifiutata');
+
+      await app.restart();
+
+      expect(await screen.findByText('Giornata 19: colonna rifiutata')).toBeOnTheScreen();
+      expect(fakeApi.getRequests(SUBMIT_ROUTE)).toHaveLength(1);
+    });
+
+    it('leaves a status that the player can dismiss', async () => {
+      await goOnline(fakeApi);
+
+      await userEvent.press(await screen.findByRole('button', { name: 'Ho capito' }));
+
+      expect(screen.queryByText('Giornata 19: colonna rifiutata')).not.toBeOnTheScreen();
+    });
+
+    it('gives way to the column that counts', async () => {
+      addColumn(fixture, coupon, fixture.player, ['2', '2', '2']);
+
+      await goOnline(fakeApi);
+
+      await screen.findByText('Giornata 19: colonna rifiutata');
+      expect(await screen.findByLabelText(/^Inter – Milan, 2, in attesa/)).toBeChecked();
+    });
+
+    it('is refused even if the carried-over column has the same signs', async () => {
+      addColumn(fixture, addCoupon(fixture, { status: 'scored' }), fixture.player, ['1', 'X', '2']);
+
+      await goOnline(fakeApi);
+
+      expect(await screen.findByText('Giornata 19: colonna rifiutata')).toBeOnTheScreen();
+    });
+  });
+});
+
+it('shows a column as received when its response was lost and the retry is late', async () => {
+  fakeApi.disconnectAfter(SUBMIT_ROUTE);
+  await submitSigns(coupon, ['1', 'X', '2']);
+  await screen.findByText('Colonna in attesa di invio');
+  skipTime(SECONDS_IN_DAY);
+
+  await goOnline(fakeApi);
+
+  expect(await screen.findByText('Colonna inviata')).toBeOnTheScreen();
+  expect(fakeApi.getRequests(SUBMIT_ROUTE)).toHaveLength(2);
+  expect(screen.getByText(/^Ricevuta /)).toBeOnTheScreen();
+  expect(screen.queryByText(/rifiutata/)).not.toBeOnTheScreen();
+});
+
+it('keeps a tap made while the column is in flight', async () => {
+  const releaseResponse = fakeApi.holdResponses(SUBMIT_ROUTE);
+  await submitSigns(coupon, ['1', 'X', '2']);
+  await pickSigns(coupon, ['2']);
+
+  await act(async () => releaseResponse());
+
+  await screen.findByText('Colonna inviata');
+  expect(screen.getByLabelText('Inter – Milan, 2')).toBeChecked();
+  expect(screen.getByText('Modifiche non inviate')).toBeOnTheScreen();
+});
+
+it.each([
+  [429, 'too_many_attempts'],
+  [503, 'database_unavailable'],
+] as const)('repeats the same request after a %i', async (status, code) => {
+  const restoreRoute = fakeApi.fail(SUBMIT_ROUTE, status, code);
+  await submitSigns(coupon, ['1', 'X', '2']);
+  await waitFor(() => expect(fakeApi.getRequests(SUBMIT_ROUTE)).not.toHaveLength(0));
+
+  restoreRoute();
+
+  await screen.findByText('Colonna inviata');
+  const [firstRequest, secondRequest] = fakeApi.getRequests(SUBMIT_ROUTE);
+  expect(secondRequest).toEqual(firstRequest);
+});
+
+it.each([
+  [403, 'coupon_not_visible', /^La schedina è stata ritirata/],
+  [404, 'not_found', /^Questo contenuto non esiste più/],
+  [422, 'invalid_picks', /^Le partite sono cambiate/],
+] as const)(
+  'drops a column after a %i, says why and keeps the taps',
+  async (status, code, expectedReason) => {
+    fakeApi.fail(SUBMIT_ROUTE, status, code);
+
+    await submitSigns(coupon, ['1', 'X', '2']);
+
+    expect(await screen.findByText(expectedReason)).toBeOnTheScreen();
+    expect(screen.getByText('Non ancora inviata')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Inter – Milan, 1')).toBeChecked();
+  },
+);
