@@ -1,6 +1,7 @@
 import pytest
 
 from tests.helpers import get_error, get_field_error
+from tredici.auth.hashing import verify_password
 from tredici_dev.drivers import PASSWORD
 
 NEW_PASSWORD = "new-password"
@@ -71,3 +72,15 @@ async def test_second_reset_request_within_60_seconds_returns_429(api, organizer
     response = await api.post("/auth/forgot-password", email=organizer.email)
 
     assert get_error(response) == (429, "code_requested_too_soon")
+
+
+async def test_reset_during_a_login_refuses_the_old_password(api, reset_body, monkeypatch):
+    async def verify_password_after_reset(password, password_hash):
+        await api.post("/auth/reset-password", **reset_body)
+        return await verify_password(password, password_hash)
+
+    monkeypatch.setattr("tredici.auth.service.verify_password", verify_password_after_reset)
+
+    response = await api.post("/auth/login", email=reset_body["email"], password=PASSWORD)
+
+    assert get_error(response) == (401, "invalid_credentials")

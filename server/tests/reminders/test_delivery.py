@@ -4,7 +4,8 @@ from datetime import datetime, timedelta
 import pytest
 
 from tests.helpers import move_deadline, publish_coupon_closing_in
-from tredici.reminders.delivery import RETRY_DELAY, send_due_reminders
+from tredici.database import open_transaction
+from tredici.reminders.delivery import RETRY_DELAY, claim_due_reminder, send_due_reminders
 
 PUBLISHED = "È aperta la schedina della giornata 1"
 MISSING_COLUMN = "Manca la tua colonna per la giornata 1"
@@ -144,3 +145,13 @@ async def test_two_concurrent_senders_mail_each_member_once(api, league, organiz
 
     recipients = sorted(message.recipient for message in api.mailer.outbox)
     assert recipients == sorted(member.email for member in members)
+
+
+async def test_sender_skips_a_reminder_that_another_is_claiming(api, league):
+    await league.publish_coupon()
+
+    async with open_transaction(api.runtime.engine) as db:
+        await claim_due_reminder(db, api.clock.now())
+        await send_due_reminders(api.runtime)
+
+    assert api.mailer.outbox == []
