@@ -1,8 +1,9 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Icon } from '../Icon';
+import { ContentSizedScrollView } from '../layout/ContentSizedScrollView';
 import { Text } from '../Text';
 import type { ChoiceProps } from './choice';
 
@@ -15,11 +16,7 @@ export function FilterChips<Value>({
 }: ChoiceProps<Value>): ReactElement {
   return (
     <View className="-mx-4 -my-1">
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-      >
+      <ContentSizedScrollView horizontal>
         <View role="radiogroup" aria-label={label} className="flex-row gap-2 px-4">
           {options.map((option) => {
             const isSelected = option.value === value;
@@ -48,7 +45,7 @@ export function FilterChips<Value>({
             );
           })}
         </View>
-      </ScrollView>
+      </ContentSizedScrollView>
     </View>
   );
 }

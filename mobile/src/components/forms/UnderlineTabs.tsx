@@ -1,7 +1,8 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
+import { ContentSizedScrollView } from '../layout/ContentSizedScrollView';
 import { Text } from '../Text';
 import type { ChoiceProps } from './choice';
 
@@ -14,11 +15,7 @@ export function UnderlineTabs<Value>({
 }: ChoiceProps<Value>): ReactElement {
   return (
     <View className="border-b border-border">
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerClassName="grow"
-      >
+      <ContentSizedScrollView horizontal contentContainerClassName="grow">
         <View role="tablist" aria-label={label} className="grow flex-row px-1">
           {options.map((option) => {
             const isSelected = option.value === value;
@@ -44,7 +41,7 @@ export function UnderlineTabs<Value>({
             );
           })}
         </View>
-      </ScrollView>
+      </ContentSizedScrollView>
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
+import { ContentSizedScrollView } from '../layout/ContentSizedScrollView';
 import { DiscardDialog } from './DiscardDialog';
 import { Overlay } from './Overlay';
 import { SheetPanel } from './SheetPanel';
@@ -57,13 +58,9 @@ export function BottomSheet({
         {fullHeight ? (
           <View className="flex-1 gap-3 px-4 pt-2">{children}</View>
         ) : (
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="gap-4 px-4 pb-4 pt-2"
-          >
+          <ContentSizedScrollView contentContainerClassName="gap-4 px-4 pb-4 pt-2">
             {children}
-          </ScrollView>
+          </ContentSizedScrollView>
         )}
         {footer ? <View className="gap-2.5 px-4 pb-4 pt-1">{footer}</View> : null}
       </SheetPanel>

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { Button } from '../Button';
+import { ContentSizedScrollView } from '../layout/ContentSizedScrollView';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
 import { Overlay } from './Overlay';
@@ -52,14 +53,14 @@ export function ConfirmDialog({
           aria-label={title}
           className="shrink gap-5 rounded-3xl border border-border bg-surface p-5"
         >
-          <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2">
+          <ContentSizedScrollView contentContainerClassName="gap-2">
             <Text role="heading" variant="title">
               {title}
             </Text>
             <Text tone="muted">{message}</Text>
             {children}
             {error !== undefined && <Notice tone="danger" message={error} />}
-          </ScrollView>
+          </ContentSizedScrollView>
           <View className="gap-2">
             <Button
               variant={destructive ? 'danger' : 'primary'}

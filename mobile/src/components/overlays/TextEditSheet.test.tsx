@@ -1,16 +1,13 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { z } from 'zod';
 
+import { pressButton } from '@/testing/formActions';
 import { renderComponent } from '@/testing/renderComponent';
 
 import { TextEditSheet } from './TextEditSheet';
 
 const onSubmit = jest.fn<Promise<void>, [string]>();
 const onClose = jest.fn();
-
-async function pressButton(name: string): Promise<void> {
-  await userEvent.press(screen.getByRole('button', { name }));
-}
 
 beforeEach(() => {
   jest.clearAllMocks();
