@@ -11,3 +11,7 @@ export function openTie(cupId: string, tieNo: number): void {
 export function openNewCup(): void {
   router.push('/organizer/cups/new');
 }
+
+export function openCupEditor(cupId: string): void {
+  router.push({ pathname: '/organizer/cups/[cupId]', params: { cupId } });
+}

@@ -60,8 +60,6 @@ export function useCupFormOptionsQuery(id: string | undefined): UseQueryResult<C
       id === undefined
         ? unwrap(api.GET('/cups/options', { params: { query: { leagueId } } }))
         : unwrap(api.GET('/cups/{id}/options', { params: { path: { id } } })),
-    // The form reads its default values once, so it must not start from an earlier visit's data.
-    gcTime: 0,
   });
 }
 

@@ -116,7 +116,7 @@ export const cups = {
     },
     row: '{{position}}°, {{name}}. Punti {{tiePoints}}, vinte {{winCount}}, pari {{drawCount}}, perse {{lossCount}}, indovinati {{couponPoints}}',
     legend:
-      'Vittoria (V) 3 punti, pareggio (N) 1, sconfitta (P) 0. A pari punti contano i pronostici indovinati (Ind), poi l’ordine di ammissione.',
+      'La vittoria vale 3 punti, il pareggio 1. A pari punti contano i pronostici indovinati (Ind), poi l’ordine di ammissione.',
   },
   bracket: {
     rounds: 'Turni del tabellone',
@@ -143,6 +143,7 @@ export const cups = {
     label: '{{nameA}} contro {{nameB}}',
     score: '{{pointsA}} a {{pointsB}}',
     bye: '{{name}} passa il turno',
+    compare: 'Confronta le colonne',
     provisional: 'Punteggio provvisorio',
     noColumn: 'Nessuna colonna',
     result: 'Risultato {{result}}',

@@ -18,6 +18,8 @@ export function BracketTab({ cup, rounds, onRefresh }: CupTabProps): ReactElemen
   const featured = knockoutRounds
     .flatMap((round) => round.ties.map((tie) => ({ round, tie })))
     .find(({ tie }) => (tie.isMine && tie.winner === null) || tie.stage === 'final');
+  const hasKnownPlayer = Boolean(featured?.tie.playerA ?? featured?.tie.playerB);
+  const showsFeatured = hasOnlyFinal || (hasKnownPlayer && !cup.champion);
 
   return (
     <ScrollBody onRefresh={onRefresh}>
@@ -25,7 +27,7 @@ export function BracketTab({ cup, rounds, onRefresh }: CupTabProps): ReactElemen
       {cup.champion && (
         <ChampionCard champion={cup.champion} isMe={cup.me.progress === 'champion'} />
       )}
-      {featured && (hasOnlyFinal || !cup.champion) && <FeaturedTie cupId={cup.id} {...featured} />}
+      {featured && showsFeatured && <FeaturedTie cupId={cup.id} {...featured} />}
       {!hasOnlyFinal && (
         <Bracket
           cupId={cup.id}

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, SectionHeader, VirtualizedListCard } from '@/components';
+import { Button, EmptyState, SectionHeader, VirtualizedListCard } from '@/components';
+import { useCurrentLeague } from '@/features/shell';
 
+import { openCupEditor } from '../navigation';
 import type { CupTabProps } from './tabProps';
 import { CupNotice } from './CupNotice';
 import { CutLine } from './CutLine';
@@ -12,6 +14,7 @@ import { SeedRow } from './SeedRow';
 /** The provisional cut: who would be admitted by today's standings. */
 export function CandidatesTab({ cup, onRefresh }: CupTabProps): ReactElement {
   const { t } = useTranslation();
+  const { role } = useCurrentLeague();
   return (
     <VirtualizedListCard
       data={cup.candidates}
@@ -21,6 +24,14 @@ export function CandidatesTab({ cup, onRefresh }: CupTabProps): ReactElement {
         <>
           <FormatBanner cup={cup} />
           <CupNotice cup={cup} />
+          {role === 'organizer' && (
+            <Button
+              variant="secondary"
+              icon="create-outline"
+              label={t('cups.manage.edit')}
+              onPress={() => openCupEditor(cup.id)}
+            />
+          )}
           {cup.candidates.length > 0 && <SectionHeader title={t('cups.entrants.provisional')} />}
         </>
       }

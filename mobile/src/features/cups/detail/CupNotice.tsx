@@ -18,6 +18,8 @@ export function CupNotice({ cup }: { cup: Cup }): ReactElement | null {
     return <Notice message={t('cups.notices.awaitingConfirmation')} />;
   }
   if (cup.awaitedCoupon?.status !== 'closed') return null;
+  // The current round's badge already says that its own coupon awaits results.
+  if (cup.awaitedCoupon.id === cup.currentRound?.coupon?.id) return null;
   const { matchday, categoryName } = cup.awaitedCoupon;
   return (
     <Notice

@@ -33,6 +33,11 @@ export function FeaturedTie({ cupId, round, tie }: FeaturedTieProps): ReactEleme
       <HeadToHead sideA={tie.sideA} sideB={tie.sideB} isFinal={isFinal} />
       <CouponBadge coupon={round.coupon} />
       {tie.tiebreak && <Badge label={t(`cups.tiebreaks.${tie.tiebreak}`)} />}
+      {tie.hasVisibleColumns && (
+        <Text variant="label" tone="primary">
+          {t('cups.tie.compare')}
+        </Text>
+      )}
     </Card>
   );
 }

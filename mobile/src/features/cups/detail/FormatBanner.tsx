@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BannerCard, Text } from '@/components';
 
+import { CouponBadge } from '../CouponBadge';
 import { formatCupOutline, formatCupStage } from '../labels';
 import type { Cup } from '../types';
 
@@ -18,6 +19,7 @@ export function FormatBanner({ cup }: { cup: Cup }): ReactElement {
       <Text variant="caption" tone="muted">
         {formatCupOutline(cup)}
       </Text>
+      {cup.currentRound && <CouponBadge coupon={cup.currentRound.coupon} className="mt-1" />}
     </BannerCard>
   );
 }

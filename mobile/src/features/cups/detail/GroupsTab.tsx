@@ -14,11 +14,16 @@ export function GroupsTab({ cup, rounds, onRefresh }: CupTabProps): ReactElement
     ({ round, kind }) => kind === 'group' && round === cup.currentRound?.round,
   );
   const myTie = round?.ties.find((tie) => tie.isMine);
+  const myGroupNo = cup.entrants.find(({ playerId }) => playerId === cup.me.playerId)?.groupNo;
+  const groups = [
+    ...cup.groups.filter(({ groupNo }) => groupNo === myGroupNo),
+    ...cup.groups.filter(({ groupNo }) => groupNo !== myGroupNo),
+  ];
   return (
     <ScrollBody onRefresh={onRefresh}>
       <CupNotice cup={cup} />
       {round && myTie && <FeaturedTie cupId={cup.id} round={round} tie={myTie} />}
-      {cup.groups.map((group) => (
+      {groups.map((group) => (
         <GroupTable key={group.groupNo} cup={cup} group={group} />
       ))}
       <Notice message={t('cups.groups.legend')} />

@@ -14,11 +14,11 @@ interface ProgressDescription {
   opponent?: CupPlayer;
 }
 
-function describeNextTie({ tie }: CupSummary['me']): ProgressDescription {
+function describeNextTie({ me: { tie }, currentRound }: CupSummary): ProgressDescription {
   if (tie === null || tie.decided) {
     return { title: i18n.t('cups.me.groupCompleted'), tone: 'accent', icon: 'hourglass-outline' };
   }
-  const subtitle = formatRound(tie.round);
+  const subtitle = tie.round.round === currentRound?.round ? undefined : formatRound(tie.round);
   if (tie.opponent === null) {
     const title = i18n.t('cups.me.unknownOpponent');
     return { title, subtitle, tone: 'accent', icon: 'help-circle-outline' };
@@ -27,7 +27,8 @@ function describeNextTie({ tie }: CupSummary['me']): ProgressDescription {
   return { title, subtitle, tone: 'accent', opponent: tie.opponent };
 }
 
-export function describeMyProgress({ me, admitTopN }: CupSummary): ProgressDescription {
+export function describeMyProgress(cup: CupSummary): ProgressDescription {
+  const { me, admitTopN } = cup;
   const seed = me.provisionalSeed;
   const subtitle = seed === null ? undefined : i18n.t('cups.me.cut', { seed, count: admitTopN });
   switch (me.progress) {
@@ -54,7 +55,7 @@ export function describeMyProgress({ me, admitTopN }: CupSummary): ProgressDescr
     case 'not_admitted':
       return { title: i18n.t('cups.me.notAdmitted'), tone: 'muted', icon: 'eye-outline' };
     case 'playing':
-      return describeNextTie(me);
+      return describeNextTie(cup);
     case 'eliminated':
       return {
         title: i18n.t(`cups.me.eliminated.${me.tie?.round.kind ?? 'group'}`),

@@ -24,15 +24,20 @@ import { buildCupSettings, cupFormSchema, type CupFormValues } from './formValue
 interface CupFormProps {
   header: ReactElement;
   options: CupFormOptions;
-  defaultValues: CupFormValues;
+  initialValues: CupFormValues;
   /** Undefined for a new cup. */
   cupId?: string;
 }
 
-export function CupForm({ header, options, defaultValues, cupId }: CupFormProps): ReactElement {
+export function CupForm({ header, options, initialValues, cupId }: CupFormProps): ReactElement {
   const { t } = useTranslation();
-  const form = useForm({ resolver: zodResolver(cupFormSchema), defaultValues });
-  const values = { ...defaultValues, ...useWatch({ control: form.control }) };
+  const form = useForm({
+    resolver: zodResolver(cupFormSchema),
+    // `initialValues` can come from the cache first, so untouched fields follow the refetch.
+    values: initialValues,
+    resetOptions: { keepDirtyValues: true },
+  });
+  const values = { ...initialValues, ...useWatch({ control: form.control }) };
   const preview = useCupPreviewQuery(buildCupSettings(values));
   const saving = useSaveCupMutation(cupId);
   const { discardDialog, allowLeaving } = useDiscardGuard(form.formState.isDirty);

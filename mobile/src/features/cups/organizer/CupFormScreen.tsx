@@ -25,7 +25,7 @@ export function CupFormScreen(): ReactElement {
       <CupForm
         header={header}
         options={query.data}
-        defaultValues={query.data.initialValues}
+        initialValues={query.data.initialValues}
         cupId={cupId}
       />
     );

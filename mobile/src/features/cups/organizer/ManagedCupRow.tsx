@@ -1,11 +1,10 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, ListRow } from '@/components';
 
 import { formatCupOutline, formatCupStage } from '../labels';
-import { openCup } from '../navigation';
+import { openCup, openCupEditor } from '../navigation';
 import type { CupSummary } from '../types';
 import { DeleteCupDialog } from './DeleteCupDialog';
 
@@ -31,8 +30,7 @@ export function ManagedCupRow({ cup }: { cup: CupSummary }): ReactElement {
             label: t('cups.manage.edit'),
             icon: 'create-outline',
             disabledReason: cup.status === 'setup' ? undefined : t('errors.cup_started'),
-            onPress: () =>
-              router.push({ pathname: '/organizer/cups/[cupId]', params: { cupId: cup.id } }),
+            onPress: () => openCupEditor(cup.id),
           },
           {
             label: t('cups.manage.delete'),

@@ -29,40 +29,46 @@ export function ScheduleTab({ cup, rounds, onRefresh }: CupTabProps): ReactEleme
   const [onlyMine, setOnlyMine] = useState(false);
   const isEntrant = cup.me.tie !== null;
   const items = buildScheduleItems(cup, rounds, isEntrant && onlyMine);
+  const currentIndex = items.findIndex(
+    (item) => item.type === 'round' && item.round.round === cup.currentRound?.round,
+  );
   return (
-    <FlashList
-      {...scrollProps}
-      data={items}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
-      maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={
-        <View className="gap-3">
-          <CupNotice cup={cup} />
-          {isEntrant && (
-            <FilterChips
-              label={t('cups.schedule.filter')}
-              options={[
-                { value: false, label: t('cups.schedule.all') },
-                { value: true, label: t('cups.schedule.mine') },
-              ]}
-              value={onlyMine}
-              onChange={setOnlyMine}
-            />
-          )}
-        </View>
-      }
-      renderItem={({ item, index }) => {
-        const isFirst = item.type === 'round';
-        const isLast = index === items.length - 1 || items[index + 1]?.type === 'round';
-        return (
-          <View className={isFirst ? 'pt-3' : 'pt-0'}>
-            <CardSegment isFirst={isFirst} isLast={isLast}>
-              <ScheduleRow cupId={cup.id} item={item} />
-            </CardSegment>
-          </View>
-        );
-      }}
-    />
+    <>
+      <View className="gap-3 px-4 py-2">
+        <CupNotice cup={cup} />
+        {isEntrant && (
+          <FilterChips
+            label={t('cups.schedule.filter')}
+            options={[
+              { value: false, label: t('cups.schedule.all') },
+              { value: true, label: t('cups.schedule.mine') },
+            ]}
+            value={onlyMine}
+            onChange={setOnlyMine}
+          />
+        )}
+      </View>
+      <FlashList
+        // A new filter starts again from the current round.
+        key={String(onlyMine)}
+        {...scrollProps}
+        data={items}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        maintainVisibleContentPosition={{ disabled: true }}
+        initialScrollIndex={currentIndex > 0 ? currentIndex : undefined}
+        renderItem={({ item, index }) => {
+          const isFirst = item.type === 'round';
+          const isLast = index === items.length - 1 || items[index + 1]?.type === 'round';
+          return (
+            <View className={isLast ? 'pb-3' : 'pb-0'}>
+              <CardSegment isFirst={isFirst} isLast={isLast}>
+                <ScheduleRow cupId={cup.id} item={item} />
+              </CardSegment>
+            </View>
+          );
+        }}
+      />
+    </>
   );
 }

@@ -1,0 +1,24 @@
+import { buildCupFormat } from '@/testing/cups';
+
+import { formatCupOutline, formatGroupLetter } from './labels';
+
+it.each([
+  [1, 'A'],
+  [26, 'Z'],
+  [27, 'AA'],
+  [32, 'AF'],
+])('names group %i "%s"', (groupNo, expected) => {
+  expect(formatGroupLetter(groupNo)).toBe(expected);
+});
+
+it('outlines a format with several groups', () => {
+  expect(formatCupOutline(buildCupFormat())).toBe(
+    '8 ammessi · 2 gironi da 4 · 3 turni, semifinali e finale',
+  );
+});
+
+it('outlines a format with one group and one round', () => {
+  const format = buildCupFormat({ admitTopN: 2, groupCount: 1, roundKinds: ['group', 'final'] });
+
+  expect(formatCupOutline(format)).toBe('2 ammessi · girone unico · 1 turno e finale');
+});
