@@ -7,6 +7,8 @@ from itertools import groupby, pairwise
 
 from tredici.fixture_import.cleaning import Line
 from tredici.fixture_import.team_index import MAX_NAME_LENGTH, TeamIndex, TeamName
+from tredici.fixture_import.vocabulary import CHAT_WORDS
+from tredici.teams.clubs import split_name_words
 
 
 class Separator(StrEnum):
@@ -28,7 +30,8 @@ def find_line_pairs(line: Line, teams: TeamIndex) -> list[Pair]:
         return pairs
     across_cells = _select_pair(list(pairwise(dict.fromkeys(line.cells))), Separator.CELL, teams)
     within_cells = [pair for cell in line.cells for pair in find_cell_pairs(cell, teams)]
-    return max(across_cells, within_cells, key=lambda pairs: (_count_known(pairs), len(pairs)))
+    best = max(across_cells, within_cells, key=lambda pairs: (_count_known(pairs), len(pairs)))
+    return [] if len(best) == 1 and _is_conversation(line, teams) else best
 
 
 def find_cell_pairs(cell: str, teams: TeamIndex) -> list[Pair]:
@@ -52,6 +55,16 @@ def select_stacked_names(names: list[TeamName], *, has_match_details: bool) -> l
     if len(names) % 2 == 0 and (is_mostly_recognized or has_match_details):
         return list(range(len(names)))
     return []
+
+
+def _is_conversation(line: Line, teams: TeamIndex) -> bool:
+    """Tell "Inter-Milan, chi viene?" from an introduction such as "Ecco la prima: Inter-Milan"."""
+    return any(
+        not CHAT_WORDS.isdisjoint(split_name_words(cell))
+        and f"{cell}:" not in line.text
+        and not (teams.resolve_name(cell) or Separator.HYPHEN in cell)
+        for cell in line.cells
+    )
 
 
 def _pair_known_names(cells: list[str], teams: TeamIndex) -> list[Pair]:

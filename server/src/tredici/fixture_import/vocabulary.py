@@ -17,7 +17,7 @@ TEAM_WORDS = ACRONYMS | _split_words(
     """
 )
 
-_CHAT_WORDS = _split_words(
+CHAT_WORDS = _split_words(
     """
     abbasso abbiamo abbraccio adesso allora anche ancora andiamo attenzione auguri avete bene bravi
     bravo buon buona buonanotte buonasera buongiorno che chi ci ciao come cosa dai daje devo dopo
@@ -39,7 +39,7 @@ _HEADING_WORDS = _split_words(
     """
 )
 
-NON_TEAM_WORDS = _CHAT_WORDS | _HEADING_WORDS
+NON_TEAM_WORDS = CHAT_WORDS | _HEADING_WORDS
 
 HOME_WORDS = _split_words("casa home hometeam locale locali ospitante")
 AWAY_WORDS = _split_words("away awayteam fuori ospite ospiti trasferta")
