@@ -7,6 +7,7 @@ import { EmptyState, Screen, ScreenHeader, ScrollBody } from '@/components';
 import { QueryBoundary } from '@/features/shell';
 
 import { CouponEditor } from './CouponEditor';
+import { EditorSkeleton } from './EditorSkeleton';
 import { useCouponDashboardQuery, useEditorQuery } from './queries';
 
 function ClosedCouponState({ coupon }: { coupon: Coupon }): ReactElement {
@@ -41,7 +42,7 @@ export function EditCouponScreen(): ReactElement {
 
   return (
     <Screen header={<ScreenHeader title={t('editor.titles.edit')} fallbackHref="/organizer" />}>
-      <QueryBoundary query={query}>
+      <QueryBoundary query={query} skeleton={<EditorSkeleton />}>
         {({ stored, editor }) =>
           stored.coupon.status === 'draft' || stored.coupon.status === 'open' ? (
             <CouponEditor key={couponId} editor={editor} stored={stored} />

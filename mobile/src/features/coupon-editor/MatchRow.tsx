@@ -7,6 +7,8 @@ import { Badge, MatchTeams, Text, useIsNarrowScreen } from '@/components';
 import { listNewTeamNames } from './matches';
 import type { Fixture } from './types';
 
+const MAX_NAME_LENGTH_BESIDE_BADGE = 20;
+
 interface MatchRowProps {
   match: Fixture;
   order: number;
@@ -17,7 +19,8 @@ interface MatchRowProps {
 
 export function MatchRow({ match, order, warning, trailing }: MatchRowProps): ReactElement {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrowScreen();
+  const nameLength = Math.max(match.home.name.length, match.away.name.length);
+  const isBadgeBelow = useIsNarrowScreen() || nameLength > MAX_NAME_LENGTH_BESIDE_BADGE;
   const newTeamCount = listNewTeamNames([match]).length;
 
   return (
@@ -25,8 +28,8 @@ export function MatchRow({ match, order, warning, trailing }: MatchRowProps): Re
       <Text variant="label" tone="muted" tabular className="min-w-7 text-center">
         {order}
       </Text>
-      <View className={isNarrow ? 'flex-1 gap-1.5' : 'flex-1 flex-row items-center gap-2'}>
-        <View className="shrink grow flex-row">
+      <View className={isBadgeBelow ? 'flex-1 gap-1.5' : 'flex-1 flex-row items-center gap-2'}>
+        <View className={isBadgeBelow ? 'flex-row' : 'flex-1 flex-row'}>
           <MatchTeams home={match.home} away={match.away} />
         </View>
         {warning !== undefined && <Badge tone="warning" label={warning} />}

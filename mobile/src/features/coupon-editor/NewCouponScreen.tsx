@@ -5,6 +5,7 @@ import { Screen, ScreenHeader } from '@/components';
 import { QueryBoundary } from '@/features/shell';
 
 import { CouponEditor } from './CouponEditor';
+import { EditorSkeleton } from './EditorSkeleton';
 import { useEditorQuery } from './queries';
 
 export function NewCouponScreen(): ReactElement {
@@ -12,7 +13,7 @@ export function NewCouponScreen(): ReactElement {
   const editorQuery = useEditorQuery();
   return (
     <Screen header={<ScreenHeader title={t('editor.titles.new')} fallbackHref="/organizer" />}>
-      <QueryBoundary query={editorQuery}>
+      <QueryBoundary query={editorQuery} skeleton={<EditorSkeleton />}>
         {(editor) => <CouponEditor editor={editor} />}
       </QueryBoundary>
     </Screen>
