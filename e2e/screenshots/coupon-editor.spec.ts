@@ -1,0 +1,102 @@
+import {
+  captureResizedScreen,
+  captureScreen,
+  captureStates,
+  expect,
+  openApp,
+  test,
+} from '../support';
+import { CHAT_MESSAGE, copyToClipboard, tapButtons } from '../support/editor';
+
+const LONG_TEAM_NAME = 'Polisportiva San Giovanni in Persiceto B';
+
+test('new coupon', async ({ page, seededLeague }) => {
+  await openApp(page, seededLeague.organizer, seededLeague, '/organizer/coupons/new');
+  await captureStates(page, 'editor-new', '/dashboards/editor');
+});
+
+test('pasted list', async ({ page, seededLeague }) => {
+  await openApp(page, seededLeague.organizer, seededLeague, '/organizer/coupons/new');
+  await copyToClipboard(page, CHAT_MESSAGE);
+  await tapButtons(page, 'Incolla un elenco');
+  await captureScreen(page, 'editor-paste');
+  await tapButtons(page, 'Incolla dagli appunti');
+  await expect(page.getByText('10 partite trovate')).toBeVisible();
+  await captureScreen(page, 'editor-preview');
+  await captureResizedScreen(page, 'editor-preview-320');
+  await page.getByText('Correggi il testo').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'editor-preview-skipped');
+  await tapButtons(page, 'Aggiungi 10 partite');
+  await captureScreen(page, 'editor-filled');
+  await tapButtons(page, 'Pubblica');
+  await captureScreen(page, 'editor-publish');
+  await tapButtons(page, 'Annulla', 'Opzioni per Genoa – Cagliari');
+  await captureScreen(page, 'editor-match-menu');
+  await captureResizedScreen(page, 'editor-match-menu-320');
+});
+
+test('editor fields', async ({ page, seededLeague }) => {
+  await openApp(page, seededLeague.organizer, seededLeague, '/organizer/coupons/new');
+  await tapButtons(page, /^Categoria: /);
+  await captureScreen(page, 'editor-category');
+  await tapButtons(page, 'Chiudi', 'Aggiungi una partita', 'Bologna');
+  await captureScreen(page, 'editor-team-picker');
+  await page.getByRole('searchbox').fill('Ro');
+  await captureScreen(page, 'editor-team-search');
+  await tapButtons(page, 'Chiudi');
+  await page.getByLabel('Giornata').fill('');
+  await tapButtons(page, 'Pubblica');
+  await captureScreen(page, 'editor-errors');
+});
+
+test('stored coupons', async ({ page, league }) => {
+  const draft = await league.createDraft({
+    matches: [
+      [LONG_TEAM_NAME, 'Inter'],
+      ['Inter', 'Milan'],
+      ['Roma', 'Lazio'],
+    ],
+  });
+  await openApp(page, league.organizer, league, `/organizer/coupons/${draft.id}`);
+  await captureScreen(page, 'editor-draft');
+  await captureResizedScreen(page, 'editor-draft-320');
+
+  const coupon = await league.publishCoupon();
+  await league.submitColumn(league.organizer, coupon, ['1', 'X', '2']);
+  await page.goto(`/organizer/coupons/${coupon.id}`);
+  await captureScreen(page, 'editor-published');
+  await tapButtons(page, 'Ritira la schedina');
+  await captureScreen(page, 'editor-withdraw');
+});
+
+test('closed coupon', async ({ page, league }) => {
+  const coupon = await league.playMatchday([], ['1', 'X', '2']);
+  await openApp(page, league.organizer, league, `/organizer/coupons/${coupon.id}`);
+  await captureScreen(page, 'editor-closed');
+});
+
+test('teams', async ({ page, seededLeague }) => {
+  await openApp(page, seededLeague.organizer, seededLeague, '/organizer/teams');
+  await tapButtons(page, /^Bologna/);
+  await captureScreen(page, 'teams-edit');
+  await captureResizedScreen(page, 'teams-edit-320');
+  await tapButtons(page, 'Chiudi');
+  await captureStates(page, 'teams', '/teams');
+});
+
+test('categories', async ({ page, seededLeague }) => {
+  await openApp(page, seededLeague.organizer, seededLeague, '/organizer/categories');
+  await tapButtons(page, /^Serie A/);
+  await captureScreen(page, 'categories-menu');
+  await tapButtons(page, 'Chiudi');
+  await captureStates(page, 'categories', '/categories');
+});
+
+test('no teams or categories', async ({ page, league }) => {
+  await openApp(page, league.organizer, league, '/organizer/teams');
+  await captureScreen(page, 'teams-empty');
+  await page.goto('/organizer/categories');
+  await tapButtons(page, /^Serie A/, 'Elimina la categoria', 'Elimina');
+  await expect(page.getByText('Ancora nessuna categoria')).toBeVisible();
+  await captureScreen(page, 'categories-empty');
+});
