@@ -23,11 +23,11 @@ function BestOfDay({ entry }: { entry: ArchiveEntry }): ReactElement {
       className="flex-1 flex-row items-center gap-1.5"
     >
       <Icon name="star" size={13} color={colors.gold} />
-      <Text variant="caption" tone="muted" numberOfLines={1} className="shrink">
-        {names}
-      </Text>
       <Text tabular variant="label">
         {entry.bestPoints}
+      </Text>
+      <Text variant="caption" tone="muted" numberOfLines={1} className="shrink">
+        {names}
       </Text>
     </View>
   );

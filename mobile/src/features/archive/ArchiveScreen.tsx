@@ -47,6 +47,7 @@ export function ArchiveScreen(): ReactElement {
             icon="albums-outline"
             title={t('archive.empty.title')}
             message={t('archive.empty.message')}
+            action={{ label: t('archive.empty.action'), onPress: () => router.navigate('/coupon') }}
           />
         }
       />

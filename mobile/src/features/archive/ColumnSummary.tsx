@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native';
 
 import type { Schemas } from '@/api';
 import { Badge, Icon, PickStrip, Text } from '@/components';
+import { useSeasonNavigation } from '@/features/seasons/useSeasonNavigation';
 
 type PlayerMatchday = Schemas['PlayerMatchday'];
 
@@ -34,12 +35,13 @@ function StatusBadges({ column }: { column: PlayerMatchday }): ReactElement | nu
 /** A list row with one player's picks and points on a coupon. It opens that coupon. */
 export function ColumnSummary({ column, caption, children }: ColumnSummaryProps): ReactElement {
   const { t } = useTranslation();
+  const { openMatchday } = useSeasonNavigation();
   const { picks, points } = column;
   const isOpen = column.status === 'open';
 
   function openCoupon(): void {
     if (isOpen) router.dismissTo({ pathname: '/coupon', params: { couponId: column.couponId } });
-    else router.push(`/matchdays/${column.couponId}`);
+    else openMatchday(column.couponId);
   }
 
   return (

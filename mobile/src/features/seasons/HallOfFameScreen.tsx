@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -23,6 +24,10 @@ export function HallOfFameScreen(): ReactElement {
                 icon="ribbon-outline"
                 title={t('seasons.hallOfFame.empty.title')}
                 message={t('seasons.hallOfFame.empty.message', { name: current.name })}
+                action={{
+                  label: t('seasons.hallOfFame.empty.action'),
+                  onPress: () => router.dismissTo('/standings'),
+                }}
               />
             )}
           </ScrollBody>

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router } from 'expo-router';
+import { Redirect } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -33,7 +33,7 @@ export function NewSeasonScreen(): ReactElement {
     values: { name: query.data?.suggestedName ?? '' },
     resetOptions: { keepDirtyValues: true },
   });
-  const { discardDialog, allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const { discardDialog } = useDiscardGuard(form.formState.isDirty && !startSeason.isSuccess);
   const [nameToConfirm, setNameToConfirm] = useState<string | null>(null);
   const submitForm = form.handleSubmit(({ name }) => setNameToConfirm(name));
 
@@ -41,14 +41,11 @@ export function NewSeasonScreen(): ReactElement {
     startSeason.mutate(name, {
       onSettled: () => setNameToConfirm(null),
       onError: (error) => showFormError(form, error),
-      onSuccess: () => {
-        showToast(t('seasons.create.started'), 'success');
-        allowLeaving();
-        router.replace('/hall-of-fame');
-      },
+      onSuccess: () => showToast(t('seasons.create.started'), 'success'),
     });
   }
 
+  if (startSeason.isSuccess) return <Redirect href="/hall-of-fame" />;
   return (
     <FormScreen
       header={<ScreenHeader title={t('seasons.create.title')} fallbackHref="/organizer" />}

@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api';
-import { Icon, ListCard, ListRow, Text } from '@/components';
+import { ListCard, ListRow, Text } from '@/components';
+import { openCup } from '@/features/cups/navigation';
+import { Trophy } from '@/features/cups/Trophy';
 import { formatPlayerName } from '@/features/players/labels';
 import { Podium } from '@/features/standings/Podium';
-import { useColors } from '@/theme';
 import { formatDate } from '@/utils/dates';
 import { joinLabels } from '@/utils/joinLabels';
 
 export function PastSeasonCard({ season }: { season: Schemas['PastSeason'] }): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
   const { startedAt, endedAt } = season;
   return (
     <ListCard>
@@ -32,10 +32,10 @@ export function PastSeasonCard({ season }: { season: Schemas['PastSeason'] }): R
       {season.cupWinners.map(({ cupId, cupName, champion }) => (
         <ListRow
           key={cupId}
-          leading={<Icon name="trophy" size={22} color={colors.gold} />}
+          leading={<Trophy size={22} />}
           title={formatPlayerName(champion)}
           subtitle={cupName}
-          onPress={() => router.push(`/cup/${cupId}`)}
+          onPress={() => openCup(cupId)}
         />
       ))}
       <ListRow

@@ -71,7 +71,7 @@ export function SeasonScreen(): ReactElement {
   return (
     <Screen header={header} footer={isOrganizer && season && <ExportButton seasonId={seasonId} />}>
       {section === 'standings' ? (
-        <StandingsBody standings={standings} seasonId={seasonId} />
+        <StandingsBody standings={standings} />
       ) : (
         <ArchiveBody seasonId={seasonId} emptyState={<NoMatchdays />} />
       )}

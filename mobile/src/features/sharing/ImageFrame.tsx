@@ -19,9 +19,7 @@ export function ImageFrame({ title, subtitle, children }: ImageFrameProps): Reac
     <View className="gap-2.5 p-3">
       <BannerCard>
         <Text variant="overline">{league.name}</Text>
-        <Text variant="screenTitle" allowFontScaling={false}>
-          {title}
-        </Text>
+        <Text variant="title">{title}</Text>
         <Text variant="caption" tone="muted">
           {subtitle}
         </Text>

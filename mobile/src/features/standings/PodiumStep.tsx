@@ -8,9 +8,9 @@ import { Avatar, getMedal, type Medal, RankBadge, Text } from '@/components';
 import type { StandingRow } from './queries';
 
 const appearances: Record<Medal, { avatarSize: number; stepClasses: string }> = {
-  gold: { avatarSize: 50, stepClasses: 'h-[68px] border-gold bg-gold/15' },
-  silver: { avatarSize: 42, stepClasses: 'h-[52px] border-silver bg-silver/15' },
-  bronze: { avatarSize: 42, stepClasses: 'h-10 border-bronze bg-bronze/15' },
+  gold: { avatarSize: 50, stepClasses: 'h-16 border-gold bg-gold/15' },
+  silver: { avatarSize: 42, stepClasses: 'h-[50px] border-silver bg-silver/15' },
+  bronze: { avatarSize: 42, stepClasses: 'h-[38px] border-bronze bg-bronze/15' },
 };
 
 /** The height and colour of a step follow the rank, so tied players stand level. */
@@ -27,12 +27,21 @@ export function PodiumStep({ row }: { row: StandingRow }): ReactElement | null {
         name: row.displayName,
         points: t('common.points', { count: row.points }),
       })}
-      className="w-1/3 items-center gap-1 px-[3px]"
+      className="w-1/3 items-center px-[3px]"
     >
       <Avatar name={row.displayName} size={avatarSize} medal={medal} />
-      <Text variant="label" numberOfLines={2} className="self-stretch text-center">
-        {row.displayName}
-      </Text>
+      {/* Always two lines high, so that a long name does not lift its avatar above a better rank. */}
+      <View className="min-h-9 justify-center self-stretch">
+        <Text
+          variant="footnote"
+          weight="semibold"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.2}
+          className="text-center"
+        >
+          {row.displayName}
+        </Text>
+      </View>
       <View
         className={clsx(
           'flex-row items-center justify-center gap-1.5 self-stretch rounded-t-xl border-t-[3px]',

@@ -5,10 +5,8 @@ import { Card } from '@/components';
 import { ImageFrame, RankingExcerpt, ShareImageSheet } from '@/features/sharing';
 import { joinLabels } from '@/utils/joinLabels';
 
-import { Podium } from './Podium';
+import { Podium, PODIUM_STEP_COUNT } from './Podium';
 import type { FilteredStandings } from './useFilteredStandings';
-
-const PODIUM_STEP_COUNT = 3;
 
 interface ShareStandingsSheetProps {
   standings: FilteredStandings;
@@ -39,7 +37,7 @@ export function ShareStandingsSheet({
     >
       <ImageFrame title={t('common.tabs.standings')} subtitle={subtitle}>
         <Card padded={false}>
-          <Podium rows={rows} />
+          <Podium rows={rows.slice(0, PODIUM_STEP_COUNT)} />
           <RankingExcerpt rows={rows.slice(PODIUM_STEP_COUNT)} />
         </Card>
       </ImageFrame>

@@ -8,14 +8,8 @@ import { QueryBoundary } from '@/features/shell';
 import { StandingsTable } from './StandingsTable';
 import type { FilteredStandings } from './useFilteredStandings';
 
-interface StandingsBodyProps {
-  standings: FilteredStandings;
-  /** Omitted for the current season. */
-  seasonId?: string;
-}
-
 /** The body of a Screen: the category filter above the table. */
-export function StandingsBody({ standings, seasonId }: StandingsBodyProps): ReactElement {
+export function StandingsBody({ standings }: { standings: FilteredStandings }): ReactElement {
   const { t } = useTranslation();
   const { query, categories, selectedCategory, selectCategory } = standings;
   return (
@@ -34,9 +28,7 @@ export function StandingsBody({ standings, seasonId }: StandingsBodyProps): Reac
         </View>
       )}
       <QueryBoundary query={query} skeleton={<SkeletonList withBanner rowCount={8} />}>
-        {(data) => (
-          <StandingsTable standings={data} seasonId={seasonId} onRefresh={query.refetch} />
-        )}
+        {(data) => <StandingsTable standings={data} onRefresh={query.refetch} />}
       </QueryBoundary>
     </>
   );

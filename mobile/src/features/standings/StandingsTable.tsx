@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BannerCard, CardSegment, Notice, Text, useScrollProps } from '@/components';
-import { openPlayer } from '@/features/players/navigation';
+import { useSeasonNavigation } from '@/features/seasons/useSeasonNavigation';
 
 import { Podium } from './Podium';
 import { PositionCard } from './PositionCard';
@@ -13,7 +13,6 @@ import { StandingsTableRow } from './StandingsTableRow';
 
 interface StandingsTableProps {
   standings: Standings;
-  seasonId?: string;
   onRefresh: () => Promise<unknown>;
 }
 
@@ -59,12 +58,9 @@ function RankedFooter({ standings }: { standings: Standings }): ReactElement {
   );
 }
 
-export function StandingsTable({
-  standings,
-  seasonId,
-  onRefresh,
-}: StandingsTableProps): ReactElement {
+export function StandingsTable({ standings, onRefresh }: StandingsTableProps): ReactElement {
   const scrollProps = useScrollProps(onRefresh);
+  const { openPlayer } = useSeasonNavigation();
   const { rows } = standings;
   const isRanked = standings.scoredCouponCount > 0;
   return (
@@ -87,7 +83,7 @@ export function StandingsTable({
           <StandingsTableRow
             row={row}
             isRanked={isRanked}
-            onPress={() => openPlayer(row.playerId, seasonId)}
+            onPress={() => openPlayer(row.playerId)}
           />
         </CardSegment>
       )}

@@ -49,21 +49,10 @@ export function StandingsTableRow({
       {isRanked && <RankBadge rank={row.rank} />}
       <Avatar name={row.displayName} size={30} />
       <View className="flex-1">
-        <View className="flex-row items-center gap-1">
-          <Text
-            variant="bodyStrong"
-            tone={row.active ? 'default' : 'muted'}
-            numberOfLines={1}
-            className="shrink"
-          >
-            {row.displayName}
-          </Text>
-          {isOwn && (
-            <Text variant="caption" tone="muted">
-              {t('common.you')}
-            </Text>
-          )}
-        </View>
+        <Text variant="bodyStrong" tone={row.active ? 'default' : 'muted'} numberOfLines={2}>
+          {row.displayName}
+          {isOwn && <Text variant="caption" tone="muted">{` ${t('common.you')}`}</Text>}
+        </Text>
         {note !== '' && (
           <Text variant="footnote" tone="muted">
             {note}

@@ -9,6 +9,7 @@ export const archive = {
   empty: {
     title: 'Ancora nessuna giornata',
     message: 'Quando una schedina chiude, qui trovi i tuoi punti e le colonne di tutti.',
+    action: 'Vai alla schedina',
   },
   summary: {
     best_one: 'Migliore di giornata',

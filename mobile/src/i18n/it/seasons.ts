@@ -12,6 +12,7 @@ export const seasons = {
     empty: {
       title: 'Ancora nessun campione',
       message: 'Quando la stagione «{{name}}» finisce, podio e vincitori delle coppe restano qui.',
+      action: 'Vai alla classifica',
     },
   },
   create: {

@@ -11,8 +11,8 @@ export const standings = {
     onPodium: 'Sul podio',
     podiumGap_one: '{{count}} punto al podio',
     podiumGap_other: '{{count}} punti al podio',
-    above: { label: 'Davanti a te: {{name}}, {{points}}', none: 'Nessuno davanti' },
-    below: { label: 'Dietro di te: {{name}}, {{points}}', none: 'Nessuno dietro' },
+    above: { label: 'Subito sopra: {{name}}, {{points}}', none: 'Nessuno davanti' },
+    below: { label: 'Subito sotto: {{name}}, {{points}}', none: 'Nessuno dietro' },
   },
   podium: {
     gold: 'Oro: {{name}}, {{points}}',

@@ -7,9 +7,11 @@ import { useCurrentLeague } from '@/features/shell';
 
 import type { Matchday } from '../queries';
 import { GridHeader } from './GridHeader';
-import { useGridWidth } from './GridLine';
+import { LINE_HEIGHT, useGridWidth } from './GridLine';
 import { GridRow } from './GridRow';
 
+const HEADER_LINE_COUNT = 2;
+const CARD_BORDERS_HEIGHT = 2;
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 80, minimumViewTime: 0 };
 
 interface ColumnGridProps {
@@ -22,6 +24,7 @@ export function ColumnGrid({ matchday, onColumnPress }: ColumnGridProps): ReactE
   const { coupon, columns } = matchday;
   const { playerId } = useCurrentLeague();
   const width = useGridWidth(coupon.matches.length);
+  const maxHeight = (HEADER_LINE_COUNT + columns.length) * LINE_HEIGHT + CARD_BORDERS_HEIGHT;
   const [lastVisibleIndex, setLastVisibleIndex] = useState(Infinity);
   const ownColumnBelowViewport = columns.find(
     (column, index) => column.playerId === playerId && index > lastVisibleIndex,
@@ -39,7 +42,7 @@ export function ColumnGrid({ matchday, onColumnPress }: ColumnGridProps): ReactE
   const rowProps = { matches: coupon.matches, scrollX, onPress: onColumnPress };
 
   return (
-    <Card padded={false} className="flex-1">
+    <Card padded={false} className="flex-1" style={{ maxHeight }}>
       <Animated.ScrollView
         horizontal
         bounces={false}

@@ -24,10 +24,10 @@ export function GridHeader({ coupon, scrollX }: GridHeaderProps): ReactElement {
         backgroundClass="bg-surface"
         pinnedCell={
           <View className="flex-1">
-            <Text variant="micro" weight="semibold" numberOfLines={1}>
+            <Text variant="micro" weight="semibold" numberOfLines={1} maxFontSizeMultiplier={1.2}>
               {coupon.category.name}
             </Text>
-            <Text variant="micro" tone="muted">
+            <Text variant="micro" tone="muted" maxFontSizeMultiplier={1.2}>
               {formatShortDate(coupon.deadline)}
             </Text>
           </View>

@@ -4,6 +4,7 @@ import { Animated, View } from 'react-native';
 
 import { useIsNarrowScreen } from '@/components';
 
+export const LINE_HEIGHT = 46;
 /** The width of a PickTile. */
 export const MATCH_CELL_WIDTH = 30;
 const MATCH_CELL_GAP = 5;
@@ -21,7 +22,7 @@ interface GridLineProps {
 }
 
 function usePinnedCellWidth(): number {
-  return useIsNarrowScreen() ? 136 : 160;
+  return useIsNarrowScreen() ? 148 : 160;
 }
 
 export function useGridWidth(matchCount: number): number {
@@ -39,11 +40,14 @@ export function GridLine({
 }: GridLineProps): ReactElement {
   const width = usePinnedCellWidth();
   return (
-    <View className={clsx('min-h-[46px] flex-row border-b border-border', backgroundClass)}>
+    <View
+      className={clsx('flex-row border-b border-border', backgroundClass)}
+      style={{ height: LINE_HEIGHT }}
+    >
       <Animated.View style={{ width, zIndex: 1, transform: [{ translateX: scrollX }] }}>
         <View
           className={clsx(
-            'grow flex-row items-center gap-1.5 border-r border-border px-2.5 py-1',
+            'grow flex-row items-center gap-1.5 border-r border-border px-2.5',
             backgroundClass,
           )}
         >

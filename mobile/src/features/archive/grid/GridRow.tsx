@@ -33,7 +33,7 @@ function PlayerCell({ column }: { column: Column }): ReactElement {
         tone={column.displayName === null ? 'muted' : 'default'}
         numberOfLines={2}
         maxFontSizeMultiplier={1.2}
-        className="flex-1"
+        className="min-w-0 flex-1"
       >
         {formatPlayerName(column)}
       </Text>

@@ -5,7 +5,7 @@ import type { Column, Match } from '@/api';
 import { BottomSheet, Button } from '@/components';
 import { ColumnOriginBadge } from '@/features/coupons/closed/ColumnOriginBadge';
 import { formatPlayerName } from '@/features/players/labels';
-import { openPlayer } from '@/features/players/navigation';
+import { useSeasonNavigation } from '@/features/seasons/useSeasonNavigation';
 import { joinLabels } from '@/utils/joinLabels';
 
 import { MatchList } from './MatchList';
@@ -18,6 +18,7 @@ interface ColumnSheetProps {
 
 export function ColumnSheet({ matches, column, onClose }: ColumnSheetProps): ReactElement {
   const { t } = useTranslation();
+  const { openPlayer } = useSeasonNavigation();
 
   function handleOpenPlayer(): void {
     onClose();

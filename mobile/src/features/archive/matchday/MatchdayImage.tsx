@@ -26,11 +26,14 @@ export function MatchdayImage({ matchday }: { matchday: Matchday }): ReactElemen
         <ProgressBanner coupon={coupon} />
         <RankingExcerpt rows={columns} />
       </Card>
-      <Card padded={false} className="flex-row flex-wrap justify-center gap-y-2.5 px-1.5 py-2.5">
+      <Card padded={false} className="flex-row flex-wrap justify-center p-1">
         {coupon.matches.map((match) => (
-          <View key={match.id} className="w-[30px] gap-1">
+          // Just under 20%, so that rounding cannot wrap the fifth match.
+          <View key={match.id} className="w-[19.99%] gap-1 p-1.5">
             <MatchAbbreviation match={match} />
-            <ResultSign match={match} />
+            <View className="rounded-lg bg-inset">
+              <ResultSign match={match} />
+            </View>
           </View>
         ))}
       </Card>

@@ -9,7 +9,6 @@ import { QueryBoundary } from '@/features/shell';
 import { useMatchdayQuery } from '../queries';
 import { MatchdayBody } from './MatchdayBody';
 import { MatchdayImage } from './MatchdayImage';
-import { countResults } from './progress';
 
 export function MatchdayScreen(): ReactElement {
   const { t } = useTranslation();
@@ -17,6 +16,7 @@ export function MatchdayScreen(): ReactElement {
   const query = useMatchdayQuery(couponId);
   const [isShareSheetVisible, setIsShareSheetVisible] = useState(false);
   const coupon = query.data?.coupon;
+  const hasRanks = query.data?.columns.some((column) => column.rank !== null);
   const shareTitle = t('archive.share.title');
   const header = (
     <ScreenHeader
@@ -25,7 +25,7 @@ export function MatchdayScreen(): ReactElement {
       }
       fallbackHref="/archive"
       action={
-        coupon && countResults(coupon) > 0
+        hasRanks
           ? {
               icon: 'share-outline',
               label: shareTitle,
