@@ -64,7 +64,12 @@ export function ColumnGrid({ matchday, onColumnPress }: ColumnGridProps): ReactE
             }
           />
           {ownColumnBelowViewport && (
-            <View className="absolute inset-x-0 -bottom-px border-t border-accent">
+            // Hidden from screen readers, which reach the same row in the list.
+            <View
+              aria-hidden
+              testID="pinned-row"
+              className="absolute inset-x-0 -bottom-px border-t border-accent"
+            >
               <GridRow column={ownColumnBelowViewport} {...rowProps} />
             </View>
           )}
