@@ -3,7 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getErrorMessage, type User } from '@/api';
-import { Avatar, Card, IconButton, showToast, Text, TextEditSheet } from '@/components';
+import {
+  Avatar,
+  Card,
+  Icon,
+  IconButton,
+  showToast,
+  Text,
+  TextEditSheet,
+  useIsNarrowScreen,
+} from '@/components';
 import { displayNameFieldProps, displayNameSchema } from '@/features/auth/fields';
 
 import { useUpdateAccountMutation } from './queries';
@@ -11,6 +20,7 @@ import { useUpdateAccountMutation } from './queries';
 export function AccountCard({ account }: { account: User }): ReactElement {
   const { t } = useTranslation();
   const updateAccount = useUpdateAccountMutation();
+  const isNarrowScreen = useIsNarrowScreen();
   const [isEditing, setIsEditing] = useState(false);
 
   async function saveName(displayName: string): Promise<void> {
@@ -19,21 +29,24 @@ export function AccountCard({ account }: { account: User }): ReactElement {
   }
 
   return (
-    <Card className="flex-row items-center gap-3">
-      <Avatar name={account.displayName} size={56} />
-      <View className="flex-1">
-        <Text variant="title" numberOfLines={3}>
+    <Card padded={false}>
+      <View className="flex-row items-center gap-3 p-4">
+        <Avatar name={account.displayName} size={52} />
+        <Text variant={isNarrowScreen ? 'heading' : 'title'} className="flex-1">
           {account.displayName}
         </Text>
-        <Text variant="caption" tone="muted">
+        <IconButton
+          icon="create-outline"
+          label={t('profile.name.edit')}
+          onPress={() => setIsEditing(true)}
+        />
+      </View>
+      <View className="flex-row items-center gap-3 border-t border-border px-4 py-3">
+        <Icon name="mail-outline" size={22} tone="muted" />
+        <Text tone="muted" className="flex-1">
           {account.email}
         </Text>
       </View>
-      <IconButton
-        icon="create-outline"
-        label={t('profile.name.edit')}
-        onPress={() => setIsEditing(true)}
-      />
       <TextEditSheet
         visible={isEditing}
         title={t('profile.name.edit')}

@@ -34,7 +34,7 @@ export const auth = {
   confirm: {
     title: 'Conferma email',
     heading: 'Controlla la posta',
-    message: 'Abbiamo scritto a {{email}}. Inserisci il codice entro 15 minuti.',
+    message: 'Abbiamo scritto a\n{{email}}\nIl codice vale 15 minuti.',
     welcome: 'Ciao {{name}}, il tuo account è pronto',
   },
   forgotPassword: {

@@ -15,7 +15,6 @@ export const common = {
     confirm: 'Conferma',
     create: 'Crea',
     delete: 'Elimina',
-    edit: 'Modifica',
     rename: 'Rinomina',
     retry: 'Riprova',
     save: 'Salva',
@@ -70,7 +69,7 @@ export const common = {
   notFound: {
     header: 'Fuorigioco',
     title: 'Questa pagina non esiste',
-    message: 'Il link potrebbe essere incompleto o non più valido.',
+    message: 'Il link è incompleto o non è più valido.',
     action: 'Torna all’inizio',
   },
   discard: {

@@ -1,0 +1,48 @@
+import { screen } from '@testing-library/react-native';
+
+import { addUser, FakeApi, renderApp } from '@/testing';
+import { fillFields, pressButton } from '@/testing/formActions';
+
+const NEW_PASSWORD = 'nuova-password';
+
+let fakeApi: FakeApi;
+
+beforeEach(async () => {
+  fakeApi = new FakeApi();
+  const { email } = addUser(fakeApi, 'Luca Ferri');
+  await renderApp('/sign-in', { fakeApi });
+  await fillFields({ Email: email });
+  await pressButton('Password dimenticata?');
+});
+
+async function requestCode(): Promise<string> {
+  await pressButton('Invia il codice');
+  await screen.findByText('Controlla la posta');
+  return fakeApi.state.mailedCodes[0]?.code ?? '';
+}
+
+async function submitNewPassword(code: string): Promise<void> {
+  await fillFields({ 'Codice di conferma': code, 'Nuova password': NEW_PASSWORD });
+  await pressButton('Salva e accedi');
+}
+
+it('starts from the email typed on the sign-in screen', () => {
+  expect(screen.getByRole('button', { name: 'Invia il codice' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue('luca.ferri@example.com');
+});
+
+it('saves the new password and signs in with it', async () => {
+  await submitNewPassword(await requestCode());
+
+  expect(await screen.findByText('Le tue leghe')).toBeOnTheScreen();
+  expect(fakeApi.state.users).toMatchObject([{ password: NEW_PASSWORD }]);
+});
+
+it('keeps the new password after a wrong code', async () => {
+  await requestCode();
+
+  await submitNewPassword('000000');
+
+  expect(await screen.findByText('Il codice è sbagliato o scaduto.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Nuova password')).toHaveDisplayValue(NEW_PASSWORD);
+});

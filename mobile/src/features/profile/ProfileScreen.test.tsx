@@ -1,0 +1,102 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import {
+  createLeagueFixture,
+  type FakeApi,
+  goOffline,
+  type LeagueFixture,
+  renderApp,
+  TEST_PASSWORD,
+} from '@/testing';
+import { fillFields, pressButton } from '@/testing/formActions';
+
+let fixture: LeagueFixture;
+let fakeApi: FakeApi;
+
+beforeEach(() => {
+  fixture = createLeagueFixture();
+  fakeApi = fixture.fakeApi;
+});
+
+async function leaveLeague(): Promise<void> {
+  await pressButton('Lascia la lega');
+  await screen.findByText('Lasciare «Bar dello Sport»?');
+  await pressButton('Lascia la lega');
+}
+
+async function changePassword(currentPassword: string): Promise<void> {
+  await pressButton('Cambia password');
+  await fillFields({ 'Password attuale': currentPassword, 'Nuova password': 'nuova-password' });
+  await pressButton('Salva');
+}
+
+describe('a player', () => {
+  const mailSwitch = { name: 'Email per ogni nuova schedina' };
+
+  beforeEach(async () => {
+    await renderApp('/profile', { fakeApi, signedInAs: fixture.player });
+    await screen.findByText('luca.ferri@example.com');
+  });
+
+  it('edits their name', async () => {
+    await pressButton('Modifica il nome');
+    await fillFields({ Nome: 'Luca il Mago' });
+    await pressButton('Salva');
+
+    expect(await screen.findByText('Luca il Mago')).toBeOnTheScreen();
+  });
+
+  it('has no link to the organizer area', () => {
+    expect(screen.queryByText('Gestione lega')).not.toBeOnTheScreen();
+  });
+
+  it('reads the rules', async () => {
+    await pressButton('Regolamento');
+
+    expect(await screen.findByText(/Ogni pronostico indovinato vale 1 punto/)).toBeOnTheScreen();
+  });
+
+  it('turns a mail reminder off', async () => {
+    await userEvent.press(screen.getByRole('switch', mailSwitch));
+
+    await waitFor(() =>
+      expect(fakeApi.getRequests('PATCH /me')).toMatchObject([{ body: { mailOnPublish: false } }]),
+    );
+    expect(screen.getByRole('switch', mailSwitch)).not.toBeChecked();
+  });
+
+  it('sees a mail reminder stay on when saving fails', async () => {
+    await goOffline(fakeApi);
+
+    await userEvent.press(screen.getByRole('switch', mailSwitch));
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/connessione/);
+    expect(screen.getByRole('switch', mailSwitch)).toBeChecked();
+  });
+
+  it('changes their password', async () => {
+    await changePassword(TEST_PASSWORD);
+
+    expect(await screen.findByText('Password aggiornata')).toBeOnTheScreen();
+  });
+
+  it('is told that the current password is wrong', async () => {
+    await changePassword('sbagliata');
+
+    expect(await screen.findByText('La password attuale non è corretta.')).toBeOnTheScreen();
+  });
+
+  it('leaves the league and returns to the picker', async () => {
+    await leaveLeague();
+
+    expect(await screen.findByText(/Ancora nessuna lega/)).toBeOnTheScreen();
+  });
+});
+
+it('tells the last organizer why they cannot leave', async () => {
+  await renderApp('/profile', { fakeApi, signedInAs: fixture.organizer });
+
+  await leaveLeague();
+
+  expect(await screen.findByText(/La lega ha bisogno di un organizzatore/)).toBeOnTheScreen();
+});

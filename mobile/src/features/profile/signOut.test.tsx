@@ -1,0 +1,84 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import {
+  addCoupon,
+  createLeagueFixture,
+  type FakeApi,
+  goOffline,
+  type LeagueFixture,
+  renderApp,
+  submitSigns,
+} from '@/testing';
+import { pressButton } from '@/testing/formActions';
+
+let fixture: LeagueFixture;
+let fakeApi: FakeApi;
+
+beforeEach(() => {
+  fixture = createLeagueFixture();
+  fakeApi = fixture.fakeApi;
+});
+
+it('revokes the session and returns to sign-in', async () => {
+  await renderApp('/profile', { fakeApi, signedInAs: fixture.player });
+
+  await pressButton('Esci');
+
+  expect(await screen.findByRole('button', { name: 'Accedi' })).toBeOnTheScreen();
+  await waitFor(() => expect(fakeApi.state.userIdsByToken.size).toBe(0));
+});
+
+it('signs out although the account cannot be loaded', async () => {
+  fakeApi.fail('GET /me', 500, 'internal_error');
+  await renderApp('/profile', { fakeApi, signedInAs: fixture.player });
+
+  await pressButton('Esci');
+
+  expect(await screen.findByRole('button', { name: 'Accedi' })).toBeOnTheScreen();
+});
+
+describe('with a queued column', () => {
+  beforeEach(async () => {
+    const coupon = addCoupon(fixture);
+    await renderApp('/coupon', { fakeApi, signedInAs: fixture.player });
+    await screen.findByText('Juventus');
+    await goOffline(fakeApi);
+    await submitSigns(coupon, ['1', 'X', '2']);
+    await act(async () => router.navigate('/profile'));
+    await pressButton('Esci');
+  });
+
+  it('warns that the column would be lost', () => {
+    expect(screen.getByText(/Una tua colonna aspetta la connessione/)).toBeOnTheScreen();
+  });
+
+  it('signs out offline after confirmation', async () => {
+    await pressButton('Esci comunque');
+
+    expect(await screen.findByRole('button', { name: 'Accedi' })).toBeOnTheScreen();
+  });
+});
+
+describe('account deletion', () => {
+  beforeEach(async () => {
+    await renderApp('/profile', { fakeApi, signedInAs: fixture.player });
+    await pressButton('Elimina account');
+  });
+
+  it('deletes the account and returns to sign-in', async () => {
+    await pressButton('Elimina per sempre');
+
+    expect(await screen.findByRole('button', { name: 'Accedi' })).toBeOnTheScreen();
+    expect(fakeApi.state.users).toMatchObject([{ displayName: 'Giulia Riva' }]);
+  });
+
+  it('keeps the dialog open with the reason when it fails', async () => {
+    fakeApi.fail('DELETE /me', 500, 'internal_error');
+
+    await pressButton('Elimina per sempre');
+
+    expect(await screen.findByText(/Il server ha avuto un problema/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Elimina per sempre' })).toBeEnabled();
+  });
+});
