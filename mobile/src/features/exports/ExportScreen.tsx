@@ -23,7 +23,7 @@ export function ExportScreen(): ReactElement {
   const query = useSeasonsQuery();
   return (
     <Screen header={<ScreenHeader title={t('exports.title')} fallbackHref="/organizer" />}>
-      <QueryBoundary query={query} skeleton={<SkeletonList rowCount={3} />}>
+      <QueryBoundary query={query} skeleton={<SkeletonList withBanner rowCount={3} />}>
         {({ current, past }) => {
           const season = past.find(({ id }) => id === selectedSeasonId) ?? current;
           return (

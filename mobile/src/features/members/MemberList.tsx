@@ -27,6 +27,8 @@ export function MemberList({ members, onRefresh }: MemberListProps): ReactElemen
         <SearchField label={t('members.search')} value={searchText} onChangeText={setSearchText} />
       </View>
       <VirtualizedListCard
+        // A new key scrolls back to the top when a search starts or ends.
+        key={String(isSearching)}
         data={members.filter(({ displayName }) => matchesSearch(displayName, searchText))}
         keyExtractor={({ playerId }) => playerId}
         renderRow={(member) => (

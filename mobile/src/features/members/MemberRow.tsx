@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { Avatar, Badge, Icon, Text } from '@/components';
+import { Avatar, Badge, Icon, Text, useIsNarrowScreen } from '@/components';
 import { useCurrentLeague } from '@/features/shell';
 
 import { formatMembership } from './labels';
@@ -33,6 +33,7 @@ interface MemberRowProps {
 
 export function MemberRow({ member, onPress }: MemberRowProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrowScreen = useIsNarrowScreen();
   const isSelf = member.playerId === useCurrentLeague().playerId;
   return (
     <Pressable
@@ -65,7 +66,7 @@ export function MemberRow({ member, onPress }: MemberRowProps): ReactElement {
         </Text>
         <ActivityBadge member={member} />
       </View>
-      <Icon name="ellipsis-horizontal" size={18} tone="muted" />
+      {!isNarrowScreen && <Icon name="ellipsis-horizontal" size={18} tone="muted" />}
     </Pressable>
   );
 }

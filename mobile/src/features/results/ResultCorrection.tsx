@@ -3,21 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Coupon } from '@/api';
-import {
-  Button,
-  ListCard,
-  ScreenFooter,
-  ScrollBody,
-  showToast,
-  Text,
-  useDiscardGuard,
-} from '@/components';
+import { Button, ScreenFooter, ScrollBody, showToast, Text, useDiscardGuard } from '@/components';
 import { goBack } from '@/utils/navigation';
 
 import { CorrectionDialog } from './CorrectionDialog';
 import { applyEdits } from './edits';
+import { PostponedMatchesNotice } from './PostponedMatchesNotice';
 import { CorrectionBadge } from './ResultBadges';
-import { ResultRow } from './ResultRow';
+import { ResultList } from './ResultList';
 import { ResultsHeading } from './ResultsHeading';
 import type { ResultEditor } from './useResultEditor';
 
@@ -54,16 +47,12 @@ export function ResultCorrection({
     <>
       <ScrollBody>
         <ResultsHeading coupon={coupon} />
-        <ListCard>
-          {editedMatches.map((editedMatch) => (
-            <ResultRow
-              key={editedMatch.match.id}
-              editedMatch={editedMatch}
-              onChange={editor.editResult}
-              badge={<CorrectionBadge editedMatch={editedMatch} />}
-            />
-          ))}
-        </ListCard>
+        <PostponedMatchesNotice matches={coupon.matches} />
+        <ResultList
+          editedMatches={editedMatches}
+          BadgeComponent={CorrectionBadge}
+          onChange={editor.editResult}
+        />
       </ScrollBody>
       <ScreenFooter>
         <View className="flex-row items-center gap-4">

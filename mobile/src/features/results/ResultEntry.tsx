@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type Coupon, getErrorMessage } from '@/api';
-import { ListCard, ScrollBody, showToast, Text, useDiscardGuard } from '@/components';
+import { ScrollBody, showToast, Text, useDiscardGuard } from '@/components';
 import { goBack } from '@/utils/navigation';
 
 import { applyEdits, buildResultInputs } from './edits';
@@ -10,7 +10,7 @@ import { FailedSavesFooter } from './FailedSavesFooter';
 import { ProgressFooter } from './ProgressFooter';
 import { useConfirmResultsMutation } from './queries';
 import { EntryBadge } from './ResultBadges';
-import { ResultRow } from './ResultRow';
+import { ResultList } from './ResultList';
 import { ResultsHeading } from './ResultsHeading';
 import type { ResultEditor } from './useResultEditor';
 
@@ -47,18 +47,13 @@ export function ResultEntry({ coupon, editor }: ResultEntryProps): ReactElement 
     <>
       <ScrollBody>
         <ResultsHeading coupon={coupon} />
-        <ListCard>
-          {editedMatches.map((editedMatch) => (
-            <ResultRow
-              key={editedMatch.match.id}
-              isClearable
-              editedMatch={editedMatch}
-              disabled={confirmMutation.isPending}
-              onChange={editor.saveResult}
-              badge={<EntryBadge editedMatch={editedMatch} />}
-            />
-          ))}
-        </ListCard>
+        <ResultList
+          isClearable
+          editedMatches={editedMatches}
+          BadgeComponent={EntryBadge}
+          disabled={confirmMutation.isPending}
+          onChange={editor.saveResult}
+        />
         <Text variant="footnote" tone="muted" className="text-center">
           {t('results.clearHint')}
         </Text>

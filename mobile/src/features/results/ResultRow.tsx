@@ -1,30 +1,36 @@
-import { type ReactElement, useState } from 'react';
+import { type ComponentType, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import type { Match, MatchResult } from '@/api';
-import { MatchTeams, RESULT_OPTIONS, SignSelector, useIsNarrowScreen } from '@/components';
+import { MatchTeams, RESULT_OPTIONS, SignSelector } from '@/components';
 import { formatMatch } from '@/features/coupons/labels';
 
 import type { EditedMatch, ResultValue } from './edits';
 import { VoidReasonSheet } from './VoidReasonSheet';
 
-interface ResultRowProps {
-  editedMatch: EditedMatch;
-  badge: ReactElement;
+export interface ResultRowOptions {
+  BadgeComponent: ComponentType<{ editedMatch: EditedMatch }>;
   /** Pressing the selected option again clears the result. */
   isClearable?: boolean;
   disabled?: boolean;
   onChange: (match: Match, value: ResultValue) => void;
 }
 
+interface ResultRowProps extends ResultRowOptions {
+  editedMatch: EditedMatch;
+  /** Puts the selector under the teams. */
+  isStacked: boolean;
+}
+
 export function ResultRow({
-  editedMatch: { match, value },
-  badge,
+  editedMatch,
+  isStacked,
+  BadgeComponent,
   isClearable = false,
   disabled,
   onChange,
 }: ResultRowProps): ReactElement {
-  const isNarrowScreen = useIsNarrowScreen();
+  const { match, value } = editedMatch;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const matchLabel = formatMatch(match);
 
@@ -43,19 +49,19 @@ export function ResultRow({
       options={RESULT_OPTIONS}
       value={value.result}
       matchLabel={matchLabel}
-      fullWidth={isNarrowScreen}
+      fullWidth={isStacked}
       disabled={disabled}
       onChange={handleOptionPress}
     />
   );
   return (
-    <View className={isNarrowScreen ? 'gap-2 p-3' : 'gap-1.5 py-[7px] pl-4 pr-2'}>
+    <View className={isStacked ? 'gap-2 p-3' : 'gap-1.5 py-[7px] pl-4 pr-2'}>
       <View className="flex-row items-center gap-2">
         <MatchTeams home={match.homeTeam} away={match.awayTeam} />
-        {!isNarrowScreen && selector}
+        {!isStacked && selector}
       </View>
-      {isNarrowScreen && selector}
-      {badge}
+      {isStacked && selector}
+      <BadgeComponent editedMatch={editedMatch} />
       <VoidReasonSheet
         visible={isSheetVisible}
         matchLabel={matchLabel}

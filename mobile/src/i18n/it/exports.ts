@@ -1,17 +1,17 @@
 export const csvExports = {
   title: 'Esporta',
   seasonLabel: 'Stagione',
-  hint: 'Ricevi un file CSV da salvare o da inviare. Si apre con Excel, Numbers e Fogli Google.',
+  hint: 'File CSV da salvare o inviare, pronti per Excel, Numbers e Fogli Google.',
   standings: {
     title: 'Classifica',
-    description: 'Posizione, nome e punti di ogni giocatore',
+    description: 'Posizione, nome e punti',
   },
   scores: {
     title: 'Punteggi',
-    description: 'Colonne e punti di tutte le giornate concluse',
+    description: 'Colonne e punti per giornata',
   },
   coupons: {
     title: 'Schedine',
-    description: 'Partite, chiusure e risultati di ogni giornata',
+    description: 'Partite, chiusure e risultati',
   },
 } as const;

@@ -19,6 +19,10 @@ export const results = {
     postponedDescription: 'Resta tra le cose da fare: inserirai il risultato dopo il recupero.',
     clear: 'Togli il risultato',
   },
+  postponedNotice: {
+    title: 'Da recuperare: {{matches}}',
+    message: 'Dopo il recupero tocca il risultato e conferma.',
+  },
   failure: {
     badge: 'Non salvato',
     toast: '{{match}}: risultato non salvato. {{reason}}',

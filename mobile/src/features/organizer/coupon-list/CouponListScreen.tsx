@@ -26,7 +26,9 @@ export function CouponListScreen(): ReactElement {
     onPress: openNewCoupon,
   };
   return (
-    <Screen header={<ScreenHeader title={t('organizer.menu.coupons')} fallbackHref="/organizer" />}>
+    <Screen
+      header={<ScreenHeader title={t('organizer.couponList.title')} fallbackHref="/organizer" />}
+    >
       <QueryBoundary query={query}>
         {(coupons) =>
           coupons.length === 0 ? (

@@ -11,7 +11,7 @@ import type { CouponSummary, SubmissionProgress } from '../queries';
 import { MissingPlayersSheet } from './MissingPlayersSheet';
 import { ReminderButton } from './ReminderButton';
 
-const MAX_NAME_COUNT = 4;
+const MAX_NAME_COUNT = 5;
 
 function NobodyMissing(): ReactElement {
   const { t } = useTranslation();
@@ -51,17 +51,18 @@ interface OthersMissingProps {
 function OthersMissing({ coupon, names, isSelfMissing }: OthersMissingProps): ReactElement {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const count = names.length;
+  const areNamesListed = count <= MAX_NAME_COUNT;
   return (
     <>
       <View className="flex-row items-center gap-3">
         <Text variant="caption" tone="muted" className="flex-1">
-          {t('organizer.missing.names', {
-            count: names.length,
-            names: formatList(names, MAX_NAME_COUNT),
-          })}
+          {areNamesListed
+            ? t('organizer.missing.names', { count, names: formatList(names) })
+            : t('organizer.missing.count', { count })}
           {isSelfMissing && ` ${t('organizer.missing.alsoYou')}`}
         </Text>
-        {names.length > MAX_NAME_COUNT && (
+        {!areNamesListed && (
           <Button
             variant="link"
             label={t('organizer.missing.showAll')}

@@ -10,6 +10,26 @@ import { openCoupon } from '../navigation';
 import { type SubmissionProgress, useShareCouponMutation } from '../queries';
 import { MissingPlayers } from './MissingPlayers';
 
+function ColumnCount({ progress }: { progress: SubmissionProgress }): ReactElement {
+  const { t } = useTranslation();
+  const { coupon, recipientCount } = progress;
+  if (coupon.columnCount === 0) {
+    return (
+      <Text variant="heading" className="flex-1">
+        {t('organizer.openCoupon.noColumns')}
+      </Text>
+    );
+  }
+  return (
+    <View accessible className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+      <Text variant="numeral">{coupon.columnCount}</Text>
+      <Text tone="muted">
+        {t('organizer.openCoupon.columns', { count: coupon.columnCount, recipientCount })}
+      </Text>
+    </View>
+  );
+}
+
 interface OpenCouponCardProps {
   progress: SubmissionProgress;
   withCategory: boolean;
@@ -35,12 +55,7 @@ export function OpenCouponCard({ progress, withCategory }: OpenCouponCardProps):
         </Text>
       </View>
       <View className="flex-row items-center gap-2">
-        <View accessible className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
-          <Text variant="numeral">{columnCount}</Text>
-          <Text tone="muted">
-            {t('organizer.openCoupon.columns', { count: columnCount, recipientCount })}
-          </Text>
-        </View>
+        <ColumnCount progress={progress} />
         <IconButton
           icon="create-outline"
           label={t('organizer.openCoupon.edit')}

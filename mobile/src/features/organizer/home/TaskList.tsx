@@ -8,6 +8,8 @@ import { i18n } from '@/i18n';
 import { openCoupon } from '../navigation';
 import type { CouponSummary } from '../queries';
 
+const STATUSES_BY_PRIORITY: CouponSummary['status'][] = ['closed', 'draft', 'scored'];
+
 interface Task {
   icon: IconName;
   title: string;
@@ -58,11 +60,14 @@ function TaskRow({ coupon }: { coupon: CouponSummary }): ReactElement {
 export function TaskList({ coupons }: { coupons: CouponSummary[] }): ReactElement | null {
   const { t } = useTranslation();
   if (coupons.length === 0) return null;
+  const sortedCoupons = STATUSES_BY_PRIORITY.flatMap((status) =>
+    coupons.filter((coupon) => coupon.status === status),
+  );
   return (
     <>
       <SectionHeader title={t('organizer.tasks.title')} />
       <ListCard>
-        {coupons.map((coupon) => (
+        {sortedCoupons.map((coupon) => (
           <TaskRow key={coupon.id} coupon={coupon} />
         ))}
       </ListCard>
