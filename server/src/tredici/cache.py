@@ -1,5 +1,6 @@
 from collections.abc import Awaitable, Callable, Hashable
 from typing import Generic, TypeVar
+from uuid import UUID
 
 from cachetools import LRUCache
 
@@ -14,12 +15,15 @@ class RevisionCache(Generic[Value]):
     """
 
     def __init__(self, max_entries: int) -> None:
-        self._entries: LRUCache[Hashable, Value] = LRUCache(max_entries)
+        self._entries: LRUCache[Hashable, tuple[UUID, Value]] = LRUCache(max_entries)
 
     async def get_or_load(
-        self, revision: Hashable, key: Hashable, load_value: Callable[[], Awaitable[Value]]
+        self, revision: UUID, key: Hashable, load_value: Callable[[], Awaitable[Value]]
     ) -> Value:
-        value = self._entries.get((revision, key))
-        if value is None:
-            value = self._entries[revision, key] = await load_value()
+        if entry := self._entries.get(key):
+            cached_revision, value = entry
+            if cached_revision == revision:
+                return value
+        value = await load_value()
+        self._entries[key] = (revision, value)
         return value

@@ -1,6 +1,7 @@
 """One player's columns across a season."""
 
 from collections import defaultdict
+from functools import cache
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select
@@ -19,12 +20,17 @@ from tredici.coupons.models import (
 )
 from tredici.coupons.scoring import IS_BEST_OF_DAY
 from tredici.coupons.service import is_received
-from tredici.coupons.signs import get_outcome
+from tredici.coupons.signs import MatchResult, Sign, get_outcome
 from tredici.leagues.context import LeagueContext
 from tredici.leagues.models import Player
 from tredici.leagues.schemas import PlayerReference
 
 IS_PAST_DEADLINE = Coupon.status.in_(STATUSES_AFTER_DEADLINE)
+
+
+@cache
+def get_scored_sign(sign: str, result: MatchResult | None) -> ScoredSign:
+    return ScoredSign(sign=Sign(sign), outcome=get_outcome(sign, result))
 
 
 async def list_player_matchdays(
@@ -61,10 +67,7 @@ async def list_player_matchdays(
             **row._asdict(),
             match_count=len(row.results),
             hidden=row.status is CouponStatus.OPEN and not is_caller,
-            picks=[
-                ScoredSign(sign=sign, outcome=get_outcome(sign, result))
-                for sign, result in zip(row.signs, row.results, strict=False)
-            ],
+            picks=list(map(get_scored_sign, row.signs, row.results)),
         )
         for row in rows
     ]

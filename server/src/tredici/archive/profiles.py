@@ -69,14 +69,12 @@ async def list_rank_points(
     context: LeagueContext, player_id: UUID, season_id: UUID
 ) -> list[RankPoint]:
     history = await get_rank_history(context, season_id)
-    caller_history = history.get(context.player_id)
-    if player_id not in history:
-        return []
+    caller_ranks = history.ranks_by_player.get(context.player_id)
     return [
         RankPoint(
-            matchday=matchday,
-            rank=history[player_id].ranks[index],
-            caller_rank=caller_history.ranks[index] if caller_history else None,
+            matchday=history.matchdays[index],
+            rank=rank,
+            caller_rank=caller_ranks[index] if caller_ranks else None,
         )
-        for index, matchday in enumerate(history[player_id].matchdays)
+        for index, rank in enumerate(history.ranks_by_player.get(player_id, []))
     ]

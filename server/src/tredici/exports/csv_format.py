@@ -5,6 +5,7 @@ import io
 import re
 from collections.abc import Iterable, Sequence
 from datetime import datetime
+from functools import lru_cache
 
 from tredici.clock import ROME_TIME_ZONE
 
@@ -31,5 +32,7 @@ def format_cell(cell: Cell) -> str:
 
 def encode_csv(rows: Iterable[Row]) -> bytes:
     buffer = io.StringIO()
-    csv.writer(buffer, delimiter=";").writerows(map(format_cell, row) for row in rows)
+    # Most cells repeat. typed=True keeps 1 and True apart.
+    format_cached_cell = lru_cache(maxsize=None, typed=True)(format_cell)
+    csv.writer(buffer, delimiter=";").writerows(map(format_cached_cell, row) for row in rows)
     return buffer.getvalue().encode("utf-8-sig")

@@ -2,24 +2,38 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import SQLColumnExpression, case, select
 
 from tredici.auth.models import User
 from tredici.categories.models import Category
 from tredici.coupons.models import COUPON_ORDER, Coupon, CouponColumn, CouponStatus, Match
-from tredici.coupons.service import SELECT_COUPONS_WITH_MATCHES
 from tredici.coupons.signs import MatchResult
-from tredici.exports.csv_format import Row
+from tredici.exports.csv_format import Cell, Row
 from tredici.leagues.context import LeagueContext
 from tredici.leagues.models import Player
 from tredici.standings.queries import is_scored_in_season
 from tredici.standings.service import get_table
+from tredici.teams.models import Team
 
 STATUS_LABELS = {
     CouponStatus.DRAFT: "Bozza",
     CouponStatus.OPEN: "Aperta",
     CouponStatus.CLOSED: "Chiusa",
     CouponStatus.SCORED: "Conclusa",
+}
+COUPON_CELLS_BY_HEADER: dict[str, SQLColumnExpression[Cell]] = {
+    "Categoria": Category.name,
+    "Giornata": Coupon.matchday,
+    "Chiusura": Coupon.deadline,
+    "Stato": case(STATUS_LABELS, value=Coupon.status),
+    "Partita": Match.order,
+    "Casa": select(Team.name).where(Team.id == Match.home_team_id).scalar_subquery(),
+    "Ospite": select(Team.name).where(Team.id == Match.away_team_id).scalar_subquery(),
+    "Risultato": case(
+        (Match.postponed, "Rinviata"),
+        (Match.result == MatchResult.VOID, "Nulla"),
+        else_=Match.result,
+    ),
 }
 
 
@@ -37,33 +51,14 @@ async def build_standings_rows(context: LeagueContext, season_id: UUID) -> list[
 
 
 async def build_coupon_rows(context: LeagueContext, season_id: UUID) -> list[Row]:
-    coupons = await context.db.scalars(
-        SELECT_COUPONS_WITH_MATCHES.where(Coupon.season_id == season_id).order_by(*COUPON_ORDER)
+    matches = await context.db.execute(
+        select(*COUPON_CELLS_BY_HEADER.values())
+        .join_from(Coupon, Category)
+        .join(Coupon.matches)
+        .where(Coupon.season_id == season_id)
+        .order_by(*COUPON_ORDER, Match.order)
     )
-    rows: list[Row] = [
-        ("Categoria", "Giornata", "Chiusura", "Stato", "Partita", "Casa", "Ospite", "Risultato")
-    ]
-    rows += [
-        (
-            coupon.category.name,
-            coupon.matchday,
-            coupon.deadline,
-            STATUS_LABELS[coupon.status],
-            match.order,
-            match.home_team.name,
-            match.away_team.name,
-            get_result_label(match),
-        )
-        for coupon in coupons.unique()
-        for match in coupon.matches
-    ]
-    return rows
-
-
-def get_result_label(match: Match) -> str | None:
-    if match.postponed:
-        return "Rinviata"
-    return "Nulla" if match.result is MatchResult.VOID else match.result
+    return [list(COUPON_CELLS_BY_HEADER), *matches]
 
 
 async def build_score_rows(context: LeagueContext, season_id: UUID) -> list[Row]:

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Result, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -49,7 +49,10 @@ async def load_table(db: AsyncSession, season_id: UUID, category_id: UUID | None
     categories = dict.fromkeys(coupon.category for coupon in season_coupons)
     coupons = [coupon for coupon in season_coupons if category_id in (None, coupon.category_id)]
 
-    rows = await load_rows(db, season_id, category_id)
+    rows = [
+        StandingRow.model_validate(row._asdict())
+        for row in await load_rows(db, season_id, category_id)
+    ]
     if len(coupons) > 1:
         previous_rows = await load_rows(db, season_id, category_id, through=coupons[-2])
         previous_ranks = {row.player_id: row.rank for row in previous_rows}
@@ -65,7 +68,6 @@ async def load_table(db: AsyncSession, season_id: UUID, category_id: UUID | None
 
 async def load_rows(
     db: AsyncSession, season_id: UUID, category_id: UUID | None, through: Coupon | None = None
-) -> list[StandingRow]:
+) -> Result[*tuple[object, ...]]:
     totals = select_player_totals(season_id, category_id=category_id, through=through)
-    rows = await db.execute(select_standing_rows(season_id, totals))
-    return [StandingRow.model_validate(row._asdict()) for row in rows]
+    return await db.execute(select_standing_rows(season_id, totals))
