@@ -1,6 +1,6 @@
 from tredici.fixture_import.schemas import MAX_TEXT_LENGTH
 from tredici.teams.clubs import get_default_kit
-from tredici_dev.drivers import parse_response
+from tredici_dev.drivers import open_api_driver, parse_response
 from tredici_dev.fake_fixture_source import MATCHDAY_COUNT, FakeFixtureSource
 
 
@@ -71,3 +71,13 @@ async def test_unreachable_source_returns_503(league, monkeypatch):
     response = await league.organizer.get("/fixtures", leagueId=league.id, matchday=1)
 
     assert (response.status_code, response.json()["code"]) == (503, "fixture_source_unavailable")
+
+
+async def test_server_without_a_source_returns_404(api, league, monkeypatch):
+    monkeypatch.setattr("tredici_dev.app.FakeFixtureSource", lambda: None)
+
+    async with open_api_driver(api.runtime.settings) as api_without_source:
+        organizer = await api_without_source.log_in(league.organizer.email)
+        response = await organizer.get("/fixtures", leagueId=league.id, matchday=1)
+
+    assert response.status_code == 404
