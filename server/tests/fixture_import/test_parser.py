@@ -1,8 +1,11 @@
+from itertools import pairwise
+
 import pytest
 from hypothesis import given, seed, settings
 from hypothesis import strategies as st
 
 from tredici.fixture_import.parser import parse_match_list
+from tredici.teams.clubs import CLUBS
 
 LEAGUE_TEAMS = ["Inter", "Milan", "Juventus", "Verona", "Roma", "Lazio", "Como", "Real Borgo"]
 DERBIES = ["Inter|Milan", "Roma|Lazio"]
@@ -131,6 +134,14 @@ def test_spreadsheet_cells_are_parsed(text: str) -> None:
 )
 def test_alias_resolves_to_known_team(name: str, expected: str) -> None:
     assert parse_pairs(f"{name} - Lazio") == [f"{expected}|Lazio"]
+
+
+@pytest.mark.parametrize("template", ["1) {} - {} sab 15:00", "dom 17 {}-{} DAZN", "{} 2-1 {}"])
+def test_every_club_is_found_among_details(template: str) -> None:
+    pairs = list(pairwise(club.name for club in CLUBS))
+    text = "\n".join(template.format(*pair) for pair in pairs)
+
+    assert parse_pairs(text) == ["|".join(pair) for pair in pairs]
 
 
 def test_club_resolves_to_the_spelling_of_the_league() -> None:

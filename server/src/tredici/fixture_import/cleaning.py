@@ -17,7 +17,7 @@ _MONTH = (
     "|jan|may|jun|jul|aug|sep|oct|dec)"
 )
 _WEEKDAY = (
-    "(?<!del )(?<!della )(?:(?:lune|marte|mercole|giove|vener)d[iì]'?|sabato|domenica"
+    r"(?<!\bdel )(?<!\bdella )(?:(?:lune|marte|mercole|giove|vener)d[iì]'?|sabato|domenica"
     r"|lun|ven|sab|dom|(?:mar|mer|gio|fri|sat|sun|mon)(?=[.,]? \d)|oggi|domani|stasera)"
 )
 _NUMBER_END = r"(?![/.:]\d)"
