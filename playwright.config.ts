@@ -26,6 +26,7 @@ export default defineConfig<object, ServerOptions>({
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
+    { name: 'benchmark', testDir: 'e2e/benchmark', timeout: 600_000, workers: 1 },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',
