@@ -4,8 +4,15 @@ from dataclasses import replace
 
 import pytest
 from httpx import ASGITransport, AsyncClient
+from uvicorn.config import STARTUP_FAILURE
 
 from tredici.main import create_production_app, load_settings
+
+
+def get_start_up_error(capsys):
+    with pytest.raises(SystemExit):
+        create_production_app()
+    return capsys.readouterr().err
 
 
 @pytest.fixture(autouse=True)
@@ -27,28 +34,35 @@ async def production_client():
 
 
 @pytest.mark.parametrize("name", ["DATABASE_URL", "SECRET_KEY", "SMTP_HOST", "SMTP_SENDER"])
-def test_missing_setting_stops_start_up_with_its_name(monkeypatch, name):
+def test_missing_setting_stops_start_up_with_its_name(monkeypatch, capsys, name):
     monkeypatch.delenv(name)
 
-    with pytest.raises(SystemExit, match=name):
-        create_production_app()
+    assert name in get_start_up_error(capsys)
 
 
-def test_empty_setting_counts_as_missing(monkeypatch):
+def test_empty_setting_counts_as_missing(monkeypatch, capsys):
     monkeypatch.setenv("SMTP_HOST", "")
 
-    with pytest.raises(SystemExit, match="SMTP_HOST"):
-        create_production_app()
+    assert "SMTP_HOST" in get_start_up_error(capsys)
 
 
 @pytest.mark.parametrize("name", ["DATABASE_URL", "SECRET_KEY"])
-def test_invalid_setting_is_named_without_its_value(monkeypatch, name):
+def test_invalid_setting_is_named_without_its_value(monkeypatch, capsys, name):
     monkeypatch.setenv(name, "short-secret")
 
-    with pytest.raises(SystemExit, match=name) as error:
+    message = get_start_up_error(capsys)
+
+    assert name in message
+    assert "short-secret" not in message
+
+
+def test_missing_setting_exits_with_the_code_that_stops_uvicorn(monkeypatch):
+    monkeypatch.delenv("SECRET_KEY")
+
+    with pytest.raises(SystemExit) as error:
         create_production_app()
 
-    assert "short-secret" not in str(error.value)
+    assert error.value.code == STARTUP_FAILURE
 
 
 def test_mail_is_encrypted_by_default():

@@ -1,7 +1,10 @@
 """Production entry point: `uvicorn --factory tredici.main:create_production_app`."""
 
+import sys
+
 from fastapi import FastAPI
 from pydantic import ValidationError
+from uvicorn.config import STARTUP_FAILURE
 
 from tredici.app import create_app
 from tredici.clock import SystemClock
@@ -15,7 +18,9 @@ def load_settings() -> ProductionSettings:
         return ProductionSettings()
     except ValidationError as error:
         problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
-        raise SystemExit(f"Invalid environment. {'; '.join(problems)}") from None
+        print(f"Invalid environment. {'; '.join(problems)}", file=sys.stderr)
+        # With --workers, uvicorn restarts a worker that exits with any other code.
+        raise SystemExit(STARTUP_FAILURE) from None
 
 
 def create_production_app() -> FastAPI:
