@@ -32,7 +32,7 @@ export function AccountCard({ account }: { account: User }): ReactElement {
     <Card padded={false}>
       <View className="flex-row items-center gap-3 p-4">
         <Avatar name={account.displayName} size={52} />
-        <Text variant={isNarrowScreen ? 'heading' : 'title'} className="flex-1">
+        <Text variant={isNarrowScreen ? 'heading' : 'title'} className="min-w-0 flex-1">
           {account.displayName}
         </Text>
         <IconButton
@@ -43,7 +43,7 @@ export function AccountCard({ account }: { account: User }): ReactElement {
       </View>
       <View className="flex-row items-center gap-3 border-t border-border px-4 py-3">
         <Icon name="mail-outline" size={22} tone="muted" />
-        <Text tone="muted" className="flex-1">
+        <Text tone="muted" className="min-w-0 flex-1">
           {account.email}
         </Text>
       </View>

@@ -10,7 +10,9 @@ import {
 import { type ApiClient, type Schemas, unwrap, useApi, type User } from '@/api';
 import { showToast } from '@/components';
 import { i18n } from '@/i18n';
-import { signOut } from '@/store/session';
+import { clearColumnQueue } from '@/store/columnQueue';
+import { clearDrafts } from '@/store/drafts';
+import { signOut, useUserId } from '@/store/session';
 
 const ACCOUNT_QUERY_KEY = ['account'];
 
@@ -72,12 +74,17 @@ export function useLogoutMutation(): UseMutationResult<unknown, Error, void> {
 
 export function useDeleteAccountMutation(): UseMutationResult<unknown, Error, void> {
   const api = useApi();
+  const userId = useUserId();
   return useMutation({
-    mutationFn: () => unwrap(api.DELETE('/me')),
-    onSuccess: () => {
+    mutationFn: async () => {
+      await unwrap(api.DELETE('/me'));
       signOut();
-      showToast(i18n.t('profile.deletion.success'));
+      // The live socket can expire the session before the response; `signOut` then clears nothing.
+      if (userId === undefined) return;
+      clearDrafts(userId);
+      clearColumnQueue(userId);
     },
+    onSuccess: () => showToast(i18n.t('profile.deletion.success')),
     meta: { skipErrorToast: true, skipInvalidation: true },
   });
 }

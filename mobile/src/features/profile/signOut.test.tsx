@@ -1,12 +1,15 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { expireSession } from '@/store/session';
 import {
   addCoupon,
   createLeagueFixture,
   type FakeApi,
   goOffline,
   type LeagueFixture,
+  pickSigns,
   renderApp,
   submitSigns,
 } from '@/testing';
@@ -81,4 +84,22 @@ describe('account deletion', () => {
     expect(await screen.findByText(/Il server ha avuto un problema/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Elimina per sempre' })).toBeEnabled();
   });
+});
+
+it('erases the picks of a deleted account whose session expires before the response', async () => {
+  const coupon = addCoupon(fixture);
+  await renderApp('/coupon', { fakeApi, signedInAs: fixture.player });
+  await pickSigns(coupon, ['1']);
+  expect(await AsyncStorage.getItem('drafts')).toContain(coupon.id);
+  const [token = ''] = fakeApi.state.userIdsByToken.keys();
+  const releaseResponse = fakeApi.holdResponses('DELETE /me');
+  await act(async () => router.navigate('/profile'));
+  await pressButton('Elimina account');
+  await pressButton('Elimina per sempre');
+
+  await act(async () => expireSession(token));
+  releaseResponse();
+
+  await screen.findByText('Account eliminato');
+  expect(await AsyncStorage.getItem('drafts')).not.toContain(coupon.id);
 });
