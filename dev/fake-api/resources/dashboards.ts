@@ -43,10 +43,7 @@ function buildPlayerCoupon(
   };
 }
 
-export function buildPlayerDashboard(
-  state: FakeState,
-  player: FakePlayer,
-): Schemas['PlayerDashboard'] {
+function buildPlayerDashboard(state: FakeState, player: FakePlayer): Schemas['PlayerDashboard'] {
   const received = listReceivedCoupons(state, player).map((coupon) =>
     buildPlayerCoupon(state, player, coupon),
   );

@@ -1,5 +1,5 @@
 const BASE_DELAY_MS = 1000;
-const MAX_DELAY_MS = 15_000;
+const MAX_DELAY_MS = 10_000;
 
 /** Doubles with `failureCount` up to a cap. Jitter spreads the retries of many phones. */
 export function computeBackoffDelay(failureCount: number): number {

@@ -4,9 +4,10 @@ import { useMemo } from 'react';
 
 import { useDevice } from '@/device';
 import { recordServerTime } from '@/store/serverClock';
-import { expireSession, useSessionStore } from '@/store/session';
+import { useSessionStore } from '@/store/session';
 
 import { ApiError, ConnectionError } from './errors';
+import { expireSession } from './expireSession';
 import type { paths } from './schema.generated';
 import type { ErrorResponse } from './types';
 

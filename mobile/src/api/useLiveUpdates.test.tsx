@@ -78,6 +78,7 @@ it('returns to sign-in when the server revokes the session', async () => {
   await act(async () => fakeApi.live.closeSockets(4401));
 
   await waitFor(() => expect(app.getPathname()).toBe('/sign-in'));
+  expect(screen.getByText('La sessione è scaduta. Accedi di nuovo.')).toBeOnTheScreen();
 });
 
 it('notices by itself that the server stopped answering, and that it is back', async () => {

@@ -2,10 +2,11 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useDevice } from '@/device';
-import { expireSession, useSessionStore } from '@/store/session';
+import { useSessionStore } from '@/store/session';
 
 import { unwrap, useApi } from './client';
 import { useIsInForeground, useIsOnline } from './connectivity';
+import { expireSession } from './expireSession';
 import { openLiveConnection } from './liveConnection';
 import { invalidateLeague } from './queryKeys';
 import type { LiveChange } from './types';

@@ -20,22 +20,20 @@ export function startSession(session: Session): void {
   useSessionStore.setState({ session, selectedLeagueId: null });
 }
 
-/**
- * Ends the session if `token`, which the server rejected, is still the current one. The user's
- * drafts and queued columns are kept for their next sign-in.
- */
-export function expireSession(token: string): void {
-  if (useSessionStore.getState().session?.token === token)
-    useSessionStore.setState(SIGNED_OUT_STATE);
+/** Keeps the user's drafts and queued columns for their next sign-in. */
+export function endSession(): void {
+  useSessionStore.setState(SIGNED_OUT_STATE);
 }
 
-/** Ends the session and deletes the user's drafts and queued columns. */
-export function signOut(): void {
-  const { session } = useSessionStore.getState();
-  if (!session) return;
-  useSessionStore.setState(SIGNED_OUT_STATE);
-  clearDrafts(session.userId);
-  clearColumnQueue(session.userId);
+/**
+ * Ends the session and deletes the user's drafts and queued columns. Pass `userId` if the server may
+ * have ended the session already.
+ */
+export function signOut(userId = useSessionStore.getState().session?.userId): void {
+  if (userId === undefined) return;
+  endSession();
+  clearDrafts(userId);
+  clearColumnQueue(userId);
 }
 
 export function selectLeague(leagueId: string | null): void {

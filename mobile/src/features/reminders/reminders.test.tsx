@@ -1,4 +1,6 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { Linking } from 'react-native';
 
 import type { Coupon } from '@/api';
 import { signOut } from '@/store/session';
@@ -105,6 +107,14 @@ describe('with permission, the reminder', () => {
     await waitFor(() => expect(notifications.scheduled.size).toBe(0));
   });
 
+  it('is cancelled on receipt even if the league list cannot be refetched', async () => {
+    fixture.fakeApi.holdResponses('GET /leagues');
+
+    await submitSigns(coupon, ['1', 'X', '2']);
+
+    await waitFor(() => expect(notifications.scheduled.size).toBe(0));
+  });
+
   it('asks to open the app online while the column is queued', async () => {
     await goOffline(fixture.fakeApi);
 
@@ -122,6 +132,36 @@ describe('with permission, the reminder', () => {
   });
 });
 
+describe('the switch in Profile', () => {
+  async function pressSwitch(): Promise<void> {
+    await renderApp('/profile', { fakeApi: fixture.fakeApi, signedInAs: fixture.player, device });
+    await userEvent.press(await screen.findByLabelText('Notifica prima della chiusura'));
+  }
+
+  it('asks for permission and schedules reminders when turned on', async () => {
+    await pressSwitch();
+
+    await waitFor(() => expect(notifications.scheduled.has(coupon.id)).toBe(true));
+  });
+
+  it('cancels reminders when turned off', async () => {
+    notifications.permission = 'granted';
+    const cancel = jest.spyOn(notifications, 'cancel');
+
+    await pressSwitch();
+
+    await waitFor(() => expect(cancel).toHaveBeenCalledWith(coupon.id));
+  });
+
+  it('opens the system settings when notifications are blocked', async () => {
+    notifications.permission = 'blocked';
+
+    await pressSwitch();
+
+    expect(Linking.openSettings).toHaveBeenCalled();
+  });
+});
+
 describe('a tap on the reminder of another league', () => {
   let otherCoupon: Coupon;
 
@@ -133,8 +173,9 @@ describe('a tap on the reminder of another league', () => {
     notifications.permission = 'granted';
   });
 
-  it('opens its coupon in a running app', async () => {
+  it.each(['/profile', '/history', '/leagues'])('opens its coupon from %s', async (href) => {
     await renderCouponTab();
+    await act(async () => router.navigate(href));
     await waitFor(() => expect(notifications.scheduled.has(otherCoupon.id)).toBe(true));
 
     await act(async () => notifications.tapNotification(otherCoupon.id));

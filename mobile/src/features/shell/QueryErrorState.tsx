@@ -5,53 +5,38 @@ import { ConnectionError, getErrorMessage, hasErrorStatus } from '@/api';
 import { EmptyState } from '@/components';
 import { goBack } from '@/utils/navigation';
 
+const appearances = {
+  offline: { icon: 'cloud-offline-outline', titleKey: 'offline.noData.title', canRetry: true },
+  forbidden: { icon: 'lock-closed-outline', titleKey: 'shell.noAccess', canRetry: false },
+  notFound: { icon: 'search-outline', titleKey: 'shell.notFound', canRetry: false },
+  failed: { icon: 'warning-outline', titleKey: 'shell.loadFailed', canRetry: true },
+} as const;
+
 interface QueryErrorStateProps {
   error: Error;
   onRetry: () => void;
 }
 
+function classifyError(error: Error): keyof typeof appearances {
+  if (hasErrorStatus(error, 403)) return 'forbidden';
+  if (hasErrorStatus(error, 404)) return 'notFound';
+  return error instanceof ConnectionError ? 'offline' : 'failed';
+}
+
 export function QueryErrorState({ error, onRetry }: QueryErrorStateProps): ReactElement {
   const { t } = useTranslation();
-  const message = getErrorMessage(error);
-  const retryAction = { label: t('common.actions.retry'), onPress: onRetry };
-  const backAction = { label: t('shell.goBack'), onPress: () => goBack('/') };
-
-  if (error instanceof ConnectionError) {
-    return (
-      <EmptyState
-        icon="cloud-offline-outline"
-        title={t('offline.noData.title')}
-        message={t('offline.noData.message')}
-        action={retryAction}
-      />
-    );
-  }
-  if (hasErrorStatus(error, 403)) {
-    return (
-      <EmptyState
-        icon="lock-closed-outline"
-        title={t('shell.noAccess')}
-        message={message}
-        action={backAction}
-      />
-    );
-  }
-  if (hasErrorStatus(error, 404)) {
-    return (
-      <EmptyState
-        icon="search-outline"
-        title={t('shell.notFound')}
-        message={message}
-        action={backAction}
-      />
-    );
-  }
+  const kind = classifyError(error);
+  const { icon, titleKey, canRetry } = appearances[kind];
   return (
     <EmptyState
-      icon="warning-outline"
-      title={t('shell.loadFailed')}
-      message={message}
-      action={retryAction}
+      icon={icon}
+      title={t(titleKey)}
+      message={kind === 'offline' ? t('offline.noData.message') : getErrorMessage(error)}
+      action={
+        canRetry
+          ? { label: t('common.actions.retry'), onPress: onRetry }
+          : { label: t('shell.goBack'), onPress: () => goBack('/') }
+      }
     />
   );
 }

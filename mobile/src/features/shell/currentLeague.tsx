@@ -2,7 +2,7 @@ import { type Href, router } from 'expo-router';
 import { createContext, type ReactElement, type ReactNode, use, useState } from 'react';
 
 import type { League } from '@/api';
-import { selectLeague, useSessionStore } from '@/store/session';
+import { selectLeague, useSessionStore, useUserId } from '@/store/session';
 
 import { useLeaguesQuery } from './queries';
 
@@ -15,9 +15,13 @@ const CurrentLeagueContext = createContext<League | undefined>(undefined);
 export function CurrentLeagueProvider({ children }: { children: ReactNode }): ReactElement {
   const selectedLeagueId = useSessionStore((state) => state.selectedLeagueId);
   const selectedLeague = useLeaguesQuery().data?.find(({ id }) => id === selectedLeagueId);
-  const [league, setLeague] = useState(selectedLeague);
-  if (selectedLeague && selectedLeague !== league) setLeague(selectedLeague);
-  return <CurrentLeagueContext value={league}>{children}</CurrentLeagueContext>;
+  const userId = useUserId();
+  const [last, setLast] = useState({ userId, league: selectedLeague });
+  const isOtherUser = userId !== undefined && userId !== last.userId;
+  if (isOtherUser || (selectedLeague && selectedLeague !== last.league)) {
+    setLast({ userId, league: selectedLeague });
+  }
+  return <CurrentLeagueContext value={last.league}>{children}</CurrentLeagueContext>;
 }
 
 /** Returns whether `useCurrentLeague` would return the selected league. */

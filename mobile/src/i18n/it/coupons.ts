@@ -39,6 +39,7 @@ export const coupons = {
   closed: {
     badge: 'Chiusa',
     liveBadge: 'In corso',
+    received: 'Ricevuta {{date}}, {{time}}',
     noColumn: 'Nessuna colonna inviata',
     awaitingResults: 'In attesa dei primi risultati',
     afterMatches_one: 'dopo {{count}} partita',
@@ -55,7 +56,8 @@ export const coupons = {
   noneOpen: {
     title: 'Nessuna schedina aperta',
     player: 'La prossima giornata comparirà qui appena l’organizzatore la pubblica.',
-    lateJoiner: 'Le schedine uscite finora sono di prima del tuo ingresso: giochi dalla prossima.',
+    lateJoiner:
+      'Le schedine già pubblicate sono uscite prima del tuo ingresso: giochi dalla prossima.',
     newLeague: 'Prima invita gli amici: una schedina arriva solo a chi è già nella lega.',
     organizer: 'Prepara la prossima giornata: arriverà subito a tutta la lega.',
     invite: 'Invita gli amici',

@@ -6,6 +6,7 @@ import { useIsOnline } from '@/api';
 import { Button, Icon, type IconName, ProgressBar, Text, type Tone } from '@/components';
 
 import { formatReceipt } from '../labels';
+import { useServerClock } from '../useServerClock';
 
 interface StatusMessageProps {
   icon: IconName;
@@ -95,11 +96,13 @@ export function QueuedStatus(): ReactElement {
 
 export function ReceivedStatus({ submittedAt }: { submittedAt: string }): ReactElement {
   const { t } = useTranslation();
+  // The text says "oggi" or "ieri", so it changes at midnight.
+  const receipt = useServerClock(() => formatReceipt(submittedAt));
   return (
     <StatusMessage
       icon="checkmark-circle"
       tone="success"
-      title={formatReceipt(submittedAt)}
+      title={receipt}
       detail={t('coupons.status.receivedDetail')}
     />
   );

@@ -1,7 +1,8 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
-import { type Column, invalidateLeague } from '@/api';
+import { type Column, invalidateLeague, type League } from '@/api';
+import { LEAGUES_QUERY_KEY } from '@/api/queryKeys';
 import { showToast } from '@/components';
 import { i18n } from '@/i18n';
 import {
@@ -40,6 +41,14 @@ function cacheColumn(
           entry.coupon.id === couponId ? { ...entry, column } : entry,
         ),
       },
+  );
+  queryClient.setQueryData<League[]>(LEAGUES_QUERY_KEY, (leagues) =>
+    leagues?.map((league) => ({
+      ...league,
+      openCoupons: league.openCoupons.map((coupon) =>
+        coupon.id === couponId ? { ...coupon, submitted: true } : coupon,
+      ),
+    })),
   );
 }
 
