@@ -47,10 +47,11 @@ test('column statuses', async ({ page, league, network }) => {
 
   await network.goOffline();
   await page.getByRole('button', { name: 'Invia colonna' }).click();
+  await expect(page.getByText('Colonna in attesa di invio')).toBeVisible();
   await captureScreen(page, 'coupon-queued');
 
   await league.passDeadline(coupon);
-  await network.goOnline();
+  network.goOnline();
   await expect(page.getByText('Tutte le colonne')).toBeVisible();
   await captureScreen(page, 'coupon-refused');
 });

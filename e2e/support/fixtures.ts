@@ -67,9 +67,9 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
 
   seededLeague: async ({ api }, provide) => provide(await loadSeededLeague(api)),
 
-  network: async ({ context, webApp }, provide) => {
-    const network = new NetworkDriver(context, webApp.url);
-    await network.interceptWebSockets();
+  network: async ({ context, apiUrl }, provide) => {
+    const network = new NetworkDriver(context, apiUrl);
+    await network.interceptConnections();
     await provide(network);
     await context.unrouteAll({ behavior: 'ignoreErrors' });
   },
