@@ -14,7 +14,15 @@ export async function downloadCsv(fileName: string, content: ArrayBuffer): Promi
 }
 
 export async function downloadView(fileName: string, view: RefObject<View | null>): Promise<void> {
-  downloadUrl(fileName, await captureRef(view, { format: 'png', result: 'data-uri' }));
+  // html2canvas finds the text baseline with an inline image, which Tailwind's reset makes a block.
+  const style = document.createElement('style');
+  style.textContent = 'img { display: inline-block; }';
+  document.head.append(style);
+  try {
+    downloadUrl(fileName, await captureRef(view, { format: 'png', result: 'data-uri' }));
+  } finally {
+    style.remove();
+  }
 }
 
 export async function showSharedText(text: string): Promise<void> {
