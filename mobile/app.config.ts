@@ -1,5 +1,25 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withDangerousMod,
+  withEntitlementsPlist,
+} from 'expo/config-plugins';
+
+// AsyncStorage, which holds the session token, is an SQLite file in the `database` domain.
+const DATA_EXTRACTION_RULES = `<?xml version="1.0" encoding="utf-8"?>
+<data-extraction-rules>
+  <cloud-backup>
+    <exclude domain="database" path="." />
+  </cloud-backup>
+  <device-transfer>
+    <exclude domain="database" path="." />
+  </device-transfer>
+</data-extraction-rules>
+`;
 
 function validateApiUrl(apiUrl = ''): void {
   if (!apiUrl.startsWith('https://') || !URL.canParse(apiUrl)) {
@@ -15,8 +35,26 @@ function removePushEntitlement(config: ExpoConfig): ExpoConfig {
   });
 }
 
+/** From Android 12, `allowBackup: false` stops cloud backups but not device-to-device transfers. */
+function addDataExtractionRules(config: ExpoConfig): ExpoConfig {
+  const configWithRulesFile = withDangerousMod(config, [
+    'android',
+    async (modConfig) => {
+      const directory = path.join(modConfig.modRequest.platformProjectRoot, 'app/src/main/res/xml');
+      await mkdir(directory, { recursive: true });
+      await writeFile(path.join(directory, 'data_extraction_rules.xml'), DATA_EXTRACTION_RULES);
+      return modConfig;
+    },
+  ]);
+  return withAndroidManifest(configWithRulesFile, (manifestConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
+    application.$['android:dataExtractionRules'] = '@xml/data_extraction_rules';
+    return manifestConfig;
+  });
+}
+
 /** `config` is the content of app.json. */
 export default function buildConfig({ config }: { config: ExpoConfig }): ExpoConfig {
   validateApiUrl(process.env.EXPO_PUBLIC_API_URL);
-  return removePushEntitlement(config);
+  return addDataExtractionRules(removePushEntitlement(config));
 }
