@@ -14,6 +14,11 @@ interface ExportMetadata {
   fileMetadata: Record<Platform, { bundle: string }>;
 }
 
+interface SourceMap {
+  sources: string[];
+  sourcesContent: (string | null)[];
+}
+
 async function readOutputJson<Content>(relativePath: string): Promise<Content> {
   return JSON.parse(await readFile(path.join(OUTPUT_DIRECTORY, relativePath), 'utf8'));
 }
@@ -32,13 +37,17 @@ async function exportProductionApp(): Promise<void> {
 
 /** A source map lists each module by its path from the repository's root. */
 async function checkBundleSources(bundlePath: string): Promise<void> {
-  const { sources } = await readOutputJson<{ sources: string[] }>(`${bundlePath}.map`);
+  const { sources, sourcesContent } = await readOutputJson<SourceMap>(`${bundlePath}.map`);
   if (!sources.some((source) => source.startsWith('/mobile/src/'))) {
     throw new Error(`${bundlePath}.map lists nothing under /mobile/src/; its path format changed.`);
   }
   const devSources = sources.filter((source) => /^\/(dev|mobile\/src\/testing)\//.test(source));
   if (devSources.length > 0) {
     throw new Error(`${bundlePath} contains development code: ${devSources.join(', ')}`);
+  }
+  // Loading a Metro config empties NativeWind's compiled stylesheet, even during another export.
+  if (!sourcesContent.some((content) => content?.includes('"bg-background":'))) {
+    throw new Error(`${bundlePath} has no compiled stylesheet. Stop other Metro processes.`);
   }
 }
 
