@@ -28,6 +28,11 @@ function ResetPasswordForm({ email }: { email: string }): ReactElement {
     showToast(t('auth.passwordChanged'));
   });
 
+  function discardPreviousCode(): void {
+    passwordReset.reset();
+    form.resetField('code');
+  }
+
   return (
     <FormScreen
       header={<ScreenHeader title={t('auth.forgotPassword.title')} />}
@@ -53,7 +58,7 @@ function ResetPasswordForm({ email }: { email: string }): ReactElement {
         onSubmitEditing={submitForm}
       />
       <ResendCode
-        onResend={() => resend.mutateAsync({ email }, { onSuccess: () => form.resetField('code') })}
+        onResend={() => resend.mutateAsync({ email }, { onSuccess: discardPreviousCode })}
       />
     </FormScreen>
   );

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { addUser, FakeApi, renderApp } from '@/testing';
+import { addUser, FakeApi, renderApp, skipTime } from '@/testing';
 import { fillFields, pressButton } from '@/testing/formActions';
 
 const NEW_PASSWORD = 'nuova-password';
@@ -15,14 +15,18 @@ beforeEach(async () => {
   await pressButton('Password dimenticata?');
 });
 
+function getMailedCode(): string {
+  return fakeApi.state.mailedCodes.at(-1)?.code ?? '';
+}
+
 async function requestCode(): Promise<string> {
   await pressButton('Invia il codice');
   await screen.findByText('Controlla la posta');
-  return fakeApi.state.mailedCodes[0]?.code ?? '';
+  return getMailedCode();
 }
 
-async function submitNewPassword(code: string): Promise<void> {
-  await fillFields({ 'Codice di conferma': code, 'Nuova password': NEW_PASSWORD });
+async function submitNewPassword(code: string, password = NEW_PASSWORD): Promise<void> {
+  await fillFields({ 'Codice di conferma': code, 'Nuova password': password });
   await pressButton('Salva e accedi');
 }
 
@@ -45,4 +49,18 @@ it('keeps the new password after a wrong code', async () => {
 
   expect(await screen.findByText('Il codice è sbagliato o scaduto.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Nuova password')).toHaveDisplayValue(NEW_PASSWORD);
+});
+
+it('resets again with a new code after the login failed', async () => {
+  const restoreLogin = fakeApi.fail('POST /auth/login', 500, 'internal_error');
+  await submitNewPassword(await requestCode());
+  await screen.findByRole('alert');
+  restoreLogin();
+  skipTime(60);
+  await pressButton('Invia un nuovo codice');
+  await screen.findByText('Nuovo codice inviato');
+
+  await submitNewPassword(getMailedCode(), 'terza-password');
+
+  expect(await screen.findByText('Le tue leghe')).toBeOnTheScreen();
 });

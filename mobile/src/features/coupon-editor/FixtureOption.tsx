@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon } from '@/components';
 
-import { formatMatch } from './matches';
+import { formatFixture } from './matches';
 import { MatchRow } from './MatchRow';
 import type { Fixture } from './types';
 
@@ -29,7 +29,7 @@ export function FixtureOption({
   return (
     <Pressable
       role="checkbox"
-      aria-label={formatMatch(match)}
+      aria-label={formatFixture(match)}
       aria-checked={checked}
       disabled={disabled}
       className="bg-surface active:bg-inset"

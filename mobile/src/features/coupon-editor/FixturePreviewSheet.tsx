@@ -54,6 +54,7 @@ export function FixturePreviewSheet({
       visible
       title={t('editor.preview.title', { count: matches.length })}
       subtitle={t('editor.preview.subtitle', { count: skippedLines.length })}
+      hasUnsavedChanges={onEditText !== undefined}
       onClose={onClose}
       footer={
         <Button

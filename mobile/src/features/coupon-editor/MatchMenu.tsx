@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { Team } from '@/api';
 import { BottomSheet, Button, ListCard, ListRow } from '@/components';
 
-import { formatMatch, moveMatch, replaceMatch } from './matches';
+import { formatFixture, moveMatch, replaceMatch } from './matches';
 import { MatchTeamsSheet, type PartialMatch } from './MatchTeamsSheet';
 import type { Fixture } from './types';
 
@@ -57,7 +57,7 @@ export function MatchMenu({
   return (
     <BottomSheet
       visible
-      title={formatMatch(match)}
+      title={formatFixture(match)}
       subtitle={t('editor.matchMenu.position', { order: index + 1, count: matches.length })}
       onClose={onClose}
     >

@@ -2,11 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Card, Icon, ListCard, Notice, SectionHeader, Text } from '@/components';
+import { Button, Card, Icon, Notice, SectionHeader, Text } from '@/components';
 
+import { EditableMatchList } from './EditableMatchList';
 import { MAX_MATCH_COUNT } from './matches';
-import { MatchList } from './MatchList';
-import { MatchRow } from './MatchRow';
 import { MatchTeamsSheet } from './MatchTeamsSheet';
 import { PasteSheet } from './PasteSheet';
 import { RepeatedTeamsNotice } from './RepeatedTeamsNotice';
@@ -60,7 +59,7 @@ export function MatchSection({
       {matches.length === 0 ? (
         <NoMatchesCard />
       ) : (
-        <MatchList matches={matches} teams={editor.teams} onChange={setMatches} />
+        <EditableMatchList matches={matches} teams={editor.teams} onChange={setMatches} />
       )}
       <RepeatedTeamsNotice matches={matches} />
       <Button
@@ -84,20 +83,6 @@ export function MatchSection({
           onClose={closeSheet}
         />
       )}
-    </View>
-  );
-}
-
-export function LockedMatchList({ matches }: { matches: Fixture[] }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <View className="gap-3">
-      <SectionHeader title={t('common.matches', { count: matches.length })} />
-      <ListCard>
-        {matches.map((match, index) => (
-          <MatchRow key={index} match={match} order={index + 1} />
-        ))}
-      </ListCard>
     </View>
   );
 }

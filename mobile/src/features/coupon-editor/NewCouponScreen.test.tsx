@@ -129,3 +129,18 @@ it('asks before discarding changes', async () => {
 
   expect(await screen.findByText('Uscire senza salvare?')).toBeOnTheScreen();
 });
+
+it('reuses the default category that a failed save created', async () => {
+  const { fakeApi } = fixture;
+  await renderEditor(fixture);
+  await addMatchOfNewTeams();
+  fakeApi.holdResponses('GET /dashboards/editor');
+  const restoreRoute = fakeApi.fail('POST /coupons', 500, 'internal_error');
+  await pressButton('Salva bozza');
+  await screen.findByText(/Il server ha avuto un problema/);
+
+  restoreRoute();
+  await pressButton('Salva bozza');
+
+  expect(await screen.findByText('Bozza salvata')).toBeOnTheScreen();
+});

@@ -33,23 +33,23 @@ export function TeamPicker({
   onSelect,
 }: TeamPickerProps): ReactElement {
   const { t } = useTranslation();
-  const [query, setQuery] = useState('');
+  const [searchText, setSearchText] = useState('');
   const creation = useCreateTeamMutation();
-  const name = query.trim();
+  const name = searchText.trim();
   const isOnCoupon = (team: Team): boolean => countTeamMatches(couponMatches, team) > 0;
   const results = teams
-    .filter((team) => matchesSearch(team.name, query))
+    .filter((team) => matchesSearch(team.name, searchText))
     .sort((first, second) => Number(isOnCoupon(first)) - Number(isOnCoupon(second)));
   const canCreate =
     name !== '' && ![...teams, opponent].some((team) => team && isSameTeam(team, { name }));
 
-  function changeQuery(text: string): void {
-    setQuery(text);
+  function changeSearchText(text: string): void {
+    setSearchText(text);
     creation.reset();
   }
 
   function selectTeam(team: Team): void {
-    setQuery('');
+    setSearchText('');
     onSelect(team);
   }
 
@@ -75,8 +75,8 @@ export function TeamPicker({
         autoCapitalize="words"
         autoFocus={teams.length === 0}
         maxLength={MAX_NAME_LENGTH}
-        value={query}
-        onChangeText={changeQuery}
+        value={searchText}
+        onChangeText={changeSearchText}
       />
       {creation.error && <Notice tone="danger" message={getErrorMessage(creation.error)} />}
       {teams.length < 2 && name === '' && <Notice message={t('editor.teamPicker.empty')} />}

@@ -102,3 +102,13 @@ it('offers no import when the server has no fixture source', async () => {
   await screen.findByText('Aggiungi una partita');
   expect(screen.queryByText('Importa dal calendario')).not.toBeOnTheScreen();
 });
+
+it('asks before closing the preview discards the text', async () => {
+  await renderEditor(league);
+  await pasteText('Como - Pisa', [buildMatch('Como', 'Pisa')]);
+  await screen.findByText('1 partita trovata');
+
+  await pressButton('Chiudi');
+
+  expect(screen.getByText('Uscire senza salvare?')).toBeOnTheScreen();
+});

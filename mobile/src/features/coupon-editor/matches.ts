@@ -25,7 +25,7 @@ export function toMatchInput({ home, away, externalId }: Fixture): MatchInput {
   };
 }
 
-export function formatMatch({ home, away }: Fixture): string {
+export function formatFixture({ home, away }: Fixture): string {
   return i18n.t('common.match', { home: home.name, away: away.name });
 }
 

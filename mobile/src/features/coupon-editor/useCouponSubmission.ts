@@ -27,11 +27,20 @@ export function useCouponSubmission(
   const saveCoupon = useSaveCouponMutation();
   const publishCoupon = usePublishCouponMutation();
 
+  async function ensureCategoryId(): Promise<string> {
+    const { id, name } = form.values.category;
+    if (id !== null) return id;
+    const category = await createCategory.mutateAsync(name);
+    // Stored in the form, so that a retry after a failed save does not create it again.
+    form.setValue('category', category);
+    return category.id;
+  }
+
   async function runAction(action: SubmitAction): Promise<string> {
-    const { category, matchday, deadline, matches } = form.values;
+    const { matchday, deadline, matches } = form.values;
     const coupon = await saveCoupon.mutateAsync({
       couponId,
-      categoryId: category.id ?? (await createCategory.mutateAsync(category.name)).id,
+      categoryId: await ensureCategoryId(),
       matchday: Number(matchday),
       deadline,
       matches: matches.map(toMatchInput),

@@ -4,9 +4,9 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { showFormError } from '@/api';
 import { BottomSheet, Button, FormTextField, showToast } from '@/components';
 import { nameSchema } from '@/utils/nameSchema';
+import { useFormSubmission } from '@/utils/useFormSubmission';
 
 import { DeleteTeamButton } from './DeleteTeamButton';
 import { KitField } from './KitField';
@@ -39,17 +39,11 @@ export function EditTeamSheet({ team, onClose }: EditTeamSheetProps): ReactEleme
   });
   const update = useUpdateTeamMutation(team.id);
 
-  function handleSaved(): void {
-    showToast(t('teams.saved'), 'success');
+  const { submitForm, isSubmitting } = useFormSubmission(form, async (values) => {
+    await update.mutateAsync(values);
+    showToast(t('teams.saved'));
     onClose();
-  }
-
-  const saveTeam = form.handleSubmit((values) =>
-    update.mutate(values, {
-      onSuccess: handleSaved,
-      onError: (error) => showFormError(form, error),
-    }),
-  );
+  });
 
   return (
     <BottomSheet
@@ -58,11 +52,7 @@ export function EditTeamSheet({ team, onClose }: EditTeamSheetProps): ReactEleme
       hasUnsavedChanges={form.formState.isDirty}
       onClose={onClose}
       footer={
-        <Button
-          label={t('common.actions.save')}
-          loading={update.isPending}
-          onPress={() => void saveTeam()}
-        />
+        <Button label={t('common.actions.save')} loading={isSubmitting} onPress={submitForm} />
       }
     >
       <FormTextField

@@ -4,18 +4,22 @@ import { useTranslation } from 'react-i18next';
 import type { Team } from '@/api';
 import { IconButton, ListCard } from '@/components';
 
-import { formatMatch, listRepeatedTeamNames } from './matches';
+import { formatFixture, listRepeatedTeamNames } from './matches';
 import { MatchMenu } from './MatchMenu';
 import { MatchRow } from './MatchRow';
 import type { Fixture } from './types';
 
-interface MatchListProps {
+interface EditableMatchListProps {
   matches: Fixture[];
   teams: Team[];
   onChange: (matches: Fixture[]) => void;
 }
 
-export function MatchList({ matches, teams, onChange }: MatchListProps): ReactElement {
+export function EditableMatchList({
+  matches,
+  teams,
+  onChange,
+}: EditableMatchListProps): ReactElement {
   const { t } = useTranslation();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const repeatedNames = listRepeatedTeamNames(matches);
@@ -39,7 +43,7 @@ export function MatchList({ matches, teams, onChange }: MatchListProps): ReactEl
                 variant="plain"
                 tone="muted"
                 icon="ellipsis-horizontal"
-                label={t('editor.matchMenu.open', { match: formatMatch(match) })}
+                label={t('editor.matchMenu.open', { match: formatFixture(match) })}
                 onPress={() => setSelectedIndex(index)}
               />
             }
