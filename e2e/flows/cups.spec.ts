@@ -50,6 +50,20 @@ test('an organizer shrinks a cup that has too few members, which starts it', asy
   await expect(page.getByText('In gara').filter({ visible: true })).toHaveCount(2);
 });
 
+test('a round whose coupon is open leads to the Coupon tab', async ({ page, league }) => {
+  const giulia = await league.addPlayer('Giulia Riva');
+  await createCup(league, { groupCount: 1, groupSize: 2 });
+  await league.playMatchday([], ['1', '1', '1']);
+  await league.publishCoupon();
+  await openApp(page, giulia, league, '/cups');
+  await page.getByRole('button', { name: 'Sfidi Luca Ferri' }).click();
+  await page.getByRole('tab', { name: 'Calendario' }).click();
+
+  await page.getByRole('button', { name: 'Giornata 2' }).click();
+
+  await expect(page.getByRole('radio', { name: 'Inter – Milan, 1' })).toBeVisible();
+});
+
 test('a cup is played from admission to its champion', async ({ page, league }) => {
   const giulia = await league.addPlayer('Giulia Riva');
   const columns: [TestUser, Sign[]][] = [

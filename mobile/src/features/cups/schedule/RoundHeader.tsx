@@ -3,20 +3,22 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button, Text } from '@/components';
+import { useSeasonNavigation } from '@/features/seasons/useSeasonNavigation';
 
 import { CouponBadge } from '../CouponBadge';
 import { formatRoundMatchday, formatRoundName } from '../labels';
 import type { CupCoupon, CupRound } from '../types';
 
-function openMatchday(coupon: CupCoupon): void {
-  if (coupon.status === 'open')
-    router.dismissTo({ pathname: '/coupon', params: { couponId: coupon.id } });
-  else router.push({ pathname: '/matchdays/[couponId]', params: { couponId: coupon.id } });
-}
-
 export function RoundHeader({ round }: { round: CupRound }): ReactElement {
+  const { openMatchday } = useSeasonNavigation();
   const { coupon } = round;
   const matchday = formatRoundMatchday(round);
+
+  function openCoupon({ id, status }: CupCoupon): void {
+    if (status === 'open') router.dismissTo({ pathname: '/coupon', params: { couponId: id } });
+    else openMatchday(id);
+  }
+
   return (
     <View className="px-4">
       <View className="min-h-12 flex-row items-center justify-between gap-3">
@@ -24,7 +26,7 @@ export function RoundHeader({ round }: { round: CupRound }): ReactElement {
           {formatRoundName(round)}
         </Text>
         {coupon?.visible ? (
-          <Button variant="link" label={matchday} onPress={() => openMatchday(coupon)} />
+          <Button variant="link" label={matchday} onPress={() => openCoupon(coupon)} />
         ) : (
           <Text variant="caption" tone="muted" className="shrink text-right">
             {matchday}
