@@ -71,6 +71,8 @@ def test_chat_message_is_parsed(text: str) -> None:
         "Inter-Milan in diretta su DAZN e Sky Sport Calcio\nRoma-Lazio alle 20,45 su NOW",
         "Sabato - 15:00 - Inter - Milan - DAZN\nPosticipo - Roma-Lazio - Stadio Olimpico",
         "Inter - Milan, Stadio Meazza, Milano\nRoma, Roma - Lazio",
+        "Finale Inter - Milan\nSky AS Roma vs Lazio",
+        "Inter - Milan Sky Arena\nRoma - Lazio - Sky e NOW",
         "Inter 2-1 Milan\nRoma 0 : 0 Lazio",
         "Inter-Milan 2 \N{EN DASH} 1\nRoma - Lazio 1-0 (23' Dybala)",
         "Inter 2 Milan 1\nRoma 0 - Lazio 0",
@@ -170,6 +172,9 @@ def test_accents_and_apostrophes_are_ignored() -> None:
         "Paris Saint-Germain",
         "Bodø/Glimt",
         "Atletico Ma Non Troppo",
+        "Sky Bar",
+        "Finale Ligure",
+        "Bosnia ed Erzegovina",
     ],
 )
 def test_different_team_keeps_its_own_name(name: str, separator: str) -> None:

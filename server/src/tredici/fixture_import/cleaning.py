@@ -39,6 +39,11 @@ _DETAIL_PATTERNS = (
 _DETAIL = re.compile(
     rf"\([^()]{{0,80}}\)|(?<!\w)(?:{'|'.join(_DETAIL_PATTERNS)})(?!\w)", re.IGNORECASE
 )
+_POSSIBLE_NAME_PREFIX = re.compile(
+    r"(?:(?<![^\W\d] )|(?<= vs )|(?<= contro ))"
+    r"(?:finale|live|now|sky)(?= ([^\W\d][\w .']{1,40}+))",
+    re.IGNORECASE,
+)
 _SCORE = re.compile(r"(?<!\w)1?\d ?[-:] ?1?\d(?!\w)")
 _GOAL_COUNT = re.compile(r" \d\b")
 _NUMBERING = re.compile(r"^(?:[a-z]\)|n\.? ?\d{1,2}\b|\d{1,2} ?-)|(?<!\w)[012]?\d(?:\)|\.(?=.))")
@@ -147,16 +152,26 @@ def _remove_details(line: str, teams: TeamIndex, *, has_picks: bool) -> str:
 def _replace_outside_names(
     pattern: re.Pattern[str], replacement: str, line: str, teams: TeamIndex
 ) -> str:
-    """Replace the matches of `pattern`, except inside a league team's name ("Sky Bar")."""
+    """Replace the matches of `pattern`, except those that are part of a team's name."""
     if not pattern.search(line):
         return line
     name_offsets = teams.find_name_offsets(line)
 
     def replace_match(match: re.Match[str]) -> str:
         offsets = {offset for offset in range(*match.span()) if line[offset].isalnum()}
-        return match.group() if offsets <= name_offsets else replacement
+        is_in_name = offsets <= name_offsets or _is_new_name_prefix(match, teams)
+        return match.group() if is_in_name else replacement
 
     return pattern.sub(replace_match, line)
+
+
+def _is_new_name_prefix(match: re.Match[str], teams: TeamIndex) -> bool:
+    """Return True for "Sky" in "Sky Bar", and False in "Sky Roma", "Sky e NOW" or "Lazio Sky"."""
+    prefix = _POSSIBLE_NAME_PREFIX.match(match.string, match.start())
+    if prefix is None or prefix.end() != match.end():
+        return False
+    following_text = prefix[1]
+    return not (_DETAIL.match(following_text) or teams.count_name_words(following_text.split()))
 
 
 def _split_cells(line: str) -> list[str]:

@@ -45,7 +45,7 @@ def find_cell_pairs(cell: str, teams: TeamIndex) -> list[Pair]:
 def select_stacked_names(names: list[TeamName], *, has_match_details: bool) -> list[int]:
     """Return the indexes of the consecutive `names` that alternate between home and away.
 
-    One stray name would shift every later pair, so an odd count selects nothing.
+    One extra name would shift every later pair, so an odd count selects nothing.
     """
     recognized = [index for index, name in enumerate(names) if name.is_recognized]
     is_mostly_recognized = 2 * len(recognized) > len(names)

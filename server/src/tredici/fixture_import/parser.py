@@ -1,7 +1,7 @@
 """Parses a list of matches pasted from a chat, a sports page or a spreadsheet.
 
 1. Reduce each line to the cells that may hold names.
-2. Find the matches written on one line, and drop the doubtful ones that do not fit the list.
+2. Find the matches written on one line, and drop low-confidence ones in a minority style.
 3. Find the matches written with one team on each line.
 4. Report every line that gave no match.
 """
@@ -53,7 +53,7 @@ def _get_line_numbers(matches: list[ParsedMatch]) -> set[int]:
 
 
 def _find_inline_matches(lines: list[Line], teams: TeamIndex) -> list[ParsedMatch]:
-    """Keep a doubtful pair ("pizza - birra") only if most of the list has the same style."""
+    """Keep a low-confidence pair ("pizza - birra") only if most of the list has its style."""
     candidates = [(line, pair) for line in lines for pair in find_line_pairs(line, teams)]
     style_counts = Counter(_get_style(pair) for _, pair in candidates)
     single_team_count = sum(bool(teams.find_known_name("".join(line.cells))) for line in lines)
@@ -61,7 +61,7 @@ def _find_inline_matches(lines: list[Line], teams: TeamIndex) -> list[ParsedMatc
     return [
         ParsedMatch(pair.home.text, pair.away.text, [line.number])
         for line, pair in candidates
-        if not _is_doubtful(pair, line, is_only_line=len(lines) == 1)
+        if not _has_low_confidence(pair, line, is_only_line=len(lines) == 1)
         or style_counts[_get_style(pair)] >= majority
     ]
 
@@ -70,7 +70,7 @@ def _get_style(pair: Pair) -> tuple[Separator, bool]:
     return pair.separator, pair.home.is_capitalized and pair.away.is_capitalized
 
 
-def _is_doubtful(pair: Pair, line: Line, *, is_only_line: bool) -> bool:
+def _has_low_confidence(pair: Pair, line: Line, *, is_only_line: bool) -> bool:
     unrecognized = [name for name in (pair.home, pair.away) if not name.is_recognized]
     if not all(name.is_capitalized for name in unrecognized):
         return True

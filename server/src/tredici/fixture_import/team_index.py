@@ -53,19 +53,22 @@ class TeamIndex:
             is_capitalized=_is_capitalized(text),
         )
 
+    def count_name_words(self, words: list[str]) -> int:
+        """Return the word count of the longest known name that `words` starts with, or 0."""
+        counts = range(min(len(words), _MAX_NAME_WORDS), 0, -1)
+        return next((count for count in counts if self.find_known_name(" ".join(words[:count]))), 0)
+
     def split_known_names(self, text: str) -> list[str]:
         """Split `text` into known names, longest first; empty if any word is left over."""
         words = text.split()
         names: list[str] = []
         start = 0
         while start < len(words):
-            for end in range(min(start + _MAX_NAME_WORDS, len(words)), start, -1):
-                if self.find_known_name(name := " ".join(words[start:end])):
-                    break
-            else:
+            word_count = self.count_name_words(words[start : start + _MAX_NAME_WORDS])
+            if word_count == 0:
                 return []
-            names.append(name)
-            start = end
+            names.append(" ".join(words[start : start + word_count]))
+            start += word_count
         return names
 
     def find_name_offsets(self, line: str) -> set[int]:

@@ -7,7 +7,7 @@ def _split_words(text: str) -> frozenset[str]:
 
 ACRONYMS = _split_words("ac afc as asd cf fc gs ii psg psv sc ss ssd us usd")
 
-PARTICLES = _split_words("al d da de degli dei del dell della delle dello di e la sul")
+PARTICLES = _split_words("al d da de degli dei del dell della delle dello di e ed la sul")
 
 TEAM_WORDS = ACRONYMS | _split_words(
     """
