@@ -87,6 +87,30 @@ async def test_draft_moves_to_the_new_season(league):
     assert list_values(await league.get_json("/coupons"), "id") == [draft["id"]]
 
 
+async def test_moved_drafts_are_numbered_from_1_in_each_category(league):
+    await league.play_matchday({}, "1")
+    category = await league.create_resource("/categories", name="Serie B")
+    await league.create_draft(matchday=19)
+    await league.create_draft(matchday=20)
+    await league.create_draft(matchday=7, categoryId=category["id"])
+
+    await start_season(league)
+
+    drafts = list_values(await league.get_json("/coupons"), "categoryName", "matchday")
+    assert sorted(drafts) == [("Serie A", 1), ("Serie A", 2), ("Serie B", 1)]
+
+
+async def test_late_result_counts_only_in_the_season_of_its_coupon(league, organizer):
+    coupon = await league.play_matchday({organizer: "1"}, ["postponed"])
+    past_season_id = (await league.get_json("/seasons"))["current"]["id"]
+    await start_season(league)
+
+    await league.confirm_results(coupon, "1")
+
+    assert await list_standings(league, "points", seasonId=past_season_id) == [("Olga", 1)]
+    assert await list_standings(league, "points") == [("Olga", 0)]
+
+
 async def test_member_removed_in_a_past_season_has_no_row_in_the_new_one(league, player):
     await league.play_matchday({player: "1"}, "1")
     await league.update_member(player, active=False)

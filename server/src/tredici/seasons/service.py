@@ -1,4 +1,6 @@
-from sqlalchemy import select, update
+from uuid import UUID
+
+from sqlalchemy import func, select, update
 
 from tredici.audit.models import AuditKind
 from tredici.audit.schemas import AuditDetails
@@ -71,11 +73,7 @@ async def start_season(context: LeagueContext, name: str) -> SeasonView:
     season = Season(league_id=context.league_id, name=name, started_at=context.now)
     db.add(season)
     await db.flush()
-    await db.execute(
-        update(Coupon)
-        .where(Coupon.season_id == context.season_id, Coupon.status == CouponStatus.DRAFT)
-        .values(season_id=season.id)
-    )
+    await move_drafts(context, season.id)
     await db.execute(
         update(Cup)
         .where(Cup.season_id == context.season_id, Cup.status == CupStatus.SETUP)
@@ -84,3 +82,18 @@ async def start_season(context: LeagueContext, name: str) -> SeasonView:
     record_event(context, AuditKind.SEASON_STARTED, AuditDetails(season_name=name))
     await publish_change(db, context.league_id, Topic.LEAGUE)
     return SeasonView.model_validate(season)
+
+
+async def move_drafts(context: LeagueContext, new_season_id: UUID) -> None:
+    """Move the current season's drafts to `new_season_id`, numbered from 1 in each category."""
+    matchday = func.row_number().over(partition_by=Coupon.category_id, order_by=Coupon.matchday)
+    drafts = (
+        select(Coupon.id, matchday.label("matchday"))
+        .where(Coupon.season_id == context.season_id, Coupon.status == CouponStatus.DRAFT)
+        .subquery()
+    )
+    await context.db.execute(
+        update(Coupon)
+        .where(Coupon.id == drafts.c.id)
+        .values(season_id=new_season_id, matchday=drafts.c.matchday)
+    )
