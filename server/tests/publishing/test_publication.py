@@ -121,6 +121,15 @@ async def test_withdrawal_discards_the_columns(league, organizer, player, open_c
     assert await close_and_get_signs(league, open_coupon) == {}
 
 
+async def test_republished_coupon_reaches_a_late_joiner(league, organizer, open_coupon):
+    late_joiner = await league.add_player("Tardivo")
+
+    await organizer.post(f"/coupons/{open_coupon['id']}/withdraw")
+    await organizer.post(f"/coupons/{open_coupon['id']}/publish")
+
+    assert get_error(await late_joiner.submit_column(open_coupon, "1X2")) == (200, None)
+
+
 async def test_moving_the_deadline_of_a_closed_coupon_returns_409(api, league, closed_coupon):
     response = await move_deadline(league, closed_coupon, api.clock.now() + timedelta(days=1))
 

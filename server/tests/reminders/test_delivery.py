@@ -106,6 +106,15 @@ async def test_withdrawn_coupon_sends_nothing(api, organizer, player, open_coupo
     assert await deliver_and_list_subjects(api, player, at=last_hour) == []
 
 
+async def test_republished_coupon_is_mailed_again(api, organizer, player, open_coupon):
+    await send_due_reminders(api.runtime)
+
+    await organizer.post(f"/coupons/{open_coupon['id']}/withdraw")
+    await organizer.post(f"/coupons/{open_coupon['id']}/publish")
+
+    assert await deliver_and_list_subjects(api, player) == [PUBLISHED, PUBLISHED]
+
+
 async def test_removed_member_gets_no_queued_reminder(api, league, player, last_hour):
     await league.update_member(player, active=False)
 

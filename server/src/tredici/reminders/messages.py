@@ -18,7 +18,7 @@ def build_reminder_message(
     kind: ReminderKind, user: User, league_name: str, coupon: Coupon
 ) -> MailMessage:
     """User-supplied names go in the body only: a header would decode RFC 2047 sequences."""
-    title = f"giornata {coupon.matchday} ({coupon.category.name}) di «{league_name}»"
+    title = f"giornata {coupon.matchday} ({coupon.category.name}) nella lega «{league_name}»"
     if kind is ReminderKind.PUBLISHED:
         subject = f"È aperta la schedina della giornata {coupon.matchday}"
         opening = f"è aperta la schedina della {title}."
