@@ -76,7 +76,8 @@ async def create_temporary_database(label: str) -> AsyncIterator[str]:
 
 
 def describe_connection_error(error: Exception) -> str:
+    cause = str(error) or type(error).__name__
     return (
-        f"Cannot use PostgreSQL ({error or type(error).__name__}). Start it, or set DATABASE_URL "
+        f"Cannot use PostgreSQL ({cause}). Start it, or set DATABASE_URL "
         "in .env to postgresql://USER:PASSWORD@HOST/tredici for a user that can create databases."
     )
