@@ -2,7 +2,10 @@ from collections import Counter
 
 import pytest
 
+from tests.helpers import list_values
 from tredici_dev.seed.main import seed_empty_database
+
+SAMPLE_EVENT_KINDS = {"coupon_withdrawn", "deadline_moved", "member_promoted", "result_corrected"}
 
 
 @pytest.fixture
@@ -11,13 +14,21 @@ async def main_login(api):
     return await api.log_in("luca@example.com")
 
 
-async def test_seed_leaves_17_scored_one_closed_and_one_open_coupon(main_login):
+async def test_seed_has_sample_data_for_every_screen(main_login):
+    """One test for all resources, because each run of the seed sends hundreds of requests."""
     [league, *_] = await main_login.get_json("/leagues")
 
-    coupons = await main_login.get_json("/coupons", leagueId=league["id"])
+    coupons, cups, members, history, seasons = [
+        await main_login.get_json(path, leagueId=league["id"])
+        for path in ("/coupons", "/cups", "/members", "/history", "/seasons")
+    ]
 
-    statuses = Counter(coupon["status"] for coupon in coupons)
-    assert statuses == {"scored": 17, "closed": 1, "open": 1}
+    assert Counter(list_values(coupons, "status")) == {"scored": 17, "closed": 1, "open": 1}
+    assert sum(list_values(coupons, "postponedCount")) == 1
+    assert list_values(cups, "status") == ["groups", "finished"]
+    assert max(list_values(members, "carriedOverStreak")) > 1
+    assert set(list_values(history["events"], "kind")) >= SAMPLE_EVENT_KINDS
+    assert [len(season["cupWinners"]) for season in seasons["past"]] == [1]
 
 
 async def test_seed_leaves_a_database_with_users_unchanged(api, organizer):

@@ -40,7 +40,9 @@ class LeagueDriver:
 
     async def get_player_id(self, user: UserDriver) -> str:
         members = await self.get_json("/members")
-        [player_id] = [m["playerId"] for m in members if m["displayName"] == user.display_name]
+        [player_id] = [
+            member["playerId"] for member in members if member["displayName"] == user.display_name
+        ]
         return str(player_id)
 
     async def update_member(self, user: UserDriver, **changes: Json) -> Json:

@@ -1,6 +1,7 @@
 """Plays the sample leagues through the real API, with dates relative to today."""
 
 import random
+from dataclasses import replace
 from datetime import datetime, time, timedelta
 
 from sqlalchemy import delete, select
@@ -11,7 +12,7 @@ from tredici.database import open_transaction
 from tredici.leagues.season_names import build_season_name
 from tredici.reminders.models import Reminder
 from tredici.settings import Settings
-from tredici_dev.drivers import ApiDriver, UserDriver, open_api_driver, parse_response
+from tredici_dev.drivers import ApiDriver, Json, UserDriver, open_api_driver, parse_response
 from tredici_dev.league_driver import build_results, create_league
 from tredici_dev.seed.cups import create_current_season_cups, create_past_season_cup
 from tredici_dev.seed.samples import PLAYER_NAMES
@@ -19,6 +20,8 @@ from tredici_dev.seed.simulation import LeagueSimulation
 
 RANDOM_SEED = 13
 SCORED_MATCHDAY_COUNT = 17
+# From this matchday on, the last player submits no column.
+CARRY_OVER_STREAK_START = 16
 PAST_SEASON_START_WEEK = -71
 
 
@@ -43,7 +46,7 @@ async def seed_empty_database(settings: Settings) -> None:
         await play_past_season(simulation)
         await play_current_season(simulation)
         await open_current_coupons(simulation)
-        await seed_side_leagues(api, simulation.players)
+        await seed_secondary_leagues(api, simulation.players)
         # The reminders of the simulated past would otherwise be mailed at start-up.
         async with open_transaction(api.runtime.engine) as db:
             await db.execute(delete(Reminder))
@@ -75,6 +78,8 @@ async def play_current_season(simulation: LeagueSimulation) -> None:
     await create_current_season_cups(league)
     for matchday in range(1, SCORED_MATCHDAY_COUNT + 1):
         deadline = get_deadline(weeks=matchday - SCORED_MATCHDAY_COUNT - 1, days=-1)
+        if matchday == CARRY_OVER_STREAK_START:
+            simulation = replace(simulation, players=simulation.players[:-1])
         coupon = await simulation.play_matchday(deadline, matchday=matchday)
     # The last matchday gets one correction and one postponed match.
     results = [match["result"] for match in coupon["matches"]]
@@ -97,12 +102,23 @@ async def open_current_coupons(simulation: LeagueSimulation) -> None:
         path = f"/coupons/{closed_coupon['id']}/results"
         parse_response(await league.organizer.patch(path, **entry))
     open_coupon = await simulation.publish_coupon(
-        get_deadline(days=1), matchday=SCORED_MATCHDAY_COUNT + 2
+        get_deadline(days=2), matchday=SCORED_MATCHDAY_COUNT + 2
     )
+    await republish_and_move_deadline(league.organizer, open_coupon, get_deadline(days=1))
     await simulation.submit_columns(open_coupon, players[1:-2])
 
 
-async def seed_side_leagues(api: ApiDriver, users: list[UserDriver]) -> None:
+async def republish_and_move_deadline(
+    organizer: UserDriver, coupon: Json, deadline: datetime
+) -> None:
+    """Add a withdrawal and a moved deadline to the league's history."""
+    path = f"/coupons/{coupon['id']}"
+    parse_response(await organizer.post(f"{path}/withdraw"))
+    parse_response(await organizer.post(f"{path}/publish"))
+    parse_response(await organizer.patch(path, deadline=deadline.isoformat()))
+
+
+async def seed_secondary_leagues(api: ApiDriver, users: list[UserDriver]) -> None:
     """Add two leagues in which the main login is a player. The first has two categories."""
     api.clock.set_time(get_deadline(weeks=-4))
     family = await start_simulation(api, "Cugini e dintorni", [*users[3:11], users[0]])
