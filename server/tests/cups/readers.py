@@ -10,7 +10,9 @@ def list_entrant_names(cup):
 
 
 def get_name(cup, player_id):
-    [name] = [e["displayName"] for e in cup["entrants"] if e["playerId"] == player_id]
+    [name] = [
+        entrant["displayName"] for entrant in cup["entrants"] if entrant["playerId"] == player_id
+    ]
     return name
 
 

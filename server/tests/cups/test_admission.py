@@ -1,4 +1,5 @@
-from tests.cups.readers import get_cup, list_entrant_names
+from tests.cups.readers import get_cup, list_entrant_names, list_round_matchdays
+from tredici_dev.drivers import parse_response
 from tredici_dev.seed.cups import create_cup
 
 
@@ -82,6 +83,39 @@ async def test_cup_that_gained_enough_members_starts_at_a_confirmation(league, o
     await league.confirm_results(coupon, "111")
 
     assert list_entrant_names(await get_cup(organizer, cup)) == ["Olga", "Piero"]
+
+
+async def test_late_admission_skips_the_coupons_that_closed_meanwhile(league, organizer, cup):
+    await league.play_matchday({organizer: "111"}, "111")
+    await league.play_matchday({organizer: "111"}, "111")
+    await league.add_player("Piero")
+
+    await league.play_matchday({organizer: "111"}, "111")
+    await league.publish_coupon()
+
+    cup = await get_cup(organizer, cup)
+    assert (cup["status"], list_round_matchdays(cup)) == ("groups", [4, None])
+
+
+async def test_edit_to_a_scored_matchday_decides_no_round(league, organizer, player):
+    cup = await create_cup(league, "Coppa", group_count=1, group_size=2, after_matchday=9)
+    await league.play_matchday({organizer: "111"}, "111")
+    await league.play_matchday({organizer: "111"}, "111")
+    options = await organizer.get_json(f"/cups/{cup['id']}/options")
+    settings = {**options["initialValues"], "admitAfterMatchday": 1}
+
+    cup = parse_response(await organizer.put(f"/cups/{cup['id']}", **settings))
+
+    assert (cup["status"], list_round_matchdays(cup)) == ("groups", [None, None])
+
+
+async def test_matchday_scored_after_the_next_one_keeps_that_round(league, player, cup):
+    admission_coupon = await league.publish_coupon()
+    await league.play_matchday({player: "111"}, "111")
+
+    await league.confirm_results(admission_coupon, "111")
+
+    assert list_round_matchdays(await get_cup(player, cup)) == [2, None]
 
 
 async def test_setup_shows_the_provisional_cut(league, four_players, cup):

@@ -28,7 +28,7 @@ def build_two_round_timeline(coupons: list[PublishedCoupon], created_day: int = 
         coupons,
         category_id=CUP_CATEGORY_ID,
         admit_after_matchday=1,
-        created_at=SEASON_START + timedelta(days=created_day),
+        rounds_after=SEASON_START + timedelta(days=created_day),
         round_count=2,
     )
 

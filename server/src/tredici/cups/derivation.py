@@ -1,6 +1,7 @@
 """Replays cups from the database and stores the outcome. The caller holds the league's lock."""
 
 from collections.abc import Sequence
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import delete, insert, select
@@ -12,20 +13,26 @@ from tredici.cups.replay import RoundResult, derive_cup_state
 from tredici.cups.round_robin import count_group_rounds
 from tredici.cups.rules import CupRules
 from tredici.cups.seeding import seed_entrants
-from tredici.cups.state import CupState, Entrant
+from tredici.cups.state import CupState, CupStatus, Entrant
 from tredici.cups.timeline import PublishedCoupon
 from tredici.leagues.models import Player
 from tredici.leagues.players import list_player_references
 
 
-async def replay_season_cups(db: AsyncSession, season_id: UUID) -> None:
+async def replay_season_cups(db: AsyncSession, season_id: UUID, now: datetime) -> None:
     season_coupons = await load_published_coupons(db, season_id)
     for cup in (await db.scalars(select(Cup).where(Cup.season_id == season_id))).all():
-        await replay_cup(db, cup, season_coupons)
+        await replay_cup(db, cup, season_coupons, now)
 
 
-async def replay_cup(db: AsyncSession, cup: Cup, season_coupons: Sequence[PublishedCoupon]) -> None:
+async def replay_cup(
+    db: AsyncSession, cup: Cup, season_coupons: Sequence[PublishedCoupon], now: datetime
+) -> None:
     timeline = build_cup_timeline(cup, season_coupons)
+    if cup.status is CupStatus.SETUP and timeline.was_admission_due_before(now):
+        # Without this, a late admission would decide rounds on coupons that are already closed.
+        cup.rounds_after = now
+        timeline = build_cup_timeline(cup, season_coupons)
     admission_coupon = timeline.resolved_admission_coupon
     eligible_ids = cup.eligible_player_ids or await list_active_player_ids(db, cup.league_id)
     if admission_coupon is None or len(eligible_ids) < cup.admit_top_n:

@@ -34,7 +34,9 @@ async def create_cup(context: LeagueContext, body: CupInput) -> CupView:
         raise ConflictError(
             ErrorCode.CUP_LIMIT_REACHED, f"A season has at most {MAX_CUPS_PER_SEASON} cups"
         )
-    cup = Cup(**dict(body), season_id=context.season_id, created_at=context.now)
+    cup = Cup(
+        **dict(body), season_id=context.season_id, rounds_after=context.now, created_at=context.now
+    )
     context.db.add(cup)
     return await save_cup(context, cup)
 
@@ -69,7 +71,8 @@ async def check_category(context: LeagueContext, category_id: UUID) -> None:
 
 async def save_cup(context: LeagueContext, cup: Cup) -> CupView:
     await context.db.flush()
-    await replay_cup(context.db, cup, await load_published_coupons(context.db, cup.season_id))
+    season_coupons = await load_published_coupons(context.db, cup.season_id)
+    await replay_cup(context.db, cup, season_coupons, context.now)
     await publish_change(context.db, context.league_id, Topic.CUPS)
     snapshots = await load_snapshots(context, cup.season_id)
     return await build_cup_view(context, snapshots[cup.id])

@@ -78,7 +78,7 @@ async def preview_cup(context: LeagueContext, settings: CupSettings) -> CupPrevi
         await load_published_coupons(context.db, context.season_id),
         category_id=settings.category_id,
         admit_after_matchday=settings.admit_after_matchday,
-        created_at=context.now,
+        rounds_after=context.now,
         round_count=len(cup_format.round_kinds),
     )
     member_count = await count_active_members(context.db, context.league_id)

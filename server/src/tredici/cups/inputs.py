@@ -39,7 +39,7 @@ def build_cup_timeline(cup: Cup, season_coupons: Sequence[PublishedCoupon]) -> C
         season_coupons,
         category_id=cup.category_id,
         admit_after_matchday=cup.admit_after_matchday,
-        created_at=cup.created_at,
+        rounds_after=cup.rounds_after,
         round_count=len(list_round_kinds(cup.rules)),
     )
 

@@ -38,6 +38,8 @@ class Cup(LeagueResource):
     # The active members at admission, in alphabetical order. A replay ranks this list, so a later
     # join, removal, rename or account deletion cannot change the draw.
     eligible_player_ids: Mapped[list[UUID] | None] = mapped_column(ARRAY(Uuid))
+    # Rounds take only coupons with a later deadline: the time of creation or of a late admission.
+    rounds_after: Mapped[datetime]
     created_at: Mapped[datetime]
 
     category: Mapped[Category] = relationship(lazy="raise")

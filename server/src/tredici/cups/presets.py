@@ -1,4 +1,4 @@
-"""Ready-made formats that the organizer's form offers."""
+"""Predefined formats that the organizer's form offers."""
 
 from tredici.cups.rules import CupRules
 

@@ -8,7 +8,7 @@ from tredici.cups.state import Entrant
 
 
 def compute_group_no(seed: int, group_count: int) -> int:
-    """Deal seeds to groups 1..`group_count`, reversing direction after every pass."""
+    """Assign seeds to groups 1..`group_count`, reversing direction after every pass."""
     pass_index, offset = divmod(seed - 1, group_count)
     return offset + 1 if pass_index % 2 == 0 else group_count - offset
 

@@ -40,13 +40,23 @@ class CupTimeline:
     def get_round_coupon(self, round_no: int) -> PublishedCoupon | None:
         return self.round_coupons[round_no - 1] if round_no <= len(self.round_coupons) else None
 
+    def was_admission_due_before(self, time: datetime) -> bool:
+        """Return whether the admission coupon and all earlier ones were scored before `time`."""
+        if self.resolved_admission_coupon is None:
+            return False
+        end = self.input_coupons.index(self.resolved_admission_coupon) + 1
+        return all(
+            coupon.scored_at is not None and coupon.scored_at < time
+            for coupon in self.input_coupons[:end]
+        )
+
 
 def build_timeline(
     season_coupons: Sequence[PublishedCoupon],
     *,
     category_id: UUID,
     admit_after_matchday: int,
-    created_at: datetime,
+    rounds_after: datetime,
     round_count: int,
 ) -> CupTimeline:
     """`season_coupons` are those of all categories, ordered by deadline, then `published_at`."""
@@ -56,7 +66,7 @@ def build_timeline(
         return CupTimeline()
 
     admission_coupon, *later_coupons = category_coupons[matchdays.index(admit_after_matchday) :]
-    playable_coupons = [coupon for coupon in later_coupons if coupon.deadline > created_at]
+    playable_coupons = [coupon for coupon in later_coupons if coupon.deadline > rounds_after]
     round_coupons = playable_coupons[:round_count]
 
     scored_prefix = list(takewhile(lambda coupon: coupon.scored_at is not None, season_coupons))

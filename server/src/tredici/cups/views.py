@@ -80,9 +80,9 @@ async def get_tie_columns(context: LeagueContext, cup_id: UUID, tie_no: int) -> 
         raise NotFoundError(ErrorCode.NOT_FOUND, f"Round {tie.round} has no published coupon")
 
     coupon = await get_visible_coupon(context, round_view.coupon.id)
-    is_of_the_tie = CouponColumn.player_id.in_([tie.player_a, tie.player_b])
+    is_tie_player = CouponColumn.player_id.in_([tie.player_a, tie.player_b])
     columns = {
-        column.player_id: column for column in await list_columns(context.db, coupon, is_of_the_tie)
+        column.player_id: column for column in await list_columns(context.db, coupon, is_tie_player)
     }
     return CupTieColumns(
         cup_name=cup.definition.name,

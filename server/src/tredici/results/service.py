@@ -54,7 +54,7 @@ async def confirm_results(
         coupon.scored_at = context.now
         record_coupon_event(context, AuditKind.RESULTS_CONFIRMED, coupon)
     await score_columns(context.db, coupon)
-    await replay_season_cups(context.db, coupon.season_id)
+    await replay_season_cups(context.db, coupon.season_id, context.now)
     await publish_change(context.db, context.league_id, Topic.RESULTS)
     return CouponView.model_validate(coupon)
 
