@@ -87,5 +87,5 @@ test('a deleted account can no longer sign in', async ({ page, league }) => {
   await page.getByRole('textbox', { name: 'Email' }).fill(player.email);
   await page.getByRole('textbox', { name: 'Password' }).fill(player.password);
   await page.getByRole('button', { name: 'Accedi' }).click();
-  await expect(page.getByText('Email o password non corretti.')).toBeVisible();
+  await expect(page.getByText('Email o password non corrette.')).toBeVisible();
 });

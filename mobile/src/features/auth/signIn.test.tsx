@@ -34,7 +34,7 @@ it('sends the email trimmed and in lower case', async () => {
 it('keeps the email after a wrong password', async () => {
   await submitCredentials(EMAIL, 'sbagliata');
 
-  expect(await screen.findByText('Email o password non corretti.')).toBeOnTheScreen();
+  expect(await screen.findByText('Email o password non corrette.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Email')).toHaveDisplayValue(EMAIL);
 });
 

@@ -30,6 +30,6 @@ export const archive = {
     pending: 'In attesa',
     short: { void: 'Nulla', postponed: 'Rinv.', pending: '–' },
   },
-  column: { match: 'Partita', result: 'Esito', pick: 'Segno', openPlayer: 'Vedi le statistiche' },
+  column: { match: 'Partita', result: 'Ris.', pick: 'Segno', openPlayer: 'Vedi le statistiche' },
   share: { title: 'Condividi la giornata', fileName: 'giornata-{{matchday}}.png' },
 } as const;

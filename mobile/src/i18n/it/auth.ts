@@ -40,7 +40,7 @@ export const auth = {
   forgotPassword: {
     title: 'Recupera l’accesso',
     heading: 'Password dimenticata?',
-    message: 'Scrivi l’email del tuo account: ti mandiamo un codice per sceglierne una nuova.',
+    message: 'Scrivi l’email del tuo account: ti mandiamo un codice per cambiare la password.',
     submit: 'Invia il codice',
   },
   resetPassword: {

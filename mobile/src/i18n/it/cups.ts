@@ -163,7 +163,7 @@ export const cups = {
   form: {
     editTitle: 'Modifica coppa',
     name: 'Nome',
-    namePlaceholder: 'Coppa di primavera',
+    namePlaceholder: 'Es. Coppa di primavera',
     category: 'Categoria',
     format: 'Formula',
     presets: 'Formule adatte alla tua lega',

@@ -14,7 +14,7 @@ export const errors = {
   code_daily_limit_reached: 'Hai chiesto troppi codici. Riprova domani.',
   code_requested_too_soon: 'Aspetta un minuto prima di chiedere un altro codice.',
   invalid_code: 'Il codice è sbagliato o scaduto.',
-  invalid_credentials: 'Email o password non corretti.',
+  invalid_credentials: 'Email o password non corrette.',
   mail_unavailable: 'Non riusciamo a inviare l’email. Riprova tra poco.',
   wrong_password: 'La password attuale non è corretta.',
 
@@ -57,7 +57,8 @@ export const errors = {
   cup_started: 'La coppa è iniziata: le regole non cambiano più.',
   invalid_cup_rules: 'La formula della coppa non è valida.',
 
-  season_has_cup_under_way: 'C’è ancora una coppa in corso: concludila o eliminala.',
+  season_has_cup_under_way:
+    'C’è ancora una coppa in corso: aspetta la finale, oppure elimina la coppa.',
   season_empty: 'La stagione non ha ancora nessuna giornata conclusa.',
   season_has_unscored_coupons: 'Prima conferma i risultati di tutte le schedine pubblicate.',
 } as const;

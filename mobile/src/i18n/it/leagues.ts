@@ -30,7 +30,7 @@ export const leagues = {
     title: 'Crea una lega',
     message: 'La organizzi tu: inviti gli amici, prepari le schedine e giochi con loro.',
     name: 'Nome della lega',
-    namePlaceholder: 'Per esempio: Amici del calcetto',
+    namePlaceholder: 'Es. Amici del calcetto',
     submit: 'Crea la lega',
   },
 } as const;

@@ -53,7 +53,7 @@ export const profile = {
     action: 'Elimina account',
     title: 'Eliminare l’account?',
     message:
-      'Cancelliamo per sempre nome, email e password, ed esci da tutte le leghe e le classifiche. Le colonne già giocate restano come «Ex giocatore». Una lega in cui sei l’unica persona attiva viene eliminata.',
+      'Nome, email e password vengono cancellati per sempre. Esci da tutte le leghe e dalle classifiche; le colonne già giocate restano come «Ex giocatore». Una lega in cui sei l’unica persona attiva viene eliminata.',
     confirm: 'Elimina per sempre',
     success: 'Account eliminato',
   },

@@ -24,6 +24,6 @@ export const rules = {
   },
   cups: {
     title: 'Coppe',
-    text: 'I primi della classifica si sfidano uno contro uno, con la stessa colonna del campionato. Nei gironi la vittoria vale 3 punti, il pareggio ne vale uno. Nel tabellone, a parità di punti passa chi è più in alto in classifica.',
+    text: 'I primi della classifica si sfidano uno contro uno, con la stessa colonna del campionato. Nei gironi la vittoria vale 3 punti, il pareggio 1 punto. Nel tabellone, a parità di punti passa chi è più in alto in classifica.',
   },
 } as const;

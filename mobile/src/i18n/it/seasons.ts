@@ -28,14 +28,14 @@ export const seasons = {
     kept: {
       title: 'Cosa resta',
       members: 'Partecipanti e codice di invito',
-      teams: 'Squadre, categorie e bozze',
+      teams: 'Squadre, categorie, bozze e coppe in preparazione',
       season: 'La stagione «{{name}}», nell’Albo d’oro',
     },
     reset: {
       title: 'Cosa riparte da zero',
       points: 'Punti e classifica',
       matchdays: 'Numeri delle giornate',
-      carryOver: 'Riporto delle colonne',
+      carryOver: 'Colonne riportate',
     },
     confirm: {
       title: 'Chiudere la stagione «{{name}}»?',

@@ -4,7 +4,7 @@ export const standings = {
   afterMatchdays_other: 'Dopo {{count}} giornate',
   onTimeCount_one: '{{count}} colonna in tempo',
   onTimeCount_other: '{{count}} colonne in tempo',
-  tieBreak: 'A parità di punti è avanti chi ha inviato più colonne in tempo.',
+  tieBreak: 'A parità di punti sta davanti chi ha inviato più colonne in tempo.',
   filter: { label: 'Categoria', all: 'Generale' },
   position: {
     title: 'La tua posizione',
