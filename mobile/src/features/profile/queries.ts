@@ -10,8 +10,6 @@ import {
 import { type ApiClient, type Schemas, unwrap, useApi, type User } from '@/api';
 import { showToast } from '@/components';
 import { i18n } from '@/i18n';
-import { clearColumnQueue } from '@/store/columnQueue';
-import { clearDrafts } from '@/store/drafts';
 import { signOut, useUserId } from '@/store/session';
 
 const ACCOUNT_QUERY_KEY = ['account'];
@@ -78,11 +76,8 @@ export function useDeleteAccountMutation(): UseMutationResult<unknown, Error, vo
   return useMutation({
     mutationFn: async () => {
       await unwrap(api.DELETE('/me'));
-      signOut();
-      // The live socket can expire the session before the response; `signOut` then clears nothing.
-      if (userId === undefined) return;
-      clearDrafts(userId);
-      clearColumnQueue(userId);
+      // The live socket can end the session before the response arrives.
+      signOut(userId);
     },
     onSuccess: () => showToast(i18n.t('profile.deletion.success')),
     meta: { skipErrorToast: true, skipInvalidation: true },

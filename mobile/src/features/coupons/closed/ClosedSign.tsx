@@ -24,6 +24,7 @@ interface ClosedSignProps {
   isResult: boolean;
   /** The share of the league that picked `sign`. */
   percentage: number | undefined;
+  fullWidth: boolean;
 }
 
 function buildAccessibleName({
@@ -56,8 +57,8 @@ function OutcomeMark({ isCorrect }: { isCorrect: boolean }): ReactElement {
 
 /** One segment of the 1/X/2 selector after the deadline. */
 export function ClosedSign(props: ClosedSignProps): ReactElement {
-  const { sign, outcome, isResult, percentage } = props;
-  const widthClass = useIsNarrowScreen() ? 'w-12' : 'w-[54px]';
+  const { sign, outcome, isResult, percentage, fullWidth } = props;
+  const fixedWidthClass = useIsNarrowScreen() ? 'w-12' : 'w-[54px]';
   const { classes, tone } = appearances[outcome ?? (isResult ? 'missedResult' : 'unpicked')];
   return (
     <View
@@ -68,7 +69,7 @@ export function ClosedSign(props: ClosedSignProps): ReactElement {
       aria-label={buildAccessibleName(props)}
       className={clsx(
         'min-h-12 items-center justify-center rounded-xl border-[1.5px]',
-        widthClass,
+        fullWidth ? 'flex-1' : fixedWidthClass,
         classes,
       )}
     >

@@ -12,6 +12,7 @@ export function ProvisionalScore({ playerCoupon }: { playerCoupon: PlayerCoupon 
   const { coupon, column } = playerCoupon;
   const resultCount = coupon.matches.filter(({ result }) => result !== null).length;
   const points = column?.points ?? 0;
+  const rank = points > 0 ? column?.rank : null;
 
   return (
     <View className="gap-2">
@@ -21,7 +22,7 @@ export function ProvisionalScore({ playerCoupon }: { playerCoupon: PlayerCoupon 
           <Text variant="caption" tone="muted" className="flex-1">
             {t('common.pointsUnit', { count: points })}{' '}
             {t('coupons.closed.afterMatches', { count: resultCount })}
-            {column?.rank ? ` · ${t('coupons.closed.rankOfDay', { rank: column.rank })}` : ''}
+            {rank ? ` · ${t('coupons.closed.rankOfDay', { rank })}` : ''}
           </Text>
         </View>
       ) : (
