@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { expireSession } from '@/store/session';
+import { expireSession } from '@/api/expireSession';
 import {
   addCoupon,
   createLeagueFixture,
