@@ -53,15 +53,6 @@ describe('closed coupon', () => {
     await waitFor(() => expect(getStoredResults()).toEqual(['1', 'X', 'void']));
   });
 
-  it('selects a result before the server answers', async () => {
-    fixture.fakeApi.holdResponses(SAVE_ROUTE);
-    await renderResults();
-
-    await pressOption('Inter – Milan, 1');
-
-    expect(screen.getByRole('radio', { name: 'Inter – Milan, 1' })).toBeChecked();
-  });
-
   it('keeps a saved result selected until the refetch completes', async () => {
     await renderResults();
     await screen.findByRole('radio', { name: 'Inter – Milan, 1' });
@@ -71,18 +62,6 @@ describe('closed coupon', () => {
     await waitFor(() => expect(screen.queryByLabelText('Salvataggio in corso')).toBeNull());
 
     expect(screen.getByRole('radio', { name: 'Inter – Milan, 1' })).toBeChecked();
-  });
-
-  it('sends a result only after the previous one is answered', async () => {
-    const releaseResponses = fixture.fakeApi.holdResponses(SAVE_ROUTE);
-    await renderResults();
-
-    await pressOption('Inter – Milan, 1');
-    await pressOption('Inter – Milan, 2');
-    expect(getStoredResults()[0]).toBe('1');
-    releaseResponses();
-
-    await waitFor(() => expect(getStoredResults()[0]).toBe('2'));
   });
 
   it('clears a result that is pressed again', async () => {
@@ -142,6 +121,34 @@ describe('closed coupon', () => {
     await goOnline(fixture.fakeApi);
 
     await waitFor(() => expect(getStoredResults()[0]).toBe('1'));
+  });
+
+  describe('while a save is pending', () => {
+    let releaseResponses: () => void;
+
+    beforeEach(async () => {
+      releaseResponses = fixture.fakeApi.holdResponses(SAVE_ROUTE);
+      await renderResults();
+      await pressOption('Inter – Milan, 1');
+    });
+
+    // A pending mutation keeps restarting its garbage collection timer, so Jest would never exit.
+    afterEach(async () => {
+      await act(async () => releaseResponses());
+    });
+
+    it('already shows the result as selected', () => {
+      expect(screen.getByRole('radio', { name: 'Inter – Milan, 1' })).toBeChecked();
+    });
+
+    it('sends the next result only after the response', async () => {
+      await pressOption('Inter – Milan, 2');
+      expect(getStoredResults()[0]).toBe('1');
+
+      releaseResponses();
+
+      await waitFor(() => expect(getStoredResults()[0]).toBe('2'));
+    });
   });
 
   describe('after a failed save', () => {
