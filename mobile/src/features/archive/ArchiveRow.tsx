@@ -19,6 +19,7 @@ function BestOfDay({ entry }: { entry: ArchiveEntry }): ReactElement {
   const names = formatPlayerNames(entry.bestPlayers);
   return (
     <View
+      collapsable={false}
       aria-label={`${title}: ${names}, ${t('common.points', { count: entry.bestPoints })}`}
       className="flex-1 flex-row items-center gap-1.5"
     >

@@ -17,6 +17,7 @@ function ValueChange({ oldValue, newValue }: ValueChangeProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View
+      collapsable={false}
       role="group"
       aria-label={t('history.change', { oldValue, newValue })}
       className="mt-1.5 flex-row flex-wrap items-center gap-1.5"

@@ -8,6 +8,7 @@ import { formatPlayerName } from '@/features/players/labels';
 import { formatTime } from '@/utils/dates';
 import { joinLabels } from '@/utils/joinLabels';
 
+import { describeAction } from './describeAction';
 import { EventChange } from './EventChange';
 import type { AuditEvent } from './queries';
 
@@ -39,11 +40,7 @@ const appearances: Record<
 export function EventRow({ event }: { event: AuditEvent }): ReactElement {
   const { t } = useTranslation();
   const { icon, tone } = appearances[event.kind];
-  const { categoryName, matchday, seasonName } = event.details;
-  const action = t(`history.events.${event.kind}`, {
-    subject: event.subject ? formatPlayerName(event.subject) : '',
-    seasonName: seasonName ?? '',
-  });
+  const { categoryName, matchday } = event.details;
   return (
     <View accessible className="flex-row gap-3 p-3">
       <View
@@ -56,7 +53,7 @@ export function EventRow({ event }: { event: AuditEvent }): ReactElement {
       </View>
       <View className="flex-1">
         <Text>
-          <Text variant="bodyStrong">{formatPlayerName(event.actor)}</Text> {action}
+          <Text variant="bodyStrong">{formatPlayerName(event.actor)}</Text> {describeAction(event)}
         </Text>
         <Text variant="caption" tone="muted">
           {joinLabels([

@@ -51,6 +51,23 @@ it('says who changed which member', async () => {
   expect(await screen.findByText('Giulia Riva ha rimosso Zio Nino dalla lega')).toBeOnTheScreen();
 });
 
+it('words a self-demotion without repeating the name', async () => {
+  const event = buildEvent('member_demoted');
+  await openHistoryWith({ ...event, subject: event.actor });
+
+  expect(
+    await screen.findByText('Giulia Riva ha lasciato il ruolo di organizzatore'),
+  ).toBeOnTheScreen();
+});
+
+it('distinguishes the late result of a postponed match from a correction', async () => {
+  await openHistoryWith(buildEvent('result_corrected', { oldResult: 'postponed', newResult: 'X' }));
+
+  expect(
+    await screen.findByText(/ha inserito il risultato di una partita rinviata/),
+  ).toBeOnTheScreen();
+});
+
 it('shows the time and the coupon of an event', async () => {
   await openHistoryWith(buildEvent('coupon_published', { matchday: 3, categoryName: 'Serie A' }));
 

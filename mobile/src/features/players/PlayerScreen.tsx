@@ -38,7 +38,11 @@ export function PlayerScreen(): ReactElement {
                 <PlayerSummary profile={profile} />
                 {profile.rankHistory.length > 1 && <RankChartCard profile={profile} />}
                 <SectionHeader title={t('players.columns.title')} />
-                {profile.matchdays.length === 0 && <Notice message={t('players.columns.empty')} />}
+                {profile.matchdays.length === 0 && (
+                  <Notice
+                    message={t(seasonId ? 'seasons.noMatchdays.message' : 'players.columns.empty')}
+                  />
+                )}
               </>
             }
           />

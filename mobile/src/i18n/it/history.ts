@@ -22,4 +22,6 @@ export const history = {
     member_left: 'ha lasciato la lega',
     season_started: 'ha aperto la stagione «{{seasonName}}»',
   },
+  selfDemotion: 'ha lasciato il ruolo di organizzatore',
+  lateResult: 'ha inserito il risultato di una partita rinviata',
 } as const;

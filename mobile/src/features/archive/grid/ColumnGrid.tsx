@@ -19,7 +19,10 @@ interface ColumnGridProps {
   onColumnPress: (playerId: string) => void;
 }
 
-/** All columns of a coupon: a vertical, virtualized list inside one horizontal scroll view. */
+/**
+ * All columns of a coupon: a vertical, virtualized list inside one horizontal scroll view. It has
+ * no pull to refresh, whose indicator would be centred on the list's full width, off screen.
+ */
 export function ColumnGrid({ matchday, onColumnPress }: ColumnGridProps): ReactElement {
   const { coupon, columns } = matchday;
   const { playerId } = useCurrentLeague();
