@@ -39,6 +39,15 @@ async def test_replay_does_not_admit_a_member_who_joined_after_admission(league,
     assert list_entrant_names(await get_cup(player, cup)) == ["Olga", "Piero"]
 
 
+async def test_replay_keeps_the_alphabetical_order_of_the_admission(league, player, cup):
+    coupon = await league.play_matchday({}, "111")
+    await player.patch("/me", displayName="Aldo")
+
+    await league.confirm_results(coupon, "222")
+
+    assert list_entrant_names(await get_cup(player, cup)) == ["Olga", "Aldo"]
+
+
 @pytest.fixture
 async def finished_cup(league, four_players, cup):
     """Anna, the second seed, beats Bruno on rank in a drawn final."""

@@ -7,6 +7,7 @@ from tests.servers import run_server
 from tredici.coupons.closing import close_overdue_coupons_in_all_leagues
 from tredici.database import open_transaction
 from tredici.realtime.events import LeagueEvent, Topic, emit_event
+from tredici_dev.seed.cups import create_cup
 
 
 async def test_results_confirmed_on_one_server_reach_a_socket_on_another(
@@ -55,6 +56,14 @@ async def test_closing_is_announced(api, connect_user, league, player, open_coup
     await close_overdue_coupons_in_all_leagues(api.runtime)
 
     assert await receive_frame(socket) == build_change(league, "coupons")
+
+
+async def test_new_cup_is_announced(connect_user, league, player):
+    socket = await connect_user(player)
+
+    await create_cup(league, "Coppa", group_count=1, group_size=2, after_matchday=1)
+
+    assert await receive_frame(socket) == build_change(league, "cups")
 
 
 async def test_provisional_result_is_announced(connect_user, league, player, closed_coupon):

@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import {
+  addUser,
   createLeagueFixture,
   type FakeApi,
   goOffline,
@@ -56,6 +57,16 @@ describe('a player', () => {
     expect(await screen.findByText(/Ogni pronostico indovinato vale 1 punto/)).toBeOnTheScreen();
   });
 
+  it('reads how cups work', async () => {
+    await pressButton('Regolamento');
+
+    expect(await screen.findByText(/Nei gironi la vittoria vale 3 punti/)).toBeOnTheScreen();
+  });
+
+  it('sees the app version', () => {
+    expect(screen.getByText('Tredici · versione 1.0.0')).toBeOnTheScreen();
+  });
+
   it('turns a mail reminder off', async () => {
     await userEvent.press(screen.getByRole('switch', mailSwitch));
 
@@ -99,4 +110,13 @@ it('tells the last organizer why they cannot leave', async () => {
   await leaveLeague();
 
   expect(await screen.findByText(/La lega ha bisogno di un organizzatore/)).toBeOnTheScreen();
+});
+
+it('opens from the league picker for a user with no league', async () => {
+  const user = addUser(fakeApi, 'Rita Costa');
+  await renderApp('/leagues', { fakeApi, signedInAs: { userId: user.id } });
+
+  await pressButton('Profilo');
+
+  expect(await screen.findByText('rita.costa@example.com')).toBeOnTheScreen();
 });
