@@ -6,7 +6,8 @@ import { i18n } from '@/i18n';
 import type { QueuedColumn } from '@/store/columnQueue';
 import { formatTime } from '@/utils/dates';
 
-const REMINDER_LEAD_MS = millisecondsInHour;
+/** Without the exact-alarm permission, Android 12 and later can deliver up to an hour late. */
+const REMINDER_LEAD_MS = 2 * millisecondsInHour;
 
 /**
  * Builds a reminder for each open coupon whose column the server lacks. A queued column keeps its

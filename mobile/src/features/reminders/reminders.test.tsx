@@ -85,12 +85,12 @@ describe('with permission, the reminder', () => {
     });
   });
 
-  it('stays one hour before a deadline that moves', async () => {
+  it('stays two hours before a deadline that moves', async () => {
     coupon.deadline = '2100-01-17T14:00:00Z';
 
     fixture.fakeApi.live.emitChange(fixture.league.id, 'coupons');
 
-    await waitFor(() => expect(getReminderLeadHours()).toBeCloseTo(1));
+    await waitFor(() => expect(getReminderLeadHours()).toBeCloseTo(2));
   });
 
   it('compensates for a phone clock that is an hour behind', async () => {
@@ -98,7 +98,7 @@ describe('with permission, the reminder', () => {
 
     fixture.fakeApi.live.emitChange(fixture.league.id, 'coupons');
 
-    await waitFor(() => expect(getReminderLeadHours()).toBeCloseTo(2));
+    await waitFor(() => expect(getReminderLeadHours()).toBeCloseTo(3));
   });
 
   it('is cancelled when the column is received', async () => {

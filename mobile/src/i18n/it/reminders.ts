@@ -7,7 +7,7 @@ export const reminders = {
   },
   switch: {
     label: 'Notifica prima della chiusura',
-    hint: 'Un’ora prima, se manca la tua colonna',
+    hint: 'Due ore prima, se manca la tua colonna',
     blockedHint: 'Consenti le notifiche nelle impostazioni del telefono',
   },
 } as const;
