@@ -48,6 +48,13 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 
+// jest-expo's stub of the native module lacks performHapticsAsync.
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  performAndroidHapticsAsync: jest.fn(),
+  selectionAsync: jest.fn(),
+}));
+
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },

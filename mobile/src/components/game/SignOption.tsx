@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
-import { selectionAsync } from 'expo-haptics';
+import { AndroidHaptics, performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
 import { Text } from '../Text';
@@ -19,6 +19,13 @@ interface SignOptionProps {
   className: string;
 }
 
+/** On Android, `selectionAsync` runs the vibrator for 50 ms instead of the system's touch feedback. */
+function playHapticTick(): Promise<void> {
+  return Platform.OS === 'android'
+    ? performAndroidHapticsAsync(AndroidHaptics.Virtual_Key)
+    : selectionAsync();
+}
+
 export function SignOption({
   text,
   matchLabel,
@@ -31,7 +38,7 @@ export function SignOption({
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
   function handlePress(): void {
-    void selectionAsync();
+    void playHapticTick();
     onSelect();
   }
 

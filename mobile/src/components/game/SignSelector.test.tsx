@@ -1,12 +1,12 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { selectionAsync } from 'expo-haptics';
+import { performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
+import { Platform } from 'react-native';
 
 import { renderComponent } from '@/testing/renderComponent';
 
 import { RESULT_OPTIONS, SIGN_OPTIONS, SignSelector } from './SignSelector';
 
-jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn() }));
-
+const playHaptics = Platform.OS === 'android' ? performAndroidHapticsAsync : selectionAsync;
 const onChange = jest.fn();
 const commonProps = { matchLabel: 'Inter – Milan', value: '1', onChange } as const;
 
@@ -24,7 +24,7 @@ test('a press reports the sign with a haptic tick', async () => {
   await userEvent.press(screen.getByRole('radio', { name: 'Inter – Milan, X' }));
 
   expect(onChange).toHaveBeenCalledWith('X');
-  expect(selectionAsync).toHaveBeenCalledTimes(1);
+  expect(playHaptics).toHaveBeenCalledTimes(1);
 });
 
 test('"Nulla" reports a void result', async () => {
