@@ -34,6 +34,8 @@ export function Avatar({ name, size = 32, medal }: AvatarProps): ReactElement {
   return (
     <View
       aria-hidden
+      // On Android, a flattened view that later gets a border loses its border radius.
+      collapsable={false}
       className="rounded-full"
       style={medal && { borderColor: colors[medal], borderWidth: 2, padding: 2 }}
     >

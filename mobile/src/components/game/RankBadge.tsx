@@ -14,6 +14,8 @@ export function RankBadge({ rank }: { rank: number | null }): ReactElement {
   const medal = getMedal(rank);
   return (
     <View
+      // On Android, a flattened view that later gets a background loses its border radius.
+      collapsable={false}
       className="h-6 min-w-6 items-center justify-center rounded-full"
       style={medal && { backgroundColor: colors[medal] }}
     >

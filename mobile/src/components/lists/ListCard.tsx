@@ -11,7 +11,7 @@ export function ListCard({ children }: { children: ReactNode }): ReactElement {
       {Children.toArray(children)
         .filter(isValidElement)
         .map((row, index) => (
-          <View key={row.key} className={clsx('border-border', index > 0 && 'border-t')}>
+          <View key={row.key} className={clsx(index > 0 && 'border-t border-border')}>
             {row}
           </View>
         ))}

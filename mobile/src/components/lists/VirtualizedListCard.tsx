@@ -16,12 +16,21 @@ export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): Re
   return (
     <View
       className={clsx(
-        'overflow-hidden border-x border-b border-border bg-surface',
+        'border-x border-b border-border bg-surface',
         isFirst && 'rounded-t-2xl border-t',
         isLast && 'rounded-b-2xl',
       )}
     >
-      {children}
+      {/* iOS draws a partial border under the children, so they are clipped to its inner edge. */}
+      <View
+        className={clsx(
+          'overflow-hidden',
+          isFirst && 'rounded-t-[15px]',
+          isLast && 'rounded-b-[15px]',
+        )}
+      >
+        {children}
+      </View>
     </View>
   );
 }
