@@ -14,7 +14,8 @@ interface CodeFieldProps extends FieldProps, Omit<InputProps, 'onFocus' | 'onBlu
 
 /**
  * One box for each character. A single input covers the boxes, so paste and autofill work.
- * It sets no `maxLength`, which would cut a pasted "123 456" before the caller cleans it.
+ * It sets no `maxLength`, which would cut a pasted "123 456" before the caller cleans it, and no
+ * `caretHidden`, which disables the paste menu on Android.
  */
 export function CodeField({
   label,
@@ -52,7 +53,6 @@ export function CodeField({
           ))}
         </View>
         <Input
-          caretHidden
           aria-label={label}
           accessibilityHint={error ?? hint}
           value={value}
@@ -61,8 +61,9 @@ export function CodeField({
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           className="absolute h-full w-full"
-          // iOS sends no touches to a view whose opacity is 0.01 or less.
-          style={{ opacity: 0.02, color: 'transparent' }}
+          // iOS sends no touches to a view whose opacity is 0.01 or less. The minimal font size
+          // makes a tap on any box put the caret after the last character.
+          style={{ opacity: 0.02, color: 'transparent', fontSize: 1 }}
           {...inputProps}
         />
       </View>

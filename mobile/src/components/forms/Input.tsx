@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { type ReactElement, type Ref, startTransition, useOptimistic } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { useColors } from '@/theme';
 
@@ -26,6 +26,8 @@ export function Input({ value, onChangeText, className, ...inputProps }: InputPr
       onChangeText={handleChangeText}
       placeholderTextColor={colors.muted}
       cursorColor={colors.accent}
+      // iOS ignores `cursorColor`. On Android this would be an opaque highlight.
+      selectionColor={Platform.select({ ios: colors.accent })}
       maxFontSizeMultiplier={1.5}
       className={clsx('min-w-0 font-regular text-[16px] text-foreground', className)}
       // The surrounding field draws the focus indicator.
