@@ -30,7 +30,8 @@ export function RootLayout(): ReactElement | null {
   if (!areFontsLoaded || !areStoresHydrated) return null;
   return (
     <ThemeProvider preference={theme}>
-      <KeyboardProvider>
+      {/* Preloading focuses a hidden field, which can flash the keyboard at launch on iOS. */}
+      <KeyboardProvider preload={false}>
         <QueryProvider>
           <CurrentLeagueProvider>
             <ScreenBannerContext value={connectionBanner}>
