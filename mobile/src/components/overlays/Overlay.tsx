@@ -5,7 +5,15 @@ import {
   useEffectEvent,
   useLayoutEffect,
 } from 'react';
-import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  Linking,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { useAnnouncement } from '../useAnnouncement';
@@ -15,7 +23,7 @@ import { TRANSITION_DURATION_MS } from './transition';
 interface OverlayProps {
   /** Announced to screen readers when the overlay opens. */
   title: string;
-  /** Called for a press on the backdrop, Android's back and VoiceOver's escape gesture. */
+  /** Called for a backdrop press, Android's back, VoiceOver's escape gesture and a deep link. */
   onDismiss: () => void;
   children: ReactNode;
 }
@@ -24,15 +32,21 @@ interface OverlayProps {
 export function Overlay({ title, onDismiss, children }: OverlayProps): ReactElement {
   useAnnouncement(title);
 
-  const handleBackPress = useEffectEvent(() => {
-    onDismiss();
-    return true;
-  });
+  const dismissOverlay = useEffectEvent(onDismiss);
 
   // Android calls the newest listener first, so subscribing once gives back to the topmost overlay.
   useEffect(() => {
     if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      dismissOverlay();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+
+  // The screen that a deep link opens would otherwise stay hidden under the overlay.
+  useEffect(() => {
+    const subscription = Linking.addEventListener('url', () => dismissOverlay());
     return () => subscription.remove();
   }, []);
 
@@ -41,7 +55,8 @@ export function Overlay({ title, onDismiss, children }: OverlayProps): ReactElem
 
   return (
     <Portal>
-      <View className="flex-1" onAccessibilityEscape={onDismiss}>
+      {/* A flattened view receives no escape gesture. */}
+      <View collapsable={false} className="flex-1" onAccessibilityEscape={onDismiss}>
         <Animated.View
           entering={FadeIn.duration(TRANSITION_DURATION_MS)}
           exiting={FadeOut.duration(TRANSITION_DURATION_MS)}

@@ -1,0 +1,19 @@
+import { Linking } from 'react-native';
+
+import { renderComponent } from '@/testing/renderComponent';
+
+import { Text } from '../Text';
+import { Overlay } from './Overlay';
+
+test('a deep link dismisses the overlay', () => {
+  const onDismiss = jest.fn();
+  renderComponent(
+    <Overlay title="Condividi" onDismiss={onDismiss}>
+      <Text>Anteprima</Text>
+    </Overlay>,
+  );
+
+  jest.mocked(Linking.addEventListener).mock.lastCall?.[1]({ url: 'tredici://join/ABC234' });
+
+  expect(onDismiss).toHaveBeenCalled();
+});
