@@ -52,3 +52,4 @@ export { Skeleton, SkeletonList } from './Skeleton';
 export { StatTile } from './StatTile';
 export { Text } from './Text';
 export type { Tone } from './tones';
+export { useAnnouncement } from './useAnnouncement';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { IconButton } from '../IconButton';
 import { ListRow } from '../lists/ListRow';
@@ -18,6 +18,12 @@ interface StepperProps {
 /** A ListCard row that changes a small integer. */
 export function Stepper({ label, hint, value, min, max, onChange }: StepperProps): ReactElement {
   const { t } = useTranslation();
+
+  function changeValue(newValue: number): void {
+    onChange(newValue);
+    AccessibilityInfo.announceForAccessibility(`${label}: ${newValue}`);
+  }
+
   return (
     <ListRow
       title={label}
@@ -28,11 +34,10 @@ export function Stepper({ label, hint, value, min, max, onChange }: StepperProps
             icon="remove"
             label={t('common.fields.decrease', { label })}
             disabled={value <= min}
-            onPress={() => onChange(value - 1)}
+            onPress={() => changeValue(value - 1)}
           />
           <Text
             tabular
-            aria-live="polite"
             aria-label={`${label}: ${value}`}
             variant="heading"
             className="min-w-10 text-center"
@@ -43,7 +48,7 @@ export function Stepper({ label, hint, value, min, max, onChange }: StepperProps
             icon="add"
             label={t('common.fields.increase', { label })}
             disabled={value >= max}
-            onPress={() => onChange(value + 1)}
+            onPress={() => changeValue(value + 1)}
           />
         </View>
       }

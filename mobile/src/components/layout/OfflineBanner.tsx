@@ -17,7 +17,6 @@ export function OfflineBanner({
     <View
       accessible
       role="status"
-      aria-live="polite"
       className="flex-row items-center gap-2 bg-warning-tint px-4 py-2"
     >
       <Icon name={icon} size={17} tone="warning" />

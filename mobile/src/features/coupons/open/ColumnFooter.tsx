@@ -34,7 +34,7 @@ export function ColumnFooter({ playerCoupon, columnKey }: ColumnProps): ReactEle
   return (
     <ScreenFooter>
       <View className="min-h-12 flex-row items-center gap-3">
-        <View aria-live="polite" className="flex-1">
+        <View collapsable={false} aria-live="polite" className="flex-1">
           {renderStatus()}
         </View>
         {(!isSubmitted || hasUnsentChanges) && (

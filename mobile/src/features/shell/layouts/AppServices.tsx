@@ -1,12 +1,17 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { useConnectivityMonitor } from '@/api/connectivity';
+import { useConnectivityMonitor, useIsOnline } from '@/api/connectivity';
 import { useLiveUpdates } from '@/api/useLiveUpdates';
+import { useAnnouncement } from '@/components';
 import { ColumnQueueSender } from '@/features/coupons/queue/ColumnQueueSender';
 import { useReminderNavigation, useReminderScheduler } from '@/features/reminders';
 
 /** Runs the work that belongs to no screen. It draws nothing, so its updates are cheap. */
 export function AppServices(): ReactElement {
+  const { t } = useTranslation();
+  // Every mounted screen has its own offline banner, so the banner would announce this repeatedly.
+  useAnnouncement(useIsOnline() ? undefined : t('offline.banner'));
   useConnectivityMonitor();
   useLiveUpdates();
   useReminderScheduler();
