@@ -3,6 +3,7 @@ import { networkInterfaces } from 'node:os';
 import { environment } from './environment';
 import { spawnExpo } from './expo';
 import { waitUntilHealthy } from './network';
+import { formatPhoneInstructions } from './phoneInstructions';
 import { runScript, stopOnSignal, stopProcess, waitForExit } from './processes';
 import { spawnVenvCommand } from './virtualEnvironment';
 
@@ -17,25 +18,21 @@ function findLanAddress(): string | undefined {
 }
 
 function printAddresses(): void {
-  const lanAddress = findLanAddress();
-  const phoneInstruction = lanAddress
-    ? `exp://${lanAddress}:${APP_PORT} in Expo Go, on the same Wi-Fi`
-    : 'connect this computer to a network first';
   console.log(`
-  Phone            ${phoneInstruction}
+${formatPhoneInstructions(findLanAddress(), APP_PORT)}
+
   Browser preview  http://localhost:${APP_PORT}
   API              ${API_URL}
   Test logins      dev/README.md
 
+  The first load compiles the app, which can take a few minutes.
   Mail is printed here. Ctrl-C stops the app and the server.
 `);
 }
 
 runScript(async () => {
-  // Expo's keyboard shortcuts own stdin.
   const server = spawnVenvCommand('python', ['-m', 'tredici_dev.serve', '--seed'], {
     variables: { HOST, PORT },
-    stdio: ['ignore', 'inherit', 'inherit'],
   });
   stopOnSignal(server);
   if (!(await waitUntilHealthy(API_URL, server))) return waitForExit(server);
