@@ -29,7 +29,6 @@ export function buildStandings(
   return {
     rows: [buildStandingRow(1, 'Giulia Riva', 10), buildStandingRow(2, 'Marco Sala', 9)],
     scoredCouponCount: 2,
-    latestMatchday: 2,
     categories: [{ id: 'serie-a', name: 'Serie A' }],
     position: null,
     ...overrides,

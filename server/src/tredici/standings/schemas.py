@@ -31,7 +31,6 @@ class Position(Schema):
 class StandingsTable(Schema):
     rows: list[StandingRow]
     scored_coupon_count: int = Field(description="With 0 there is no podium, medal or position.")
-    latest_matchday: int | None
     categories: list[CategoryView] = Field(description="Those with a scored coupon in the season.")
 
 

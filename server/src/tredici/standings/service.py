@@ -61,7 +61,6 @@ async def load_table(db: AsyncSession, season_id: UUID, category_id: UUID | None
     return StandingsTable(
         rows=rows,
         scored_coupon_count=len(coupons),
-        latest_matchday=coupons[-1].matchday if coupons else None,
         categories=[CategoryView.model_validate(category) for category in categories],
     )
 
