@@ -84,7 +84,7 @@ test('a live matchday tints picks at once and scores its postponed match later',
   await league.passDeadline(coupon);
   const backButton = page.getByRole('button', { name: 'Indietro' });
   const resultsTask = page.getByRole('button', { name: 'Inserisci i risultati' });
-  const postponedTask = page.getByRole('button', { name: 'Recupera la partita rinviata' });
+  const postponedTask = page.getByRole('button', { name: 'Aggiorna la partita rinviata' });
   await openApp(page, league.organizer, league);
 
   await test.step('one saved result tints its pick before confirmation', async () => {

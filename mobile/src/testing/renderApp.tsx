@@ -23,6 +23,7 @@ interface AppOptions {
 export interface RenderedApp {
   device: FakeDevice;
   getPathname: () => string;
+  getSearchParams: () => Record<string, string | string[]>;
   /** Unmounts the app and launches it again with only what AsyncStorage holds. */
   restart: () => Promise<RenderedApp>;
 }
@@ -53,7 +54,7 @@ export async function renderApp(
     selectLeague(leagueId);
   }
 
-  const { getPathname } = renderRouter(ROUTES_DIRECTORY, {
+  const { getPathname, getSearchParams } = renderRouter(ROUTES_DIRECTORY, {
     initialUrl: url,
     wrapper: ({ children }) => <DeviceContext value={device}>{children}</DeviceContext>,
   });
@@ -67,5 +68,5 @@ export async function renderApp(
     return renderApp('/', { fakeApi, device });
   }
 
-  return { device, getPathname, restart };
+  return { device, getPathname, getSearchParams, restart };
 }

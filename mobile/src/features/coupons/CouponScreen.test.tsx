@@ -85,6 +85,15 @@ describe('with no open coupon', () => {
     expect(await screen.findByText(/giochi dalla prossima/)).toBeOnTheScreen();
   });
 
+  it('leads an organizer who joined late to prepare a coupon', async () => {
+    addCoupon(fixture, { status: 'closed' });
+    const joinedAt = fixture.fakeApi.state.getTimestamp();
+    await renderCouponTab(addPlayer(fixture, 'Rita Costa', { role: 'organizer', joinedAt }));
+    await screen.findByText(/giochi dalla prossima/);
+
+    expect(screen.getByRole('button', { name: 'Prepara la schedina' })).toBeOnTheScreen();
+  });
+
   it('leads the organizer of a new league to invite friends', async () => {
     const league = addLeague(fixture.fakeApi, 'Ufficio');
     await renderCouponTab(addPlayer({ ...fixture, league }, 'Rita Costa', { role: 'organizer' }));

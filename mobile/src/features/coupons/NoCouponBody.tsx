@@ -19,8 +19,10 @@ function getNextStep(
   league: League,
   dashboard: PlayerDashboard,
 ): { message: string; action?: ButtonAction } {
-  if (dashboard.startsFromNextCoupon) return { message: i18n.t('coupons.noneOpen.lateJoiner') };
-  if (league.role === 'player') return { message: i18n.t('coupons.noneOpen.player') };
+  const message = i18n.t(
+    `coupons.noneOpen.${dashboard.startsFromNextCoupon ? 'lateJoiner' : league.role}`,
+  );
+  if (league.role === 'player') return { message };
   if (league.memberCount === 1) {
     return {
       message: i18n.t('coupons.noneOpen.newLeague'),
@@ -32,7 +34,7 @@ function getNextStep(
     };
   }
   return {
-    message: i18n.t('coupons.noneOpen.organizer'),
+    message,
     action: {
       label: i18n.t('coupons.noneOpen.prepare'),
       icon: 'add',

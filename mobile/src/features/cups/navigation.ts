@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 
-export function openCup(cupId: string): void {
-  router.push({ pathname: '/cup/[cupId]', params: { cupId } });
+/** `seasonId` is omitted for the current season. */
+export function openCup(cupId: string, seasonId?: string): void {
+  router.push({ pathname: '/cup/[cupId]', params: { cupId, seasonId } });
 }
 
 export function openTie(cupId: string, tieNo: number): void {

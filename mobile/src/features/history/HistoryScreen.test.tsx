@@ -127,7 +127,7 @@ describe('paging', () => {
       return firstPage;
     });
     await openHistory();
-    await screen.findByText(/^Il server non risponde/);
+    await screen.findByText(/^Errore del server/);
     fixture.fakeApi.stub('GET /history', lastPage);
 
     await userEvent.press(screen.getByRole('button', { name: 'Mostra le attività precedenti' }));

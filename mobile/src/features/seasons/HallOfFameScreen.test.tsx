@@ -16,7 +16,7 @@ it('shows the podium of a past season', async () => {
   expect(await screen.findByLabelText('Oro: Giulia Riva, 10 punti')).toBeOnTheScreen();
 });
 
-it('opens a cup from its winner', async () => {
+it('opens a cup in its own season from its winner', async () => {
   const champion = { playerId: 'zio-nino', displayName: 'Zio Nino' };
   const cupWinners = [{ cupId: 'supercoppa', cupName: 'Supercoppa', champion }];
   const app = await openHallOfFame([buildPastSeason({ cupWinners })]);
@@ -24,6 +24,7 @@ it('opens a cup from its winner', async () => {
   await userEvent.press(await screen.findByText('Zio Nino'));
 
   expect(app.getPathname()).toBe('/cup/supercoppa');
+  expect(app.getSearchParams().seasonId).toBe('past-season');
 });
 
 it('opens a past season', async () => {

@@ -35,7 +35,7 @@ export function PastSeasonCard({ season }: { season: Schemas['PastSeason'] }): R
           leading={<Trophy size={22} />}
           title={formatPlayerName(champion)}
           subtitle={cupName}
-          onPress={() => openCup(cupId)}
+          onPress={() => openCup(cupId, season.id)}
         />
       ))}
       <ListRow

@@ -87,7 +87,7 @@ describe('with cached data', () => {
 
     fakeApi.live.emitChange(fixture.league.id, 'coupons');
 
-    expect(await screen.findByText(/^Il server non risponde · dati aggiornati/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Errore del server · dati aggiornati/)).toBeOnTheScreen();
     expect(screen.getByText('Giornata 19')).toBeOnTheScreen();
   });
 

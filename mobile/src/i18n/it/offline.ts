@@ -1,6 +1,6 @@
 export const offline = {
   banner: 'Offline',
-  refreshFailed: 'Il server non risponde',
+  refreshFailed: 'Errore del server',
   dataAge: 'dati aggiornati {{age}}',
   queuedColumns_one: '{{count}} colonna in attesa',
   queuedColumns_other: '{{count}} colonne in attesa',

@@ -25,7 +25,7 @@ function NobodyMissing(): ReactElement {
   );
 }
 
-function OnlySelfMissing(): ReactElement {
+function OnlySelfMissing({ couponId }: { couponId: string }): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -36,7 +36,7 @@ function OnlySelfMissing(): ReactElement {
         variant="secondary"
         icon="football-outline"
         label={t('organizer.missing.fillIn')}
-        onPress={() => router.dismissTo('/coupon')}
+        onPress={() => router.dismissTo({ pathname: '/coupon', params: { couponId } })}
       />
     </>
   );
@@ -90,7 +90,7 @@ export function MissingPlayers({ progress }: { progress: SubmissionProgress }): 
     .map(({ displayName }) => displayName ?? t('common.formerPlayer'));
 
   if (missingPlayers.length === 0) return <NobodyMissing />;
-  if (names.length === 0) return <OnlySelfMissing />;
+  if (names.length === 0) return <OnlySelfMissing couponId={coupon.id} />;
   return (
     <OthersMissing
       coupon={coupon}

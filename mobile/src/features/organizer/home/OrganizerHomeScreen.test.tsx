@@ -95,12 +95,14 @@ describe('with an open coupon', () => {
   });
 
   it('leads to the coupon when only the organizer is missing', async () => {
-    addColumn(fixture, addCoupon(fixture), fixture.player, ['1', 'X', '2']);
+    const coupon = addCoupon(fixture);
+    addColumn(fixture, coupon, fixture.player, ['1', 'X', '2']);
     const app = await renderHome();
 
     await pressButton('Compila la tua colonna');
 
     expect(app.getPathname()).toBe('/coupon');
+    expect(app.getSearchParams().couponId).toBe(coupon.id);
   });
 
   it('offers no reminder once every column has arrived', async () => {
@@ -161,7 +163,7 @@ describe('task list', () => {
 
     await renderHome();
 
-    expect(await screen.findByText('Recupera la partita rinviata')).toBeOnTheScreen();
+    expect(await screen.findByText('Aggiorna la partita rinviata')).toBeOnTheScreen();
   });
 
   it('lists missing results before an older postponed match', async () => {
