@@ -3,6 +3,40 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 
 const TEST_FILES = ['**/*.test.*', '**/*.spec.ts'];
 
+// A feature imports only the features listed before it.
+const FEATURES = [
+  'shell',
+  'sharing',
+  'reminders',
+  'rules',
+  'auth',
+  'profile',
+  'leagues',
+  'cups',
+  'coupons',
+  'archive',
+  'standings',
+  'players',
+  'history',
+  'seasons',
+  'exports',
+  'organizer',
+  'members',
+  'categories',
+  'teams',
+  'coupon-editor',
+  'results',
+].map((name) => `mobile/src/features/${name}`);
+
+const FORBIDDEN_IMPORTS = [
+  { target: 'mobile/src', from: ['dev', 'mobile/src/testing'] },
+  { target: 'mobile/src/!(app|features|layouts)/**', from: 'mobile/src/features' },
+  ...FEATURES.map((target, index) => ({
+    target,
+    from: [...FEATURES.slice(index + 1), 'mobile/src/layouts'],
+  })),
+];
+
 module.exports = defineConfig([
   globalIgnores(['build', 'server', '**/.expo', 'mobile/{android,ios}', '**/*.generated.ts']),
   expoConfig,
@@ -35,13 +69,7 @@ module.exports = defineConfig([
     files: ['mobile/src/**'],
     ignores: [...TEST_FILES, 'mobile/src/testing/**'],
     rules: {
-      'import/no-restricted-paths': [
-        'error',
-        {
-          basePath: __dirname,
-          zones: [{ target: 'mobile/src', from: ['dev', 'mobile/src/testing'] }],
-        },
-      ],
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: FORBIDDEN_IMPORTS }],
       'no-restricted-globals': ['error', '__DEV__', 'document', 'localStorage', 'window'],
     },
   },

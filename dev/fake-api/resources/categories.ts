@@ -1,13 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Schemas } from '@/api/types';
+import type { Category, Schemas } from '@/api/types';
 
 import { requireById, requireFound, requireMember, requireOrganizer } from '../access';
 import { type Handlers, HttpError, type RequestContext } from '../routes';
 import type { FakeLeague, FakeState } from '../state';
 import { findByName, sortByName } from './names';
-
-type Category = Schemas['CategoryView'];
 
 export function findOrCreateCategory(league: FakeLeague, name: string): Category {
   const existingCategory = findByName(league.categories, name);

@@ -1,4 +1,4 @@
 import '../../global.css';
 
-export { CrashScreen as ErrorBoundary } from '@/features/shell/layouts/CrashScreen';
-export { RootLayout as default } from '@/features/shell/layouts/RootLayout';
+export { CrashScreen as ErrorBoundary } from '@/layouts/CrashScreen';
+export { RootLayout as default } from '@/layouts/RootLayout';

@@ -1,1 +1,1 @@
-export { IndexRedirect as default } from '@/features/shell/layouts/IndexRedirect';
+export { IndexRedirect as default } from '@/layouts/IndexRedirect';

@@ -5,3 +5,8 @@ export function goBack(fallbackHref: Href): void {
   if (router.canGoBack()) router.back();
   else router.replace(fallbackHref);
 }
+
+/** Closes the screens above the tabs and shows the coupon `couponId` on the Coupon tab. */
+export function openCouponTab(couponId: string): void {
+  router.dismissTo({ pathname: '/coupon', params: { couponId } });
+}

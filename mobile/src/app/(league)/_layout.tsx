@@ -1,1 +1,1 @@
-export { LeagueLayout as default } from '@/features/shell/layouts/LeagueLayout';
+export { LeagueLayout as default } from '@/layouts/LeagueLayout';

@@ -1,1 +1,1 @@
-export { StackLayout as default } from '@/features/shell/layouts/StackLayout';
+export { StackLayout as default } from '@/layouts/StackLayout';

@@ -18,6 +18,7 @@ interface ConfirmDialogProps {
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
+  /** Also prevents cancelling, which would hide the outcome without stopping the request. */
   loading?: boolean;
   /** Why the last attempt failed. */
   error?: string;
@@ -41,8 +42,12 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement | null {
   const { t } = useTranslation();
   if (!visible) return null;
+
+  function handleDismiss(): void {
+    if (!loading) onCancel();
+  }
   return (
-    <Overlay title={title} onDismiss={onCancel}>
+    <Overlay title={title} onDismiss={handleDismiss}>
       <Animated.View
         entering={FadeIn.duration(TRANSITION_DURATION_MS)}
         exiting={FadeOut.duration(TRANSITION_DURATION_MS)}
@@ -71,6 +76,7 @@ export function ConfirmDialog({
             <Button
               variant="secondary"
               label={cancelLabel ?? t('common.actions.cancel')}
+              disabled={loading}
               onPress={onCancel}
             />
           </View>

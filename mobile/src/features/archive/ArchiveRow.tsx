@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, Text } from '@/components';
-import { formatPlayerNames } from '@/features/players/labels';
 import { useColors } from '@/theme';
 import { formatShortDate } from '@/utils/dates';
-import { joinLabels } from '@/utils/joinLabels';
+import { formatPlayerNames, joinLabels } from '@/utils/labels';
 
 import { ColumnSummary } from './ColumnSummary';
 import { getBestOfDayTitle } from './labels';

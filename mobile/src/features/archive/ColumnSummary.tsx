@@ -1,11 +1,11 @@
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import type { Schemas } from '@/api';
 import { Badge, Icon, PickStrip, Text } from '@/components';
-import { useSeasonNavigation } from '@/features/seasons/useSeasonNavigation';
+import { openCouponTab } from '@/utils/navigation';
+import { useSeasonNavigation } from '@/utils/useSeasonNavigation';
 
 type PlayerMatchday = Schemas['PlayerMatchday'];
 
@@ -40,7 +40,7 @@ export function ColumnSummary({ column, caption, children }: ColumnSummaryProps)
   const isOpen = column.status === 'open';
 
   function openCoupon(): void {
-    if (isOpen) router.dismissTo({ pathname: '/coupon', params: { couponId: column.couponId } });
+    if (isOpen) openCouponTab(column.couponId);
     else openMatchday(column.couponId);
   }
 

@@ -4,9 +4,7 @@ import { View } from 'react-native';
 
 import type { Match } from '@/api';
 import { Text } from '@/components';
-import { formatMatch } from '@/features/coupons/labels';
-
-import { formatResult } from './labels';
+import { formatMatch, formatResult } from '@/utils/labels';
 
 /** A match's result, in the width of a PickTile. */
 export function ResultSign({ match }: { match: Match }): ReactElement {

@@ -1,4 +1,4 @@
-import type { Coupon, MatchResult } from '@/api';
+import type { Coupon } from '@/api';
 import { i18n } from '@/i18n';
 
 const ABBREVIATION_LENGTH = 3;
@@ -8,11 +8,6 @@ export function getBestOfDayTitle(status: Coupon['status'], playerCount: number)
   return status === 'scored'
     ? i18n.t('archive.summary.best', { count: playerCount })
     : i18n.t('archive.summary.leading');
-}
-
-/** "1", "X", "2", "Nulla" or "Rinviata" */
-export function formatResult(result: MatchResult | 'postponed'): string {
-  return result === 'void' || result === 'postponed' ? i18n.t(`common.${result}`) : result;
 }
 
 /** "MIL" for "Milan". A prefix shorter than the abbreviation, as in "A.C. Milan", is skipped. */

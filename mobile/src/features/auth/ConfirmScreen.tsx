@@ -5,9 +5,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import type { Schemas } from '@/api';
+import { type Schemas, useFormSubmission } from '@/api';
 import { Button, FormScreen, ScreenHeader, showToast } from '@/components';
-import { useFormSubmission } from '@/utils/useFormSubmission';
 
 import { codeSchema } from './fields';
 import { MailedCodeField } from './MailedCodeField';

@@ -5,8 +5,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { useFormSubmission } from '@/api';
 import { Button, FormIntro, FormScreen, FormTextField, ScreenHeader } from '@/components';
-import { useFormSubmission } from '@/utils/useFormSubmission';
 
 import { emailFieldProps, emailSchema } from './fields';
 import { useForgotPasswordMutation } from './queries';

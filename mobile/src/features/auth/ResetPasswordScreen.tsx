@@ -5,8 +5,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { useFormSubmission } from '@/api';
 import { Button, FormScreen, FormTextField, ScreenHeader, showToast } from '@/components';
-import { useFormSubmission } from '@/utils/useFormSubmission';
 
 import { codeSchema, newPasswordFieldProps, newPasswordSchema } from './fields';
 import { MailedCodeField } from './MailedCodeField';

@@ -5,9 +5,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { getErrorMessage, hasErrorCode } from '@/api';
+import { getErrorMessage, hasErrorCode, useFormSubmission } from '@/api';
 import { Button, FormTextField } from '@/components';
-import { useFormSubmission } from '@/utils/useFormSubmission';
 
 import {
   currentPasswordFieldProps,

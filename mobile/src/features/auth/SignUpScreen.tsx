@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { useFormSubmission } from '@/api';
 import {
   Button,
   FormIntro,
@@ -13,7 +14,6 @@ import {
   ScreenHeader,
   useDiscardGuard,
 } from '@/components';
-import { useFormSubmission } from '@/utils/useFormSubmission';
 
 import {
   displayNameFieldProps,

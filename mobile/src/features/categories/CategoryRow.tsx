@@ -25,7 +25,7 @@ export function CategoryRow({ id, name, couponCount }: CategoryListItem): ReactE
 
   function handleDeleted(): void {
     closeOverlay();
-    showToast(t('categories.deleted'), 'success');
+    showToast(t('categories.deleted'));
   }
 
   return (

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Category } from '@/api';
+
 import { CategoryNameSheet } from './CategoryNameSheet';
-import { type Category, useCreateCategoryMutation } from './queries';
+import { useCreateCategoryMutation } from './queries';
 
 interface CreateCategorySheetProps {
   visible: boolean;

@@ -5,10 +5,9 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { buildLeagueQueryKey, type Schemas, unwrap, useApi } from '@/api';
+import { buildLeagueQueryKey, type Category, type Schemas, unwrap, useApi } from '@/api';
 import { useCurrentLeague } from '@/features/shell';
 
-export type Category = Schemas['CategoryView'];
 export type CategoryListItem = Schemas['CategoryListItem'];
 
 export function useCategoriesQuery(): UseQueryResult<CategoryListItem[]> {

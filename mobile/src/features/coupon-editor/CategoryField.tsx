@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Category } from '@/features/categories/queries';
+import type { Category } from '@/api';
 import { BottomSheet, Button, Icon, ListCard, ListRow, SelectField } from '@/components';
 import { CreateCategorySheet } from '@/features/categories/CreateCategorySheet';
 

@@ -28,7 +28,7 @@ export function CouponEditor({ editor, stored }: CouponEditorProps): ReactElemen
   const columnCount = stored?.columnCount ?? 0;
 
   function leaveEditor(message: string): void {
-    showToast(message, 'success');
+    showToast(message);
     allowLeaving();
     goBack('/organizer');
   }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Category } from '@/features/categories/queries';
+import type { Category } from '@/api';
 import { Text, TextField } from '@/components';
 
 import { CategoryField } from './CategoryField';

@@ -13,7 +13,7 @@ export function WithdrawButton({ coupon, columnCount }: CouponDashboard): ReactE
 
   function withdrawCoupon(): void {
     withdrawal.mutate(coupon.id, {
-      onSuccess: () => showToast(t('editor.published.withdrawn'), 'success'),
+      onSuccess: () => showToast(t('editor.published.withdrawn')),
       onSettled: () => setIsConfirming(false),
     });
   }

@@ -2,11 +2,10 @@ import { z } from 'zod';
 
 import type { Coupon } from '@/api';
 import { i18n } from '@/i18n';
+import { MAX_MATCHDAY } from '@/utils/coupons';
 
 import { toFixture } from './matches';
 import type { EditorDashboard, Fixture } from './types';
-
-const MAX_MATCHDAY = 999;
 
 export interface CouponValues {
   /** `id` is null for the default category of a league that has none; saving creates it. */

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, Screen, SkeletonList } from '@/components';
-import { useDevice } from '@/device';
+import { useShareText } from '@/features/sharing/useShareText';
 import { LeagueHeader, QueryBoundary, useCurrentLeague } from '@/features/shell';
 import { useUserId } from '@/store/session';
 
@@ -15,7 +15,7 @@ import { buildCouponShareText } from './shareText';
 
 export function CouponScreen(): ReactElement {
   const { t } = useTranslation();
-  const { shareText } = useDevice();
+  const shareText = useShareText();
   const { couponId } = useLocalSearchParams<{ couponId?: string }>();
   const league = useCurrentLeague();
   const userId = useUserId();
@@ -27,7 +27,7 @@ export function CouponScreen(): ReactElement {
     <IconButton
       icon="share-outline"
       label={t('coupons.share.action')}
-      onPress={() => void shareText(buildCouponShareText(selected.coupon, league.name))}
+      onPress={() => shareText(buildCouponShareText(selected.coupon, league.name))}
     />
   );
 

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Coupon } from '@/api';
 import { FilterChips } from '@/components';
-
-import { formatCouponTitle } from './labels';
+import { formatCouponTitle } from '@/utils/labels';
 
 interface CouponSelectorProps {
   coupons: Coupon[];
@@ -21,7 +20,7 @@ export function CouponSelector({ coupons, selectedId }: CouponSelectorProps): Re
       options={coupons.map((coupon) => ({
         value: coupon.id,
         label: hasSeveralCategories
-          ? formatCouponTitle(coupon)
+          ? formatCouponTitle(coupon.category.name, coupon.matchday)
           : t('common.matchday', { matchday: coupon.matchday }),
         icon: coupon.status === 'open' ? 'time-outline' : 'lock-closed-outline',
       }))}

@@ -1,10 +1,11 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api';
 import { ListCard, ListRow } from '@/components';
 import { formatRoundName } from '@/features/cups/labels';
+import { openCup } from '@/features/cups/navigation';
+import { formatPlayerName, joinLabels } from '@/utils/labels';
 
 /** Links to the player's cup ties that the coupon decides. */
 export function CupTieList({ cupTies }: { cupTies: Schemas['OwnCupTie'][] }): ReactElement | null {
@@ -18,13 +19,11 @@ export function CupTieList({ cupTies }: { cupTies: Schemas['OwnCupTie'][] }): Re
           icon="trophy-outline"
           title={
             opponent
-              ? t('coupons.cupTie.withOpponent', {
-                  opponent: opponent.displayName ?? t('common.formerPlayer'),
-                })
+              ? t('coupons.cupTie.withOpponent', { opponent: formatPlayerName(opponent) })
               : t('coupons.cupTie.withoutOpponent')
           }
-          subtitle={`${cupName} · ${formatRoundName(round)}`}
-          onPress={() => router.push(`/cup/${cupId}`)}
+          subtitle={joinLabels([cupName, formatRoundName(round)])}
+          onPress={() => openCup(cupId)}
         />
       ))}
     </ListCard>

@@ -9,7 +9,7 @@ import { SlotAvatar } from './SlotAvatar';
 
 function Contender({ side, isFinal }: { side: SideView; isFinal: boolean }): ReactElement {
   const isMuted = side.outcome === 'lost' || side.player === undefined;
-  const tone = side.isMe ? 'accent' : 'default';
+  const tone = side.isOwn ? 'accent' : 'default';
   return (
     <View className="flex-1 items-center gap-1">
       <View className="h-16 justify-center">

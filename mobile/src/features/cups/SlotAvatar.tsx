@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { PlayerReference } from '@/api';
 import { Avatar, Icon, type Medal } from '@/components';
 
-import type { CupPlayer } from './types';
-
 interface SlotAvatarProps {
-  player: CupPlayer | undefined;
+  player: PlayerReference | undefined;
   size: number;
   medal?: Medal;
 }

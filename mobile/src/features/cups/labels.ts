@@ -1,6 +1,5 @@
-import { joinLabels } from '@/utils/joinLabels';
-import { formatPlayerName } from '@/features/players/labels';
 import { i18n } from '@/i18n';
+import { formatPlayerName, joinLabels } from '@/utils/labels';
 import { formatList } from '@/utils/text';
 
 import type { CupFormat, CupRound, CupSummary } from './types';

@@ -1,16 +1,17 @@
-import { formatPlayerName } from '@/features/players/labels';
+import type { PlayerReference } from '@/api';
 import { i18n } from '@/i18n';
+import { formatPlayerName } from '@/utils/labels';
 
 import { formatGroupLetter } from './labels';
-import type { Cup, CupPlayer, CupRound, CupSlot, CupTie } from './types';
+import type { Cup, CupRound, CupSlot, CupTie } from './types';
 
 export interface SideView {
   /** Undefined while a placeholder stands for the player. */
-  player: CupPlayer | undefined;
+  player: PlayerReference | undefined;
   /** The player's name, or the placeholder. */
   label: string;
   points: number | null;
-  isMe: boolean;
+  isOwn: boolean;
   /** Undefined for a draw and for a tie that is not decided. */
   outcome: 'won' | 'lost' | undefined;
 }
@@ -19,7 +20,7 @@ export interface TieView extends CupTie {
   sideA: SideView;
   /** Null for a bye. */
   sideB: SideView | null;
-  isMine: boolean;
+  isOwn: boolean;
   hasVisibleColumns: boolean;
 }
 
@@ -58,7 +59,7 @@ function buildTieView(cup: Cup, { coupon }: CupRound, tie: CupTie): TieView {
       player,
       label: player ? formatPlayerName(player) : formatSlot(slot),
       points,
-      isMe: playerId === cup.me.playerId,
+      isOwn: playerId === cup.me.playerId,
       outcome: getOutcome(tie, playerId),
     };
   }
@@ -68,7 +69,7 @@ function buildTieView(cup: Cup, { coupon }: CupRound, tie: CupTie): TieView {
     ...tie,
     sideA: buildSide(tie.slotA, tie.playerA, tie.pointsA),
     sideB: tie.slotB && buildSide(tie.slotB, tie.playerB, tie.pointsB),
-    isMine: [tie.playerA, tie.playerB].includes(cup.me.playerId),
+    isOwn: [tie.playerA, tie.playerB].includes(cup.me.playerId),
     hasVisibleColumns:
       hasBothPlayers && coupon !== null && coupon.visible && coupon.status !== 'open',
   };

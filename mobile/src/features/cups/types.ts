@@ -7,7 +7,6 @@ export type CupFormat = Schemas['CupFormat'];
 export type CupFormOptions = Schemas['CupFormOptions'];
 export type CupGroup = Schemas['CupGroup'];
 export type CupGroupRow = Schemas['CupGroupRow'];
-export type CupPlayer = Schemas['PlayerReference'];
 export type CupPreview = Schemas['CupPreview'];
 export type CupRound = Schemas['CupRound'];
 export type CupSummary = Schemas['CupSummary'];

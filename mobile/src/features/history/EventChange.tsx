@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge, Icon, Text } from '@/components';
-import { formatResult } from '@/features/archive/labels';
 import { formatLongDateTime } from '@/utils/dates';
+import { formatResult } from '@/utils/labels';
 
 import type { AuditEvent } from './queries';
 

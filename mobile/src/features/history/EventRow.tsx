@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, type IconName, Text } from '@/components';
-import { formatPlayerName } from '@/features/players/labels';
 import { formatTime } from '@/utils/dates';
-import { joinLabels } from '@/utils/joinLabels';
+import { formatPlayerName, joinLabels } from '@/utils/labels';
 
 import { describeAction } from './describeAction';
 import { EventChange } from './EventChange';

@@ -1,9 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { type League, type Schemas, unwrap, useApi } from '@/api';
-import { showToast } from '@/components';
-import { i18n } from '@/i18n';
-import { selectLeague } from '@/store/session';
+import { type Schemas, unwrap, useApi } from '@/api';
 
 export function useCreateLeagueMutation(): UseMutationResult<
   Schemas['ManagedLeagueView'],
@@ -25,22 +22,6 @@ export function useJoinLeagueMutation(): UseMutationResult<
   const api = useApi();
   return useMutation({
     mutationFn: (body) => unwrap(api.POST('/leagues/join', { body })),
-    meta: { skipErrorToast: true },
-  });
-}
-
-/** On success the route guards return to the league picker. */
-export function useLeaveLeagueMutation({
-  id,
-  name,
-}: League): UseMutationResult<unknown, Error, void> {
-  const api = useApi();
-  return useMutation({
-    mutationFn: () => unwrap(api.POST('/leagues/{id}/leave', { params: { path: { id } } })),
-    onSuccess: () => {
-      selectLeague(null);
-      showToast(i18n.t('profile.leave.success', { name }));
-    },
     meta: { skipErrorToast: true },
   });
 }

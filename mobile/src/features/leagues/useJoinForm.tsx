@@ -4,10 +4,10 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { useFormSubmission } from '@/api';
 import { Button, CodeField, showToast } from '@/components';
 import { openLeague } from '@/features/shell';
 import { i18n } from '@/i18n';
-import { useFormSubmission } from '@/utils/useFormSubmission';
 
 import { extractInviteCode, INVITE_CODE_LENGTH } from './inviteCode';
 import { useJoinLeagueMutation } from './queries';

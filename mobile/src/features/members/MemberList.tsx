@@ -6,7 +6,7 @@ import { EmptyState, SearchField, SectionHeader, VirtualizedListCard } from '@/c
 import { matchesSearch } from '@/utils/text';
 
 import { formatMemberCount } from './labels';
-import { LeagueCard } from './LeagueCard';
+import { LeagueSettingsCard } from './LeagueSettingsCard';
 import { MemberActions } from './MemberActions';
 import { MemberRow } from './MemberRow';
 import type { Member } from './queries';
@@ -37,7 +37,7 @@ export function MemberList({ members, onRefresh }: MemberListProps): ReactElemen
         header={
           !isSearching && (
             <>
-              <LeagueCard />
+              <LeagueSettingsCard />
               <SectionHeader title={formatMemberCount(members)} />
             </>
           )

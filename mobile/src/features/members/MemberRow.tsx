@@ -34,7 +34,7 @@ interface MemberRowProps {
 export function MemberRow({ member, onPress }: MemberRowProps): ReactElement {
   const { t } = useTranslation();
   const isNarrowScreen = useIsNarrowScreen();
-  const isSelf = member.playerId === useCurrentLeague().playerId;
+  const isOwn = member.playerId === useCurrentLeague().playerId;
   return (
     <Pressable
       role="button"
@@ -54,7 +54,7 @@ export function MemberRow({ member, onPress }: MemberRowProps): ReactElement {
           >
             {member.displayName}
           </Text>
-          {isSelf && (
+          {isOwn && (
             <Text variant="caption" tone="muted">
               {t('common.you')}
             </Text>

@@ -1,9 +1,9 @@
-import { useDevice } from '@/device';
 import { buildInviteText } from '@/features/leagues/inviteText';
+import { useShareText } from '@/features/sharing/useShareText';
 import { useCurrentLeague } from '@/features/shell';
 
 export function useShareInvite(inviteCode: string): () => void {
-  const { shareText } = useDevice();
+  const shareText = useShareText();
   const leagueName = useCurrentLeague().name;
-  return () => void shareText(buildInviteText(leagueName, inviteCode));
+  return () => shareText(buildInviteText(leagueName, inviteCode));
 }

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar, Badge, getMedal, StatTile, Text } from '@/components';
-import { joinLabels } from '@/utils/joinLabels';
+import { formatPlayerName, joinLabels } from '@/utils/labels';
 
-import { formatPlayerName } from './labels';
 import type { PlayerProfile } from './queries';
 
 const MISSING_VALUE = '–';

@@ -6,9 +6,9 @@ import { Card, Icon, Text } from '@/components';
 import { useCurrentLeague } from '@/features/shell';
 import { i18n } from '@/i18n';
 import { useColors } from '@/theme';
+import { formatPlayerName } from '@/utils/labels';
 import { formatOrdinal } from '@/utils/text';
 
-import { formatPlayerName } from './labels';
 import type { PlayerProfile } from './queries';
 import { CHART_HEIGHT, RankChart, type RankSeries } from './RankChart';
 

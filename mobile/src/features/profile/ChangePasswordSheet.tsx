@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { useFormSubmission } from '@/api';
 import { BottomSheet, Button, FormTextField, showToast } from '@/components';
 import {
   currentPasswordFieldProps,
@@ -11,7 +12,6 @@ import {
   newPasswordFieldProps,
   newPasswordSchema,
 } from '@/features/auth/fields';
-import { useFormSubmission } from '@/utils/useFormSubmission';
 
 import { useChangePasswordMutation } from './queries';
 

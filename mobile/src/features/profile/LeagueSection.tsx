@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard, ListRow, SectionHeader } from '@/components';
-import { useLeaveLeagueMutation } from '@/features/leagues/queries';
 import { RulesRow } from '@/features/rules/RulesRow';
 import { useCurrentLeague } from '@/features/shell';
 
 import { DestructiveRow } from './DestructiveRow';
+import { useLeaveLeagueMutation } from './queries';
 
 export function LeagueSection(): ReactElement {
   const { t } = useTranslation();

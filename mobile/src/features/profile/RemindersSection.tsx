@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage, type User } from '@/api';
 import { ListCard, SectionHeader, showToast, SwitchRow } from '@/components';
-import { LocalReminderSwitch } from '@/features/reminders';
+import { LocalReminderSwitch } from '@/features/reminders/LocalReminderSwitch';
 
 import { useUpdateAccountMutation } from './queries';
 

@@ -7,10 +7,10 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { type ApiClient, type Schemas, unwrap, useApi, type User } from '@/api';
+import { type ApiClient, type League, type Schemas, unwrap, useApi, type User } from '@/api';
 import { showToast } from '@/components';
 import { i18n } from '@/i18n';
-import { signOut, useUserId } from '@/store/session';
+import { selectLeague, signOut, useUserId } from '@/store/session';
 
 const ACCOUNT_QUERY_KEY = ['account'];
 
@@ -81,5 +81,21 @@ export function useDeleteAccountMutation(): UseMutationResult<unknown, Error, vo
     },
     onSuccess: () => showToast(i18n.t('profile.deletion.success')),
     meta: { skipErrorToast: true, skipInvalidation: true },
+  });
+}
+
+/** On success the route guards return to the league picker. */
+export function useLeaveLeagueMutation({
+  id,
+  name,
+}: League): UseMutationResult<unknown, Error, void> {
+  const api = useApi();
+  return useMutation({
+    mutationFn: () => unwrap(api.POST('/leagues/{id}/leave', { params: { path: { id } } })),
+    onSuccess: () => {
+      selectLeague(null);
+      showToast(i18n.t('profile.leave.success', { name }));
+    },
+    meta: { skipErrorToast: true },
   });
 }

@@ -76,6 +76,16 @@ describe('account deletion', () => {
     expect(fakeApi.state.users).toMatchObject([{ displayName: 'Giulia Riva' }]);
   });
 
+  it('cannot be cancelled while the request is in flight', async () => {
+    const releaseResponse = fakeApi.holdResponses('DELETE /me');
+
+    await pressButton('Elimina per sempre');
+
+    expect(screen.getByRole('button', { name: 'Annulla' })).toBeDisabled();
+    releaseResponse();
+    await screen.findByText('Account eliminato');
+  });
+
   it('keeps the dialog open with the reason when it fails', async () => {
     fakeApi.fail('DELETE /me', 500, 'internal_error');
 

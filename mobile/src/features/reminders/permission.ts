@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
 
-import { useIsInForeground } from '@/api/connectivity';
+import { useIsInForeground } from '@/api';
 import { type LocalNotifications, type NotificationPermission, useDevice } from '@/device';
 import { markNotificationPermissionRequested, usePreferencesStore } from '@/store/preferences';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api';
 import { ConfirmDialog, ListCard, Notice, Text } from '@/components';
-import { formatMatch } from '@/features/coupons/labels';
+import { formatMatch } from '@/utils/labels';
 import { formatList } from '@/utils/text';
 
 import { buildResultInputs, type EditedMatch } from './edits';

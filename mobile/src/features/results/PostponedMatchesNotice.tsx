@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Match } from '@/api';
 import { Notice } from '@/components';
-import { formatMatch } from '@/features/coupons/labels';
+import { formatMatch } from '@/utils/labels';
 import { formatList } from '@/utils/text';
 
 export function PostponedMatchesNotice({ matches }: { matches: Match[] }): ReactElement | null {

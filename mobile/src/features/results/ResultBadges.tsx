@@ -6,7 +6,7 @@ import { i18n } from '@/i18n';
 
 import type { EditedMatch, ResultValue } from './edits';
 
-function formatResult({ result, postponed }: ResultValue): string {
+function formatResultValue({ result, postponed }: ResultValue): string {
   if (result !== 'void') return result ?? '';
   return i18n.t(postponed ? 'common.postponed' : 'results.voidReason.cancelled');
 }
@@ -16,7 +16,7 @@ function VoidReasonBadge({ value }: { value: ResultValue }): ReactElement | null
   return (
     <Badge
       icon={value.postponed ? 'calendar-outline' : 'remove-circle-outline'}
-      label={formatResult(value)}
+      label={formatResultValue(value)}
     />
   );
 }
@@ -36,8 +36,8 @@ export function CorrectionBadge({ editedMatch }: { editedMatch: EditedMatch }): 
       tone="warning"
       icon="swap-horizontal"
       label={t('results.correction.change', {
-        oldResult: formatResult(match),
-        newResult: formatResult(value),
+        oldResult: formatResultValue(match),
+        newResult: formatResultValue(value),
       })}
     />
   );

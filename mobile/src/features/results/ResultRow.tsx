@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { Match, MatchResult } from '@/api';
 import { MatchTeams, RESULT_OPTIONS, SignSelector } from '@/components';
-import { formatMatch } from '@/features/coupons/labels';
+import { formatMatch } from '@/utils/labels';
 
 import type { EditedMatch, ResultValue } from './edits';
 import { VoidReasonSheet } from './VoidReasonSheet';

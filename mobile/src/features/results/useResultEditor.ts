@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage, type Match } from '@/api';
 import { showToast } from '@/components';
-import { formatMatch } from '@/features/coupons/labels';
+import { formatMatch } from '@/utils/labels';
 
 import type { ResultEdit, ResultValue } from './edits';
 import { useSaveResultMutation } from './queries';

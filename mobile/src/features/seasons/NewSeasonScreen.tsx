@@ -41,7 +41,7 @@ export function NewSeasonScreen(): ReactElement {
     startSeason.mutate(name, {
       onSettled: () => setNameToConfirm(null),
       onError: (error) => showFormError(form, error),
-      onSuccess: () => showToast(t('seasons.create.started'), 'success'),
+      onSuccess: () => showToast(t('seasons.create.started')),
     });
   }
 

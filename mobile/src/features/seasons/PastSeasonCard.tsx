@@ -7,10 +7,9 @@ import type { Schemas } from '@/api';
 import { ListCard, ListRow, Text } from '@/components';
 import { openCup } from '@/features/cups/navigation';
 import { Trophy } from '@/features/cups/Trophy';
-import { formatPlayerName } from '@/features/players/labels';
 import { Podium } from '@/features/standings/Podium';
 import { formatDate } from '@/utils/dates';
-import { joinLabels } from '@/utils/joinLabels';
+import { formatPlayerName, joinLabels } from '@/utils/labels';
 
 export function PastSeasonCard({ season }: { season: Schemas['PastSeason'] }): ReactElement {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { Column } from '@/api';
 import { RankBadge, Text } from '@/components';
-import { formatPlayerName } from '@/features/players/labels';
+import { formatPlayerName } from '@/utils/labels';
 
 const MAX_ROW_COUNT = 5;
 

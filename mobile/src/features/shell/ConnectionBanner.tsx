@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/api';
 import { OfflineBanner } from '@/components';
 import { useQueuedColumnCount } from '@/store/session';
+import { joinLabels } from '@/utils/labels';
 
 import { describeDataAge } from './describeDataAge';
 
@@ -27,10 +28,12 @@ function OfflineStatusBanner(): ReactElement {
   const { t } = useTranslation();
   const dataUpdatedAt = useOldestDataUpdatedAt();
   const queuedCount = useQueuedColumnCount();
-  const parts: string[] = [t('offline.banner')];
-  if (dataUpdatedAt !== null) parts.push(describeDataAge(dataUpdatedAt));
-  if (queuedCount > 0) parts.push(t('offline.queuedColumns', { count: queuedCount }));
-  return <OfflineBanner message={parts.join(' · ')} />;
+  const message = joinLabels([
+    t('offline.banner'),
+    dataUpdatedAt !== null && describeDataAge(dataUpdatedAt),
+    queuedCount > 0 && t('offline.queuedColumns', { count: queuedCount }),
+  ]);
+  return <OfflineBanner message={message} />;
 }
 
 export function ConnectionBanner(): ReactElement | null {

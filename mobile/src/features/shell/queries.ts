@@ -1,7 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { type League, unwrap, useApi } from '@/api';
-import { LEAGUES_QUERY_KEY } from '@/api/queryKeys';
+import { type League, LEAGUES_QUERY_KEY, unwrap, useApi } from '@/api';
 import { useUserId } from '@/store/session';
 
 export function useLeaguesQuery(): UseQueryResult<League[]> {

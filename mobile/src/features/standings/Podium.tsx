@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getMedal, Text } from '@/components';
-import { formatPlayerNames } from '@/features/players/labels';
+import { formatPlayerNames } from '@/utils/labels';
 
 import { PodiumStep } from './PodiumStep';
 import type { StandingRow } from './queries';

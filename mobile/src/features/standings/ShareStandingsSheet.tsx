@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components';
-import { ImageFrame, RankingExcerpt, ShareImageSheet } from '@/features/sharing';
-import { joinLabels } from '@/utils/joinLabels';
+import { ImageFrame } from '@/features/sharing/ImageFrame';
+import { RankingExcerpt } from '@/features/sharing/RankingExcerpt';
+import { ShareImageSheet } from '@/features/sharing/ShareImageSheet';
+import { joinLabels } from '@/utils/labels';
 
 import { Podium, PODIUM_STEP_COUNT } from './Podium';
 import type { FilteredStandings } from './useFilteredStandings';

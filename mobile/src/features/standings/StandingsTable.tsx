@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BannerCard, CardSegment, Notice, Text, useScrollProps } from '@/components';
-import { useSeasonNavigation } from '@/features/seasons/useSeasonNavigation';
+import { useSeasonNavigation } from '@/utils/useSeasonNavigation';
 
 import { Podium } from './Podium';
 import { PositionCard } from './PositionCard';

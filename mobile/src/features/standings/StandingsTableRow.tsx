@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Avatar, Icon, RankBadge, Text } from '@/components';
-import { formatPlayerName } from '@/features/players/labels';
 import { useCurrentLeague } from '@/features/shell';
-import { joinLabels } from '@/utils/joinLabels';
+import { formatPlayerName, joinLabels } from '@/utils/labels';
 
 import type { StandingRow } from './queries';
 import { describeRankChange, RankChange } from './RankChange';

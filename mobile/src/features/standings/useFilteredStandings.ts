@@ -1,11 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import type { Schemas } from '@/api';
+import type { Category } from '@/api';
 
 import { type Standings, useStandingsQuery } from './queries';
-
-type Category = Schemas['CategoryView'];
 
 export interface FilteredStandings {
   query: UseQueryResult<Standings>;

@@ -17,7 +17,7 @@ export function DeleteTeamButton({ team, onDeleted }: DeleteTeamButtonProps): Re
   const closeDialog = (): void => setIsConfirming(false);
 
   function handleDeleted(): void {
-    showToast(t('teams.deleted'), 'success');
+    showToast(t('teams.deleted'));
     onDeleted();
   }
 

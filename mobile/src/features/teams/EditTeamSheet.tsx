@@ -4,9 +4,9 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { useFormSubmission } from '@/api';
 import { BottomSheet, Button, FormTextField, showToast } from '@/components';
 import { nameSchema } from '@/utils/nameSchema';
-import { useFormSubmission } from '@/utils/useFormSubmission';
 
 import { DeleteTeamButton } from './DeleteTeamButton';
 import { KitField } from './KitField';

@@ -31,7 +31,7 @@ export function TeamsScreen(): ReactElement {
 
   async function createTeam(name: string): Promise<void> {
     await creation.mutateAsync(name);
-    showToast(t('teams.created'), 'success');
+    showToast(t('teams.created'));
   }
 
   return (

@@ -1,6 +1,5 @@
 export const coupons = {
   selectorLabel: 'Schedine',
-  titleWithCategory: '{{category}} · Giornata {{matchday}}',
   closesAt: 'Chiude {{dateTime}}',
   countdown: {
     label: 'Tempo alla chiusura: {{duration}}',

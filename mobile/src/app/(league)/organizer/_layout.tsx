@@ -1,1 +1,1 @@
-export { OrganizerLayout as default } from '@/features/shell/layouts/OrganizerLayout';
+export { OrganizerLayout as default } from '@/layouts/OrganizerLayout';

@@ -5,10 +5,9 @@ import { type Animated, Pressable } from 'react-native';
 import type { Column, Match } from '@/api';
 import { Icon, PickTile, Text } from '@/components';
 import { formatReceipt } from '@/features/coupons/labels';
-import { formatPlayerName } from '@/features/players/labels';
 import { useCurrentLeague } from '@/features/shell';
 import { formatShortDate, formatTime } from '@/utils/dates';
-import { joinLabels } from '@/utils/joinLabels';
+import { formatPlayerName, joinLabels } from '@/utils/labels';
 
 import { GridLine } from './GridLine';
 

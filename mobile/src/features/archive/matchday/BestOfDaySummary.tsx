@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar, ListRow, Text, useIsNarrowScreen } from '@/components';
-import { formatPlayerNames } from '@/features/players/labels';
+import { countResults } from '@/utils/coupons';
+import { formatPlayerNames } from '@/utils/labels';
 
 import { getBestOfDayTitle } from '../labels';
 import type { Matchday } from '../queries';
-import { countResults } from './progress';
 
 export function BestOfDaySummary({ matchday }: { matchday: Matchday }): ReactElement {
   const { t } = useTranslation();

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { Column, Match } from '@/api';
 import { BottomSheet, Button } from '@/components';
 import { ColumnOriginBadge } from '@/features/coupons/closed/ColumnOriginBadge';
-import { formatPlayerName } from '@/features/players/labels';
-import { useSeasonNavigation } from '@/features/seasons/useSeasonNavigation';
-import { joinLabels } from '@/utils/joinLabels';
+import { formatPlayerName, joinLabels } from '@/utils/labels';
+import { useSeasonNavigation } from '@/utils/useSeasonNavigation';
 
-import { MatchList } from './MatchList';
+import { MatchResultList } from './MatchResultList';
 
 interface ColumnSheetProps {
   matches: Match[];
@@ -44,7 +43,7 @@ export function ColumnSheet({ matches, column, onClose }: ColumnSheetProps): Rea
       }
     >
       <ColumnOriginBadge column={column} />
-      <MatchList matches={matches} picks={column.picks} />
+      <MatchResultList matches={matches} picks={column.picks} />
     </BottomSheet>
   );
 }

@@ -8,7 +8,7 @@ import { ColumnGrid } from '../grid/ColumnGrid';
 import type { Matchday } from '../queries';
 import { BestOfDaySummary } from './BestOfDaySummary';
 import { ColumnSheet } from './ColumnSheet';
-import { MatchList } from './MatchList';
+import { MatchResultList } from './MatchResultList';
 import { ProgressBanner } from './ProgressBanner';
 
 export function MatchdayBody({ matchday }: { matchday: Matchday }): ReactElement {
@@ -22,7 +22,7 @@ export function MatchdayBody({ matchday }: { matchday: Matchday }): ReactElement
     return (
       <ScrollBody>
         <Notice message={t('archive.grid.noColumns')} />
-        <MatchList matches={coupon.matches} />
+        <MatchResultList matches={coupon.matches} />
       </ScrollBody>
     );
   }

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components';
-import { ImageFrame, RankingExcerpt } from '@/features/sharing';
+import { ImageFrame } from '@/features/sharing/ImageFrame';
+import { RankingExcerpt } from '@/features/sharing/RankingExcerpt';
 import { formatDate } from '@/utils/dates';
-import { joinLabels } from '@/utils/joinLabels';
+import { joinLabels } from '@/utils/labels';
 
 import { MatchAbbreviation } from '../MatchAbbreviation';
 import type { Matchday } from '../queries';

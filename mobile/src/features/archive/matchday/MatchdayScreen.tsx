@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen, ScreenHeader, SkeletonList } from '@/components';
-import { ShareImageSheet } from '@/features/sharing';
+import { ShareImageSheet } from '@/features/sharing/ShareImageSheet';
 import { QueryBoundary } from '@/features/shell';
 
 import { useMatchdayQuery } from '../queries';

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import type { Match, Schemas } from '@/api';
 import { Badge, SIGN_OPTIONS } from '@/components';
+import { formatMatch } from '@/utils/labels';
 
-import { formatMatch } from '../labels';
 import { MatchRow } from '../MatchRow';
 import { ClosedSign } from './ClosedSign';
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, Icon, PickStrip, Text } from '@/components';
+import { formatCouponTitle } from '@/utils/labels';
 
-import { formatCouponTitle } from '../labels';
 import type { PlayerCoupon } from '../queries';
 import { ColumnOriginBadge } from './ColumnOriginBadge';
 
@@ -16,7 +16,7 @@ export function LatestCouponCard({ playerCoupon }: { playerCoupon: PlayerCoupon 
     <Card className="gap-3" onPress={() => router.push(`/matchdays/${coupon.id}`)}>
       <View className="flex-row items-center gap-2">
         <Text variant="bodyStrong" className="flex-1">
-          {formatCouponTitle(coupon)}
+          {formatCouponTitle(coupon.category.name, coupon.matchday)}
         </Text>
         <Text tabular variant="title">
           {column?.points ?? 0}

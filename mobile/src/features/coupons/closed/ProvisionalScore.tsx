@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge, Text } from '@/components';
+import { countResults } from '@/utils/coupons';
 
 import type { PlayerCoupon } from '../queries';
 import { ColumnOriginBadge } from './ColumnOriginBadge';
@@ -10,7 +11,7 @@ import { ColumnOriginBadge } from './ColumnOriginBadge';
 export function ProvisionalScore({ playerCoupon }: { playerCoupon: PlayerCoupon }): ReactElement {
   const { t } = useTranslation();
   const { coupon, column } = playerCoupon;
-  const resultCount = coupon.matches.filter(({ result }) => result !== null).length;
+  const resultCount = countResults(coupon);
   const points = column?.points ?? 0;
   const rank = points > 0 ? column?.rank : null;
 

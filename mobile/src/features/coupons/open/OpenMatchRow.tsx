@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import type { Match, Sign } from '@/api';
 import { SIGN_OPTIONS, SignSelector } from '@/components';
 import { type ColumnKey, savePick, selectDraftSigns, useDraftsStore } from '@/store/drafts';
+import { formatMatch } from '@/utils/labels';
 
-import { formatMatch } from '../labels';
 import { MatchRow } from '../MatchRow';
 
 interface OpenMatchRowProps {

@@ -1,9 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useEffect } from 'react';
 
-import { useApi, useIsOnline } from '@/api';
-import { retryWithBackoff } from '@/api/backoff';
-import { useIsInForeground } from '@/api/connectivity';
+import { retryWithBackoff, useApi, useIsInForeground, useIsOnline } from '@/api';
 import { type QueuedColumn, useQueuedColumns } from '@/store/columnQueue';
 import { useUserId } from '@/store/session';
 

@@ -1,8 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
-import { type Column, invalidateLeague, type League } from '@/api';
-import { LEAGUES_QUERY_KEY } from '@/api/queryKeys';
+import { type Column, invalidateLeague, type League, LEAGUES_QUERY_KEY } from '@/api';
 import { showToast } from '@/components';
 import { i18n } from '@/i18n';
 import {

@@ -1,6 +1,5 @@
-import { useApi } from '@/api';
-import { probeServer } from '@/api/connectivity';
-import { useFirstPermissionRequest } from '@/features/reminders';
+import { probeServer, useApi } from '@/api';
+import { useFirstPermissionRequest } from '@/features/reminders/permission';
 import { useCurrentLeague } from '@/features/shell';
 import { enqueueColumn } from '@/store/columnQueue';
 import type { SignsByMatch } from '@/store/drafts';

@@ -19,7 +19,7 @@ export function BracketSide({ side, slot }: { side: SideView; slot: CupSlot }): 
     <View
       className={clsx(
         'min-h-8 flex-row items-center gap-1.5 px-2.5',
-        side.isMe ? 'bg-accent-tint' : 'bg-surface',
+        side.isOwn ? 'bg-accent-tint' : 'bg-surface',
       )}
     >
       {!isNarrowScreen && <SlotAvatar player={side.player} size={24} />}

@@ -17,7 +17,7 @@ export function BracketTab({ cup, rounds, onRefresh }: CupTabProps): ReactElemen
   // The user's next knockout tie, or else the final.
   const featured = knockoutRounds
     .flatMap((round) => round.ties.map((tie) => ({ round, tie })))
-    .find(({ tie }) => (tie.isMine && tie.winner === null) || tie.stage === 'final');
+    .find(({ tie }) => (tie.isOwn && tie.winner === null) || tie.stage === 'final');
   const hasKnownPlayer = Boolean(featured?.tie.playerA ?? featured?.tie.playerB);
   const showsFeatured = hasOnlyFinal || (hasKnownPlayer && !cup.champion);
 
@@ -25,7 +25,7 @@ export function BracketTab({ cup, rounds, onRefresh }: CupTabProps): ReactElemen
     <ScrollBody onRefresh={onRefresh}>
       <CupNotice cup={cup} />
       {cup.champion && (
-        <ChampionCard champion={cup.champion} isMe={cup.me.progress === 'champion'} />
+        <ChampionCard champion={cup.champion} isOwn={cup.me.progress === 'champion'} />
       )}
       {featured && showsFeatured && <FeaturedTie cupId={cup.id} {...featured} />}
       {!hasOnlyFinal && (

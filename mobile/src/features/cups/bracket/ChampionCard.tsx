@@ -1,14 +1,14 @@
-import { formatPlayerName } from '@/features/players/labels';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
+import type { PlayerReference } from '@/api';
 import { Avatar, Card, Text } from '@/components';
 import { type ColorToken, useColors } from '@/theme';
+import { formatPlayerName } from '@/utils/labels';
 
 import { Trophy } from '../Trophy';
-import type { CupPlayer } from '../types';
 
 const CONFETTI: { x: number; y: number; angle: number; color: ColorToken }[] = [
   { x: 24, y: 22, angle: 25, color: 'gold' },
@@ -27,10 +27,10 @@ const CONFETTI: { x: number; y: number; angle: number; color: ColorToken }[] = [
 
 export function ChampionCard({
   champion,
-  isMe,
+  isOwn,
 }: {
-  champion: CupPlayer;
-  isMe: boolean;
+  champion: PlayerReference;
+  isOwn: boolean;
 }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
@@ -53,7 +53,7 @@ export function ChampionCard({
       <Trophy size={32} />
       <Avatar name={champion.displayName} size={68} medal="gold" />
       <Text variant="overline" className="mt-1">
-        {t(isMe ? 'cups.me.champion' : 'cups.champion')}
+        {t(isOwn ? 'cups.me.champion' : 'cups.champion')}
       </Text>
       <Text variant="title" className="text-center">
         {formatPlayerName(champion)}

@@ -6,8 +6,8 @@ import type { TieView } from '../roundViews';
 
 export const CONNECTOR_WIDTH = 20;
 
-function getLineClass(isMyPath: boolean | undefined): string {
-  return isMyPath ? 'border-accent' : 'border-border-strong';
+function getLineClass(isOwnPath: boolean | undefined): string {
+  return isOwnPath ? 'border-accent' : 'border-border-strong';
 }
 
 /**
@@ -24,17 +24,17 @@ export function Connector({ tie }: { tie: TieView }): ReactElement {
         <View
           className={clsx(
             'flex-1 rounded-tr-lg border-r-2 border-t-2',
-            getLineClass(tie.sideA.isMe),
+            getLineClass(tie.sideA.isOwn),
           )}
         />
         <View
           className={clsx(
             'flex-1 rounded-br-lg border-b-2 border-r-2',
-            getLineClass(tie.sideB?.isMe),
+            getLineClass(tie.sideB?.isOwn),
           )}
         />
       </View>
-      <View className={clsx('flex-1 self-center border-t-2', getLineClass(tie.isMine))} />
+      <View className={clsx('flex-1 self-center border-t-2', getLineClass(tie.isOwn))} />
     </View>
   );
 }

@@ -40,7 +40,7 @@ export function CandidatesTab({ cup, onRefresh }: CupTabProps): ReactElement {
           <SeedRow
             player={candidate}
             seed={candidate.seed}
-            isMe={candidate.playerId === cup.me.playerId}
+            isOwn={candidate.playerId === cup.me.playerId}
             value={t('common.points', { count: candidate.points })}
           />
           {candidate.seed === cup.admitTopN && (

@@ -2,25 +2,20 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen, ScreenHeader, showToast, SkeletonList } from '@/components';
-import { useDevice } from '@/device';
+import { Screen, ScreenHeader, SkeletonList } from '@/components';
+import { useShareText } from '@/features/sharing/useShareText';
 import { QueryBoundary } from '@/features/shell';
 
 import { useCupQuery } from '../queries';
-import type { Cup } from '../types';
 import { buildShareText } from './buildShareText';
 import { CupTabs } from './CupTabs';
 
 export function CupScreen(): ReactElement {
   const { t } = useTranslation();
-  const { shareText } = useDevice();
+  const shareText = useShareText();
   const { cupId } = useLocalSearchParams<{ cupId: string }>();
   const query = useCupQuery(cupId);
   const { data } = query;
-
-  function shareCup(cup: Cup): void {
-    shareText(buildShareText(cup)).catch(() => showToast(t('errors.unknown'), 'error'));
-  }
 
   return (
     <Screen
@@ -32,7 +27,7 @@ export function CupScreen(): ReactElement {
             data && {
               icon: 'share-outline',
               label: t('common.actions.share'),
-              onPress: () => shareCup(data),
+              onPress: () => shareText(buildShareText(data)),
             }
           }
         />

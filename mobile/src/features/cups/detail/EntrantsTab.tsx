@@ -39,7 +39,7 @@ export function EntrantsTab({ cup, onRefresh }: CupTabProps): ReactElement {
         <SeedRow
           player={entrant}
           seed={entrant.seed}
-          isMe={entrant.playerId === cup.me.playerId}
+          isOwn={entrant.playerId === cup.me.playerId}
           subtitle={formatGroupName(entrant.groupNo)}
           trailing={<ProgressBadge progress={entrant.progress} />}
         />

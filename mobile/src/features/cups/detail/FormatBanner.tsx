@@ -1,8 +1,8 @@
-import { joinLabels } from '@/utils/joinLabels';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BannerCard, Text } from '@/components';
+import { joinLabels } from '@/utils/labels';
 
 import { CouponBadge } from '../CouponBadge';
 import { formatCupOutline, formatCupStage } from '../labels';

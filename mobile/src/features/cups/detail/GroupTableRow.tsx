@@ -1,10 +1,10 @@
-import { formatPlayerName } from '@/features/players/labels';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text, useIsNarrowScreen } from '@/components';
+import { formatPlayerName } from '@/utils/labels';
 
 import { SlotAvatar } from '../SlotAvatar';
 import type { Cup, CupGroupRow } from '../types';

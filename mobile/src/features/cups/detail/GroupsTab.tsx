@@ -13,16 +13,16 @@ export function GroupsTab({ cup, rounds, onRefresh }: CupTabProps): ReactElement
   const round = rounds.find(
     ({ round, kind }) => kind === 'group' && round === cup.currentRound?.round,
   );
-  const myTie = round?.ties.find((tie) => tie.isMine);
-  const myGroupNo = cup.entrants.find(({ playerId }) => playerId === cup.me.playerId)?.groupNo;
+  const ownTie = round?.ties.find((tie) => tie.isOwn);
+  const ownGroupNo = cup.entrants.find(({ playerId }) => playerId === cup.me.playerId)?.groupNo;
   const groups = [
-    ...cup.groups.filter(({ groupNo }) => groupNo === myGroupNo),
-    ...cup.groups.filter(({ groupNo }) => groupNo !== myGroupNo),
+    ...cup.groups.filter(({ groupNo }) => groupNo === ownGroupNo),
+    ...cup.groups.filter(({ groupNo }) => groupNo !== ownGroupNo),
   ];
   return (
     <ScrollBody onRefresh={onRefresh}>
       <CupNotice cup={cup} />
-      {round && myTie && <FeaturedTie cupId={cup.id} round={round} tie={myTie} />}
+      {round && ownTie && <FeaturedTie cupId={cup.id} round={round} tie={ownTie} />}
       {groups.map((group) => (
         <GroupTable key={group.groupNo} cup={cup} group={group} />
       ))}

@@ -1,24 +1,23 @@
-import { formatPlayerName } from '@/features/players/labels';
 import type { ComponentProps, ReactElement } from 'react';
 
+import type { PlayerReference } from '@/api';
 import { Avatar, ListRow, Text } from '@/components';
-
-import type { CupPlayer } from '../types';
+import { formatPlayerName } from '@/utils/labels';
 
 interface SeedRowProps extends Pick<
   ComponentProps<typeof ListRow>,
   'subtitle' | 'value' | 'trailing'
 > {
-  player: CupPlayer;
+  player: PlayerReference;
   seed: number;
-  isMe: boolean;
+  isOwn: boolean;
 }
 
-export function SeedRow({ player, seed, isMe, ...rowProps }: SeedRowProps): ReactElement {
+export function SeedRow({ player, seed, isOwn, ...rowProps }: SeedRowProps): ReactElement {
   return (
     <ListRow
-      title={formatPlayerName(player, { isOwn: isMe })}
-      highlighted={isMe}
+      title={formatPlayerName(player, { isOwn: isOwn })}
+      highlighted={isOwn}
       leading={
         <>
           <Text tabular variant="label" tone="muted" className="min-w-5 text-center">

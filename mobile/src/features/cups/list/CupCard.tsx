@@ -1,20 +1,20 @@
-import { joinLabels } from '@/utils/joinLabels';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar, Badge, Card, Icon, ListRow, ProgressBar, Text } from '@/components';
+import { joinLabels } from '@/utils/labels';
 
 import { CouponBadge } from '../CouponBadge';
 import { formatCupStage } from '../labels';
 import { openCup } from '../navigation';
 import { Trophy } from '../Trophy';
 import type { CupSummary } from '../types';
-import { describeMyProgress } from './describeMyProgress';
+import { describeOwnProgress } from './describeOwnProgress';
 
 export function CupCard({ cup }: { cup: CupSummary }): ReactElement {
   const { t } = useTranslation();
-  const { opponent, ...progress } = describeMyProgress(cup);
+  const { opponent, ...progress } = describeOwnProgress(cup);
   return (
     <Card padded={false} onPress={() => openCup(cup.id)}>
       <View className="gap-3 border-b border-border p-4">

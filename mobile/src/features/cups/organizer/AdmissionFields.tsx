@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Field, FilterChips, ListCard, Stepper } from '@/components';
+import { MAX_MATCHDAY } from '@/utils/coupons';
 
 import type { CupFormOptions } from '../types';
 import type { CupFormValues } from './formValues';
-
-const MAX_MATCHDAY = 999;
 
 interface AdmissionFieldsProps {
   categories: CupFormOptions['categories'];

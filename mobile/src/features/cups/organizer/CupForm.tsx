@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useFormSubmission } from '@/utils/useFormSubmission';
+import { useFormSubmission } from '@/api';
 import {
   Button,
   FormScreen,
@@ -48,7 +48,7 @@ export function CupForm({ header, options, initialValues, cupId }: CupFormProps)
 
   const { submitForm, isSubmitting } = useFormSubmission(form, async (validValues) => {
     await saving.mutateAsync({ name: validValues.name, ...buildCupSettings(validValues) });
-    showToast(t(cupId ? 'cups.form.saved' : 'cups.form.created'), 'success');
+    showToast(t(cupId ? 'cups.form.saved' : 'cups.form.created'));
     allowLeaving();
     goBack('/cups');
   });

@@ -17,7 +17,7 @@ export function DeleteCupDialog({ cup, onClose }: DeleteCupDialogProps): ReactEl
   const deletion = useDeleteCupMutation();
 
   function handleSuccess(): void {
-    showToast(t('cups.manage.deleted'), 'success');
+    showToast(t('cups.manage.deleted'));
     onClose();
   }
 

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button, Text } from '@/components';
-import { useSeasonNavigation } from '@/features/seasons/useSeasonNavigation';
+import { openCouponTab } from '@/utils/navigation';
+import { useSeasonNavigation } from '@/utils/useSeasonNavigation';
 
 import { CouponBadge } from '../CouponBadge';
 import { formatRoundMatchday, formatRoundName } from '../labels';
@@ -15,7 +15,7 @@ export function RoundHeader({ round }: { round: CupRound }): ReactElement {
   const matchday = formatRoundMatchday(round);
 
   function openCoupon({ id, status }: CupCoupon): void {
-    if (status === 'open') router.dismissTo({ pathname: '/coupon', params: { couponId: id } });
+    if (status === 'open') openCouponTab(id);
     else openMatchday(id);
   }
 

@@ -26,9 +26,9 @@ function ScheduleRow({ cupId, item }: { cupId: string; item: ScheduleItem }): Re
 export function ScheduleTab({ cup, rounds, onRefresh }: CupTabProps): ReactElement {
   const { t } = useTranslation();
   const scrollProps = useScrollProps(onRefresh);
-  const [onlyMine, setOnlyMine] = useState(false);
+  const [isOwnOnly, setIsOwnOnly] = useState(false);
   const isEntrant = cup.me.tie !== null;
-  const items = buildScheduleItems(cup, rounds, isEntrant && onlyMine);
+  const items = buildScheduleItems(cup, rounds, isEntrant && isOwnOnly);
   const currentIndex = items.findIndex(
     (item) => item.type === 'round' && item.round.round === cup.currentRound?.round,
   );
@@ -43,14 +43,14 @@ export function ScheduleTab({ cup, rounds, onRefresh }: CupTabProps): ReactEleme
               { value: false, label: t('cups.schedule.all') },
               { value: true, label: t('cups.schedule.mine') },
             ]}
-            value={onlyMine}
-            onChange={setOnlyMine}
+            value={isOwnOnly}
+            onChange={setIsOwnOnly}
           />
         )}
       </View>
       <FlashList
         // A new filter starts again from the current round.
-        key={String(onlyMine)}
+        key={String(isOwnOnly)}
         {...scrollProps}
         data={items}
         keyExtractor={(item) => item.key}

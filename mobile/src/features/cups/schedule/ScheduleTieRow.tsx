@@ -35,7 +35,7 @@ export function ScheduleTieRow({ cupId, tie }: { cupId: string; tie: TieView }):
       onPress={() => openTie(cupId, tie.tieNo)}
       className={clsx(
         'min-h-12 justify-center gap-1 px-3 py-1.5 active:opacity-70',
-        tie.isMine ? 'bg-accent-tint' : 'bg-surface',
+        tie.isOwn ? 'bg-accent-tint' : 'bg-surface',
       )}
     >
       <View className="flex-row items-center gap-2">

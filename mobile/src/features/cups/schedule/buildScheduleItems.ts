@@ -1,4 +1,5 @@
-import { formatPlayerName } from '@/features/players/labels';
+import { formatPlayerName } from '@/utils/labels';
+
 import type { RoundView, TieView } from '../roundViews';
 import type { Cup } from '../types';
 
@@ -8,15 +9,15 @@ export type ScheduleItem = { key: string } & (
   | { type: 'rest'; names: string[] }
 );
 
-function buildRoundItems(cup: Cup, round: RoundView, onlyMine: boolean): ScheduleItem[] {
+function buildRoundItems(cup: Cup, round: RoundView, isOwnOnly: boolean): ScheduleItem[] {
   const items: ScheduleItem[] = round.ties
-    .filter((tie) => tie.isMine || !onlyMine)
+    .filter((tie) => tie.isOwn || !isOwnOnly)
     .map((tie) => ({ key: `tie-${tie.tieNo}`, type: 'tie', tie }));
 
   const playingIds = new Set(round.ties.flatMap((tie) => [tie.playerA, tie.playerB]));
   const names = cup.entrants
     .filter(({ playerId }) => !playingIds.has(playerId))
-    .filter(({ playerId }) => playerId === cup.me.playerId || !onlyMine)
+    .filter(({ playerId }) => playerId === cup.me.playerId || !isOwnOnly)
     .map((entrant) => formatPlayerName(entrant));
   if (round.kind === 'group' && names.length > 0) {
     items.push({ key: `rest-${round.round}`, type: 'rest', names });
@@ -29,7 +30,7 @@ function buildRoundItems(cup: Cup, round: RoundView, onlyMine: boolean): Schedul
 export function buildScheduleItems(
   cup: Cup,
   rounds: RoundView[],
-  onlyMine: boolean,
+  isOwnOnly: boolean,
 ): ScheduleItem[] {
-  return rounds.flatMap((round) => buildRoundItems(cup, round, onlyMine));
+  return rounds.flatMap((round) => buildRoundItems(cup, round, isOwnOnly));
 }

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { formatMatch } from '@/features/coupons/labels';
 import { View } from 'react-native';
 
 import type { Column, Match } from '@/api';
 import { PickTile, Text } from '@/components';
 import { i18n } from '@/i18n';
+import { formatMatch } from '@/utils/labels';
 
-function formatResult({ result, postponed }: Match): string {
+function describeMatchResult({ result, postponed }: Match): string {
   if (result === null) return i18n.t('cups.tie.pending');
   if (result === 'void') return i18n.t(postponed ? 'common.postponed' : 'common.void');
   return i18n.t('cups.tie.result', { result });
@@ -30,7 +30,7 @@ export function TieMatchRow({ match, columnA, columnB }: TieMatchRowProps): Reac
           {formatMatch(match)}
         </Text>
         <Text variant="footnote" tone="muted" className="text-center">
-          {formatResult(match)}
+          {describeMatchResult(match)}
         </Text>
       </View>
       <PickTile pick={pickB} className="w-11" />

@@ -1,10 +1,10 @@
-import { formatPlayerName } from '@/features/players/labels';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge, Card, Notice, Text } from '@/components';
 import { useCurrentLeague } from '@/features/shell';
+import { formatPlayerName } from '@/utils/labels';
 
 import { HeadToHead } from '../HeadToHead';
 import { formatRound } from '../labels';
@@ -33,7 +33,7 @@ export function TieSummary({ columns }: { columns: CupTieColumns }): ReactElemen
       player,
       label: formatPlayerName(player),
       points: tiePoints ?? column?.points ?? 0,
-      isMe: player.playerId === playerId,
+      isOwn: player.playerId === playerId,
       outcome: getOutcome(tie, player.playerId),
     };
   }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, type BadgeTone, ListRow } from '@/components';
 import { i18n } from '@/i18n';
 import { formatShortDate } from '@/utils/dates';
-import { joinLabels } from '@/utils/joinLabels';
+import { joinLabels } from '@/utils/labels';
 
 import { openCoupon } from '../navigation';
 import type { CouponSummary } from '../queries';

@@ -1,10 +1,11 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Icon, Text } from '@/components';
 import { useCurrentLeague } from '@/features/shell';
+import { formatPlayerName } from '@/utils/labels';
+import { openCouponTab } from '@/utils/navigation';
 import { formatList } from '@/utils/text';
 
 import type { CouponSummary, SubmissionProgress } from '../queries';
@@ -36,7 +37,7 @@ function OnlySelfMissing({ couponId }: { couponId: string }): ReactElement {
         variant="secondary"
         icon="football-outline"
         label={t('organizer.missing.fillIn')}
-        onPress={() => router.dismissTo({ pathname: '/coupon', params: { couponId } })}
+        onPress={() => openCouponTab(couponId)}
       />
     </>
   );
@@ -82,12 +83,11 @@ function OthersMissing({ coupon, names, isSelfMissing }: OthersMissingProps): Re
 }
 
 export function MissingPlayers({ progress }: { progress: SubmissionProgress }): ReactElement {
-  const { t } = useTranslation();
   const ownPlayerId = useCurrentLeague().playerId;
   const { coupon, missingPlayers } = progress;
   const names = missingPlayers
     .filter(({ playerId }) => playerId !== ownPlayerId)
-    .map(({ displayName }) => displayName ?? t('common.formerPlayer'));
+    .map((player) => formatPlayerName(player));
 
   if (missingPlayers.length === 0) return <NobodyMissing />;
   if (names.length === 0) return <OnlySelfMissing couponId={coupon.id} />;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, BottomSheet, ListRow, VirtualizedListCard } from '@/components';
-import { joinLabels } from '@/utils/joinLabels';
+import { joinLabels } from '@/utils/labels';
 
 import type { CouponSummary } from '../queries';
 import { ReminderButton } from './ReminderButton';

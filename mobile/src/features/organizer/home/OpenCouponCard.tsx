@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Card, IconButton, ProgressBar, Text } from '@/components';
 import { getServerTime } from '@/store/serverClock';
 import { formatRelativeDay } from '@/utils/dates';
+import { formatCouponTitle } from '@/utils/labels';
 
 import { openCoupon } from '../navigation';
 import { type SubmissionProgress, useShareCouponMutation } from '../queries';
@@ -45,7 +46,7 @@ export function OpenCouponCard({ progress, withCategory }: OpenCouponCardProps):
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text role="heading" variant="overline" className="shrink">
           {withCategory
-            ? t('coupons.titleWithCategory', { category: coupon.categoryName, matchday })
+            ? formatCouponTitle(coupon.categoryName, matchday)
             : t('organizer.openCoupon.title', { matchday })}
         </Text>
         <Text variant="caption" tone="muted">

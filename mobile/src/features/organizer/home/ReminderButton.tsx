@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components';
-import { useDevice } from '@/device';
+import { useShareText } from '@/features/sharing/useShareText';
 import { useCurrentLeague } from '@/features/shell';
 import { i18n } from '@/i18n';
 import { getServerTime } from '@/store/serverClock';
@@ -37,14 +37,14 @@ interface ReminderButtonProps {
 
 export function ReminderButton({ coupon, names, variant }: ReminderButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { shareText } = useDevice();
+  const shareText = useShareText();
   const leagueName = useCurrentLeague().name;
   return (
     <Button
       variant={variant}
       icon="chatbubble-outline"
       label={t('organizer.missing.remind')}
-      onPress={() => void shareText(buildReminderText(leagueName, coupon, names))}
+      onPress={() => shareText(buildReminderText(leagueName, coupon, names))}
     />
   );
 }

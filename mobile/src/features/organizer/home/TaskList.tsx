@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Icon, type IconName, ListCard, ListRow, SectionHeader } from '@/components';
 import { i18n } from '@/i18n';
+import { formatCouponTitle } from '@/utils/labels';
 
 import { openCoupon } from '../navigation';
 import type { CouponSummary } from '../queries';
@@ -36,15 +37,11 @@ function buildTask({ status, resultCount, matchCount, postponedCount }: CouponSu
 }
 
 function TaskRow({ coupon }: { coupon: CouponSummary }): ReactElement {
-  const { t } = useTranslation();
   const { icon, title, progress } = buildTask(coupon);
   return (
     <ListRow
       title={title}
-      subtitle={t('coupons.titleWithCategory', {
-        category: coupon.categoryName,
-        matchday: coupon.matchday,
-      })}
+      subtitle={formatCouponTitle(coupon.categoryName, coupon.matchday)}
       value={progress}
       leading={
         <View className="h-9 w-9 items-center justify-center rounded-full bg-warning-tint">

@@ -13,7 +13,7 @@ import { useRenameLeagueMutation } from './queries';
 import { RegenerateCodeDialog } from './RegenerateCodeDialog';
 
 /** The league's invite code and name, with the actions that change them. */
-export function LeagueCard(): ReactElement {
+export function LeagueSettingsCard(): ReactElement {
   const { t } = useTranslation();
   const leagueName = useCurrentLeague().name;
   const dashboardQuery = useOrganizerDashboardQuery();

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, Text } from '@/components';
+import { useCurrentLeague } from '@/features/shell/currentLeague';
 import { useColors } from '@/theme';
 
-import { useCurrentLeague } from '../currentLeague';
 import { useTabPrefetch } from './useTabPrefetch';
 
 const TAB_BAR_HEIGHT = 56;

@@ -2,11 +2,11 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen, ScrollBody, showToast, SkeletonList, TabHeader } from '@/components';
+import { useIsCurrentLeagueLoaded } from '@/features/shell/currentLeague';
+import { useLeaguesQuery } from '@/features/shell/queries';
+import { QueryErrorState } from '@/features/shell/QueryErrorState';
 import { selectLeague, useSessionStore } from '@/store/session';
 
-import { useIsCurrentLeagueLoaded } from '../currentLeague';
-import { useLeaguesQuery } from '../queries';
-import { QueryErrorState } from '../QueryErrorState';
 import { StackLayout } from './StackLayout';
 
 /** Shows the league's routes once the league is loaded, and leaves them when membership ends. */

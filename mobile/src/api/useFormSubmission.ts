@@ -1,6 +1,6 @@
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
-import { showFormError } from '@/api';
+import { showFormError } from './showFormError';
 
 interface FormSubmission {
   /** For both the button and the keyboard's return key. It does nothing during a submission. */

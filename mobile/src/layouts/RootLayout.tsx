@@ -4,12 +4,12 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { QueryProvider } from '@/api/QueryProvider';
 import { OverlayHost, ScreenBannerContext } from '@/components';
+import { ConnectionBanner } from '@/features/shell/ConnectionBanner';
+import { CurrentLeagueProvider } from '@/features/shell/currentLeague';
 import { hydrateStores } from '@/store/hydrateStores';
 import { usePreferencesStore } from '@/store/preferences';
 import { ThemeProvider, useAppFonts } from '@/theme';
 
-import { ConnectionBanner } from '../ConnectionBanner';
-import { CurrentLeagueProvider } from '../currentLeague';
 import { AppServices } from './AppServices';
 import { RootNavigator } from './RootNavigator';
 

@@ -1,9 +1,10 @@
-import { formatPlayerName } from '@/features/players/labels';
+import type { PlayerReference } from '@/api';
 import type { IconName, Tone } from '@/components';
 import { i18n } from '@/i18n';
+import { formatPlayerName } from '@/utils/labels';
 
 import { formatRound } from '../labels';
-import type { CupPlayer, CupSummary } from '../types';
+import type { CupSummary } from '../types';
 
 interface ProgressDescription {
   title: string;
@@ -11,7 +12,7 @@ interface ProgressDescription {
   tone: Tone;
   /** A description has either an icon or an opponent, whose avatar takes the icon's place. */
   icon?: IconName;
-  opponent?: CupPlayer;
+  opponent?: PlayerReference;
 }
 
 function describeNextTie({ me: { tie }, currentRound }: CupSummary): ProgressDescription {
@@ -27,7 +28,7 @@ function describeNextTie({ me: { tie }, currentRound }: CupSummary): ProgressDes
   return { title, subtitle, tone: 'accent', opponent: tie.opponent };
 }
 
-export function describeMyProgress(cup: CupSummary): ProgressDescription {
+export function describeOwnProgress(cup: CupSummary): ProgressDescription {
   const { me, admitTopN } = cup;
   const seed = me.provisionalSeed;
   const subtitle = seed === null ? undefined : i18n.t('cups.me.cut', { seed, count: admitTopN });

@@ -7,7 +7,7 @@ import { ListCard, MatchTeams, PickTile, Text } from '@/components';
 
 import { ResultSign } from '../ResultSign';
 
-interface MatchListProps {
+interface MatchResultListProps {
   matches: Match[];
   /** Shown beside the results. */
   picks?: Column['picks'];
@@ -21,7 +21,7 @@ function SignHeading({ label }: { label: string }): ReactElement {
   );
 }
 
-export function MatchList({ matches, picks }: MatchListProps): ReactElement {
+export function MatchResultList({ matches, picks }: MatchResultListProps): ReactElement {
   const { t } = useTranslation();
   return (
     <ListCard>

@@ -1,8 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { useApi, useIsOnline } from '@/api';
-import { useIsInForeground } from '@/api/connectivity';
+import { useApi, useIsInForeground, useIsOnline } from '@/api';
 import { buildArchiveQueryOptions } from '@/features/archive/queries';
 import { buildPlayerDashboardQueryOptions } from '@/features/coupons/queries';
 import { buildCupsQueryOptions } from '@/features/cups/queries';

@@ -5,7 +5,8 @@ import { useConnectivityMonitor, useIsOnline } from '@/api/connectivity';
 import { useLiveUpdates } from '@/api/useLiveUpdates';
 import { useAnnouncement } from '@/components';
 import { ColumnQueueSender } from '@/features/coupons/queue/ColumnQueueSender';
-import { useReminderNavigation, useReminderScheduler } from '@/features/reminders';
+import { useReminderNavigation } from '@/features/reminders/useReminderNavigation';
+import { useReminderScheduler } from '@/features/reminders/useReminderScheduler';
 
 /** Runs the work that belongs to no screen. It draws nothing, so its updates are cheap. */
 export function AppServices(): ReactElement {

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, ScreenHeader, ScrollScreen } from '@/components';
+import { useCurrentLeague } from '@/features/shell/currentLeague';
 import { goBack } from '@/utils/navigation';
 
-import { useCurrentLeague } from '../currentLeague';
 import { StackLayout } from './StackLayout';
 
 export function OrganizerLayout(): ReactElement {

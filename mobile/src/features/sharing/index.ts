@@ -1,3 +1,0 @@
-export { ImageFrame } from './ImageFrame';
-export { RankingExcerpt } from './RankingExcerpt';
-export { ShareImageSheet } from './ShareImageSheet';
