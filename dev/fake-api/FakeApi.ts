@@ -78,6 +78,13 @@ export class FakeApi {
     this.state.clockOffsetMs += seconds * 1000;
   }
 
+  /** Returns the latest unused code that was mailed to `email`. */
+  getMailedCode(email: string): string {
+    const mailed = this.state.mailedCodes.findLast((entry) => entry.email === email);
+    if (!mailed) throw new Error(`No unused code was mailed to ${email}`);
+    return mailed.code;
+  }
+
   /** Returns the requests that reached `route`, oldest first. */
   getRequests<R extends Route>(route: R): FakeRequest<R>[] {
     return this.requests

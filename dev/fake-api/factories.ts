@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { secondsInDay } from 'date-fns/constants';
+
 import type { Coupon, MatchResult, Sign } from '@/api/types';
 
 import { FakeApi } from './FakeApi';
@@ -11,7 +13,6 @@ import type { FakeColumn, FakeLeague, FakePlayer, FakeUser } from './state';
 
 export const TEST_PASSWORD = 'forza-tredici';
 
-const SECONDS_IN_DAY = 86_400;
 const DEFAULT_MATCHES: [string, string][] = [
   ['Inter', 'Milan'],
   ['Napoli', 'Juventus'],
@@ -32,7 +33,7 @@ interface CouponOptions extends Partial<Pick<Coupon, 'status' | 'matchday' | 'de
   /** Home and away team names. Missing teams are created. */
   matches?: [string, string][];
   /** In match order. */
-  results?: (MatchResult | null)[];
+  results?: (MatchResult | 'postponed' | null)[];
 }
 
 /** "Luca Ferri" gets the address luca.ferri@example.com and TEST_PASSWORD. */
@@ -50,7 +51,7 @@ export function addPlayer(
   return createPlayer(fakeApi.state, {
     leagueId: league.id,
     userId: overrides.userId ?? addUser(fakeApi, displayName).id,
-    joinedAt: fakeApi.state.getTimestamp(-365 * SECONDS_IN_DAY),
+    joinedAt: fakeApi.state.getTimestamp(-365 * secondsInDay),
     ...overrides,
   });
 }
@@ -81,13 +82,14 @@ export function addCoupon(
     category: findOrCreateCategory(league, categoryName),
     matchday: options.matchday ?? state.coupons.length + 1,
     status,
-    deadline:
-      options.deadline ?? state.getTimestamp(isPastDeadline ? -SECONDS_IN_DAY : SECONDS_IN_DAY),
-    publishedAt: status === 'draft' ? null : state.getTimestamp(-2 * SECONDS_IN_DAY),
-    matches: buildMatches(league, matchInputs).map((match, index) => ({
-      ...match,
-      result: results[index] ?? null,
-    })),
+    deadline: options.deadline ?? state.getTimestamp(isPastDeadline ? -secondsInDay : secondsInDay),
+    publishedAt: status === 'draft' ? null : state.getTimestamp(-2 * secondsInDay),
+    matches: buildMatches(league, matchInputs).map((match, index) => {
+      const result = results[index] ?? null;
+      return result === 'postponed'
+        ? { ...match, result: 'void', postponed: true }
+        : { ...match, result };
+    }),
   };
   state.coupons.push(coupon);
   return coupon;

@@ -19,8 +19,7 @@ export async function startFakeBackend(): Promise<Backend> {
       fakeApi.advanceClock(0.001);
       return fakeApi.fetch(request);
     },
-    readMailedCode: async (email) =>
-      fakeApi.state.mailedCodes.findLast((entry) => entry.email === email)?.code ?? '',
+    readMailedCode: async (email) => fakeApi.getMailedCode(email),
     advanceClock: async (seconds) => fakeApi.advanceClock(seconds),
     stop: async () => fakeApi.disconnect(),
   };

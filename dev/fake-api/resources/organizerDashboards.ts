@@ -1,3 +1,5 @@
+import { secondsInWeek } from 'date-fns/constants';
+
 import type { Coupon, Schemas } from '@/api/types';
 
 import { isRecipient, requireById, requireManagedCoupon, requireOrganizer } from '../access';
@@ -9,15 +11,13 @@ import { buildCouponSummary, countColumns, listCoupons } from './coupons';
 import { listActivePlayers } from './leagues';
 import { listTeams } from './teams';
 
-const SECONDS_IN_WEEK = 7 * 86_400;
-
 /** The deadline is always a week ahead: the league's usual weekday and hour are derived data. */
 function buildSuggestion(state: FakeState, categoryId: string | null): Schemas['CouponSuggestion'] {
   const coupons = state.coupons.filter(({ category }) => category.id === categoryId);
   return {
     categoryId,
     matchday: Math.max(0, ...coupons.map(({ matchday }) => matchday)) + 1,
-    deadline: state.getTimestamp(SECONDS_IN_WEEK),
+    deadline: state.getTimestamp(secondsInWeek),
   };
 }
 

@@ -6,7 +6,7 @@ import {
   createLeagueFixture,
   type FakeApi,
   type LeagueFixture,
-  renderApp,
+  renderCouponTab,
   type RenderedApp,
   setAppState,
 } from '@/testing';
@@ -18,7 +18,7 @@ let app: RenderedApp;
 beforeEach(async () => {
   fixture = createLeagueFixture();
   fakeApi = fixture.fakeApi;
-  app = await renderApp('/coupon', { fakeApi, signedInAs: fixture.player });
+  app = await renderCouponTab(fixture);
   await screen.findByText('Nessuna schedina aperta');
 });
 

@@ -1,7 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { NoCouponBody } from '@/features/coupons/NoCouponBody';
-import { createLeagueFixture, renderApp } from '@/testing';
+import { createLeagueFixture, pressButton, renderApp } from '@/testing';
 
 jest.mock('@/features/coupons/NoCouponBody', () => ({ NoCouponBody: jest.fn() }));
 
@@ -18,7 +18,7 @@ it('offers a retry that recovers from an error during rendering', async () => {
     .mocked(NoCouponBody)
     .mockImplementation(jest.requireActual('@/features/coupons/NoCouponBody').NoCouponBody);
 
-  await userEvent.press(screen.getByRole('button', { name: 'Riprova' }));
+  await pressButton('Riprova');
 
   expect(await screen.findByText('Nessuna schedina aperta')).toBeOnTheScreen();
 });

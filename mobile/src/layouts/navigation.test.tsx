@@ -9,7 +9,9 @@ import {
   createSession,
   type FakeApi,
   type LeagueFixture,
+  pressButton,
   renderApp,
+  renderCouponTab,
   type RenderedApp,
 } from '@/testing';
 
@@ -48,7 +50,7 @@ it('sends a user with no selected league to the picker', async () => {
 });
 
 it('reopens the last league after a restart', async () => {
-  const app = await renderApp('/coupon', { fakeApi, signedInAs: fixture.player });
+  const app = await renderCouponTab(fixture);
 
   await expectPathname(await app.restart(), '/coupon');
 });
@@ -57,7 +59,7 @@ it('switches league through the name in the header', async () => {
   const otherLeague = { fakeApi, league: addLeague(fakeApi, 'Ufficio') };
   addPlayer(otherLeague, 'Luca Ferri', { userId: fixture.player.userId });
   addCoupon(otherLeague, { matches: [['Como', 'Parma']] });
-  await renderApp('/coupon', { fakeApi, signedInAs: fixture.player });
+  await renderCouponTab(fixture);
 
   await userEvent.press(await screen.findByLabelText('Bar dello Sport, cambia lega'));
   await userEvent.press(await screen.findByText('Ufficio'));
@@ -66,7 +68,7 @@ it('switches league through the name in the header', async () => {
 });
 
 it('returns a removed member to the picker and says why', async () => {
-  const app = await renderApp('/coupon', { fakeApi, signedInAs: fixture.player });
+  const app = await renderCouponTab(fixture);
 
   fixture.player.active = false;
   fakeApi.live.closeSockets(1012);
@@ -76,9 +78,9 @@ it('returns a removed member to the picker and says why', async () => {
 });
 
 it('opens the organizer area from the header', async () => {
-  const app = await renderApp('/coupon', { fakeApi, signedInAs: fixture.organizer });
+  const app = await renderCouponTab(fixture, fixture.organizer);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Gestione lega' }));
+  await pressButton('Gestione lega');
 
   await expectPathname(app, '/organizer');
 });
@@ -94,7 +96,7 @@ it('shows a player an access message in the organizer area', async () => {
 it.each(['GET /standings', 'GET /cups', 'GET /archive', 'GET /me'] as const)(
   'prefetches %s when a league opens',
   async (route) => {
-    await renderApp('/coupon', { fakeApi, signedInAs: fixture.player });
+    await renderCouponTab(fixture);
 
     await waitFor(() => expect(fakeApi.getRequests(route)).not.toHaveLength(0));
   },

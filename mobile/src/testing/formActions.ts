@@ -10,3 +10,12 @@ export async function fillFields(textsByLabel: Record<string, string>): Promise<
 export async function pressButton(name: string | RegExp): Promise<void> {
   await userEvent.press(await screen.findByRole('button', { name }));
 }
+
+export async function pressRadio(name: string): Promise<void> {
+  await userEvent.press(await screen.findByRole('radio', { name }));
+}
+
+export async function submitCredentials(email: string, password: string): Promise<void> {
+  await fillFields({ Email: email, Password: password });
+  await pressButton('Accedi');
+}

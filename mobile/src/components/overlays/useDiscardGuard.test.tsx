@@ -1,9 +1,11 @@
 import '@/i18n';
 
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router, Stack } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import type { ReactElement } from 'react';
+
+import { pressButton } from '@/testing/formActions';
 
 import { Button } from '../Button';
 import { Text } from '../Text';
@@ -36,20 +38,20 @@ beforeEach(() => {
 
 test('stays on the form when the user keeps editing', async () => {
   act(() => router.back());
-  await userEvent.press(screen.getByRole('button', { name: 'Continua a modificare' }));
+  await pressButton('Continua a modificare');
 
   expect(screen.getByRole('button', { name: 'Salva' })).toBeOnTheScreen();
 });
 
 test('leaves the form when the user discards the changes', async () => {
   act(() => router.back());
-  await userEvent.press(screen.getByRole('button', { name: 'Esci senza salvare' }));
+  await pressButton('Esci senza salvare');
 
   expect(screen.getByText('Elenco')).toBeOnTheScreen();
 });
 
 test('leaves without asking after allowLeaving', async () => {
-  await userEvent.press(screen.getByRole('button', { name: 'Salva' }));
+  await pressButton('Salva');
   act(() => router.back());
 
   expect(screen.getByText('Elenco')).toBeOnTheScreen();

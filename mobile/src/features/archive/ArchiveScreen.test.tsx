@@ -5,21 +5,21 @@ import { buildArchiveEntry } from '@/testing/standingsData';
 
 import type { ArchiveEntry } from './queries';
 
-function openArchive(entries: ArchiveEntry[]) {
+function renderArchive(entries: ArchiveEntry[]) {
   const { fakeApi, player } = createLeagueFixture();
   fakeApi.stub('GET /archive', entries);
   return renderApp('/archive', { fakeApi, signedInAs: player });
 }
 
 it("shows the user's points and rank of the day", async () => {
-  await openArchive([buildArchiveEntry({ points: 8, rank: 3 })]);
+  await renderArchive([buildArchiveEntry({ points: 8, rank: 3 })]);
 
   expect(await screen.findByText('8 punti')).toBeOnTheScreen();
   expect(screen.getByText('3° di giornata')).toBeOnTheScreen();
 });
 
 it('names the best of a scored matchday', async () => {
-  await openArchive([buildArchiveEntry()]);
+  await renderArchive([buildArchiveEntry()]);
 
   expect(
     await screen.findByLabelText('Migliore di giornata: Giulia Riva, 2 punti'),
@@ -31,13 +31,13 @@ it.each<{ overrides: Partial<ArchiveEntry>; expectedBadge: string }>([
   { overrides: { carriedOver: true }, expectedBadge: 'Colonna riportata' },
   { overrides: { picks: [] }, expectedBadge: 'Nessuna colonna' },
 ])('shows "$expectedBadge" for $overrides', async ({ overrides, expectedBadge }) => {
-  await openArchive([buildArchiveEntry(overrides)]);
+  await renderArchive([buildArchiveEntry(overrides)]);
 
   expect(await screen.findByText(expectedBadge)).toBeOnTheScreen();
 });
 
 it('pads a column that is shorter than its coupon with empty picks', async () => {
-  await openArchive([
+  await renderArchive([
     buildArchiveEntry({ matchCount: 3, picks: [{ sign: '1', outcome: 'correct' }] }),
   ]);
 
@@ -45,7 +45,7 @@ it('pads a column that is shorter than its coupon with empty picks', async () =>
 });
 
 it('opens a matchday from its row', async () => {
-  const app = await openArchive([buildArchiveEntry({ couponId: 'coupon-7', matchday: 7 })]);
+  const app = await renderArchive([buildArchiveEntry({ couponId: 'coupon-7', matchday: 7 })]);
 
   await userEvent.press(await screen.findByText('Giornata 7'));
 
@@ -53,7 +53,7 @@ it('opens a matchday from its row', async () => {
 });
 
 it('links to past seasons when it is empty', async () => {
-  const app = await openArchive([]);
+  const app = await renderArchive([]);
   await screen.findByText('Ancora nessuna giornata');
 
   await userEvent.press(screen.getByText('Albo d’oro'));

@@ -1,28 +1,24 @@
 import { screen } from '@testing-library/react-native';
 
-import { addUser, FakeApi, renderApp, skipTime } from '@/testing';
-import { fillFields, pressButton } from '@/testing/formActions';
+import { addUser, FakeApi, fillFields, pressButton, renderApp, skipTime } from '@/testing';
 
+const EMAIL = 'luca.ferri@example.com';
 const NEW_PASSWORD = 'nuova-password';
 
 let fakeApi: FakeApi;
 
 beforeEach(async () => {
   fakeApi = new FakeApi();
-  const { email } = addUser(fakeApi, 'Luca Ferri');
+  addUser(fakeApi, 'Luca Ferri');
   await renderApp('/sign-in', { fakeApi });
-  await fillFields({ Email: email });
+  await fillFields({ Email: EMAIL });
   await pressButton('Password dimenticata?');
 });
-
-function getMailedCode(): string {
-  return fakeApi.state.mailedCodes.at(-1)?.code ?? '';
-}
 
 async function requestCode(): Promise<string> {
   await pressButton('Invia il codice');
   await screen.findByText('Controlla la posta');
-  return getMailedCode();
+  return fakeApi.getMailedCode(EMAIL);
 }
 
 async function submitNewPassword(code: string, password = NEW_PASSWORD): Promise<void> {
@@ -32,7 +28,7 @@ async function submitNewPassword(code: string, password = NEW_PASSWORD): Promise
 
 it('starts from the email typed on the sign-in screen', () => {
   expect(screen.getByRole('button', { name: 'Invia il codice' })).toBeOnTheScreen();
-  expect(screen.getByLabelText('Email')).toHaveDisplayValue('luca.ferri@example.com');
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue(EMAIL);
 });
 
 it('saves the new password and signs in with it', async () => {
@@ -60,7 +56,7 @@ it('resets again with a new code after the login failed', async () => {
   await pressButton('Invia un nuovo codice');
   await screen.findByText('Nuovo codice inviato');
 
-  await submitNewPassword(getMailedCode(), 'terza-password');
+  await submitNewPassword(fakeApi.getMailedCode(EMAIL), 'terza-password');
 
   expect(await screen.findByText('Le tue leghe')).toBeOnTheScreen();
 });

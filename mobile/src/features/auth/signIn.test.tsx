@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { addUser, FakeApi, goOffline, renderApp, TEST_PASSWORD } from '@/testing';
-import { fillFields, pressButton } from '@/testing/formActions';
+import {
+  addUser,
+  FakeApi,
+  goOffline,
+  pressButton,
+  renderApp,
+  submitCredentials,
+  TEST_PASSWORD,
+} from '@/testing';
 
 const EMAIL = 'luca.ferri@example.com';
 
@@ -12,11 +19,6 @@ beforeEach(async () => {
   addUser(fakeApi, 'Luca Ferri');
   await renderApp('/', { fakeApi });
 });
-
-async function submitCredentials(email: string, password: string): Promise<void> {
-  await fillFields({ Email: email, Password: password });
-  await pressButton('Accedi');
-}
 
 it('opens the league picker after signing in', async () => {
   await submitCredentials(EMAIL, TEST_PASSWORD);

@@ -1,17 +1,14 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
-import { FakeApi, renderApp, skipTime, TEST_PASSWORD } from '@/testing';
-import { fillFields, pressButton } from '@/testing/formActions';
+import { FakeApi, fillFields, pressButton, renderApp, skipTime, TEST_PASSWORD } from '@/testing';
+
+const EMAIL = 'sara@example.com';
 
 let fakeApi: FakeApi;
 
 beforeEach(() => {
   fakeApi = new FakeApi();
 });
-
-function getMailedCode(): string {
-  return fakeApi.state.mailedCodes.at(-1)?.code ?? '';
-}
 
 /** Sets the text as autofill does. userEvent would blur the field after signing in unmounts it. */
 async function enterCode(code: string): Promise<void> {
@@ -27,19 +24,19 @@ it('redirects from the code screen to sign-up when no sign-up is pending', async
 describe('after the sign-up form is sent', () => {
   beforeEach(async () => {
     await renderApp('/sign-up', { fakeApi });
-    await fillFields({ Nome: 'Sara Conti', Email: 'sara@example.com', Password: TEST_PASSWORD });
+    await fillFields({ Nome: 'Sara Conti', Email: EMAIL, Password: TEST_PASSWORD });
     await pressButton('Crea account');
     await screen.findByText('Controlla la posta');
   });
 
   it('signs in as soon as the code is complete', async () => {
-    await enterCode(getMailedCode());
+    await enterCode(fakeApi.getMailedCode(EMAIL));
 
     expect(await screen.findByText('Le tue leghe')).toBeOnTheScreen();
   });
 
   it('accepts a code pasted with spaces', async () => {
-    await enterCode(` ${getMailedCode().split('').join(' ')}\n`);
+    await enterCode(` ${fakeApi.getMailedCode(EMAIL).split('').join(' ')}\n`);
 
     expect(await screen.findByText('Le tue leghe')).toBeOnTheScreen();
   });
@@ -54,7 +51,7 @@ describe('after the sign-up form is sent', () => {
     await enterCode('000000');
     await screen.findByText('Il codice è sbagliato o scaduto.');
 
-    await enterCode(`000000${getMailedCode()}`);
+    await enterCode(`000000${fakeApi.getMailedCode(EMAIL)}`);
 
     expect(await screen.findByText('Le tue leghe')).toBeOnTheScreen();
   });
@@ -74,7 +71,7 @@ describe('after the sign-up form is sent', () => {
 
   it('retries only the login when it failed after the code was used', async () => {
     const restoreLogin = fakeApi.fail('POST /auth/login', 500, 'internal_error');
-    await enterCode(getMailedCode());
+    await enterCode(fakeApi.getMailedCode(EMAIL));
     await screen.findByRole('alert');
     restoreLogin();
 

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { addCoupon, createLeagueFixture, type LeagueFixture, renderApp } from '@/testing';
-import { fillFields, pressButton } from '@/testing/formActions';
+import {
+  addCoupon,
+  createLeagueFixture,
+  fillFields,
+  type LeagueFixture,
+  pressButton,
+  renderApp,
+} from '@/testing';
 
 let fixture: LeagueFixture;
 

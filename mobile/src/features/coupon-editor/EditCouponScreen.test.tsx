@@ -1,8 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { addColumn, addCoupon, createLeagueFixture, type LeagueFixture } from '@/testing';
-import { listMatchLabels, renderEditor, setDeadline } from '@/testing/editorActions';
-import { pressButton } from '@/testing/formActions';
+import {
+  addColumn,
+  addCoupon,
+  createLeagueFixture,
+  type LeagueFixture,
+  listMatchLabels,
+  pressButton,
+  renderEditor,
+  setDeadline,
+} from '@/testing';
 
 let fixture: LeagueFixture;
 

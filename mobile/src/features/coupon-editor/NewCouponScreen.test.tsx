@@ -1,8 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { addCoupon, createLeagueFixture, goOffline, type LeagueFixture } from '@/testing';
-import { listMatchLabels, renderEditor, setDeadline } from '@/testing/editorActions';
-import { fillFields, pressButton } from '@/testing/formActions';
+import {
+  addCoupon,
+  createLeagueFixture,
+  fillFields,
+  goOffline,
+  type LeagueFixture,
+  listMatchLabels,
+  pressButton,
+  renderEditor,
+  setDeadline,
+} from '@/testing';
 
 async function addNewTeam(name: string): Promise<void> {
   await fillFields({ 'Cerca o crea una squadra': name });

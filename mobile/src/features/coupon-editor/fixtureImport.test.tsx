@@ -1,18 +1,23 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 
-import { addCoupon, createLeagueFixture, type LeagueFixture } from '@/testing';
-import { listMatchLabels, renderEditor } from '@/testing/editorActions';
-import { pressButton } from '@/testing/formActions';
+import {
+  addCoupon,
+  createLeagueFixture,
+  type LeagueFixture,
+  listMatchLabels,
+  pressButton,
+  renderEditor,
+} from '@/testing';
 
 import type { Fixture, SkippedLine } from './types';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 
-let league: LeagueFixture;
+let leagueFixture: LeagueFixture;
 
 beforeEach(() => {
-  league = createLeagueFixture();
+  leagueFixture = createLeagueFixture();
 });
 
 function buildMatch(homeName: string, awayName: string): Fixture {
@@ -26,13 +31,13 @@ async function pasteText(
   skippedLines: SkippedLine[] = [],
 ): Promise<void> {
   jest.mocked(getStringAsync).mockResolvedValue(text);
-  league.fakeApi.stub('POST /fixtures/parse', { matches, skippedLines });
+  leagueFixture.fakeApi.stub('POST /fixtures/parse', { matches, skippedLines });
   await pressButton('Incolla un elenco');
   await pressButton('Incolla dagli appunti');
 }
 
 it('previews the new teams and the skipped lines of a pasted list', async () => {
-  await renderEditor(league);
+  await renderEditor(leagueFixture);
 
   await pasteText(
     'Como - Pisa\nCiao!',
@@ -45,7 +50,7 @@ it('previews the new teams and the skipped lines of a pasted list', async () => 
 });
 
 it('adds only the selected matches', async () => {
-  await renderEditor(league);
+  await renderEditor(leagueFixture);
   await pasteText('Como - Pisa\nBari - Lecce', [
     buildMatch('Como', 'Pisa'),
     buildMatch('Bari', 'Lecce'),
@@ -58,7 +63,7 @@ it('adds only the selected matches', async () => {
 });
 
 it('does not select a match that the coupon already has', async () => {
-  await renderEditor(league, addCoupon(league, { status: 'draft' }).id);
+  await renderEditor(leagueFixture, addCoupon(leagueFixture, { status: 'draft' }).id);
 
   await pasteText('Inter - Milan', [buildMatch('Inter', 'Milan')]);
 
@@ -66,7 +71,7 @@ it('does not select a match that the coupon already has', async () => {
 });
 
 it('selects no more matches than the coupon can hold', async () => {
-  await renderEditor(league, addCoupon(league, { status: 'draft' }).id);
+  await renderEditor(leagueFixture, addCoupon(leagueFixture, { status: 'draft' }).id);
 
   await pasteText(
     '…',
@@ -78,7 +83,7 @@ it('selects no more matches than the coupon can hold', async () => {
 });
 
 it('keeps a text without matches for correction', async () => {
-  await renderEditor(league);
+  await renderEditor(leagueFixture);
 
   await pasteText('Ciao a tutti');
 
@@ -89,7 +94,7 @@ it.each([
   ['is empty', '', /Negli appunti non c’è testo/],
   ['is too long', 'a'.repeat(20_001), /supera i 20.000 caratteri/],
 ])('says that the clipboard text %s', async (_description, text, message) => {
-  await renderEditor(league);
+  await renderEditor(leagueFixture);
 
   await pasteText(text);
 
@@ -97,14 +102,14 @@ it.each([
 });
 
 it('offers no import when the server has no fixture source', async () => {
-  await renderEditor(league);
+  await renderEditor(leagueFixture);
 
   await screen.findByText('Aggiungi una partita');
   expect(screen.queryByText('Importa dal calendario')).not.toBeOnTheScreen();
 });
 
 it('asks before closing the preview discards the text', async () => {
-  await renderEditor(league);
+  await renderEditor(leagueFixture);
   await pasteText('Como - Pisa', [buildMatch('Como', 'Pisa')]);
   await screen.findByText('1 partita trovata');
 

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   addColumn,
@@ -7,8 +7,9 @@ import {
   addPlayer,
   createLeagueFixture,
   type LeagueFixture,
-  renderApp,
-  type RenderedApp,
+  pressButton,
+  pressRadio,
+  renderCouponTab,
 } from '@/testing';
 
 let fixture: LeagueFixture;
@@ -16,10 +17,6 @@ let fixture: LeagueFixture;
 beforeEach(() => {
   fixture = createLeagueFixture();
 });
-
-function renderCouponTab(signedInAs = fixture.player): Promise<RenderedApp> {
-  return renderApp('/coupon', { fakeApi: fixture.fakeApi, signedInAs });
-}
 
 describe('with several coupons', () => {
   beforeEach(() => {
@@ -29,22 +26,22 @@ describe('with several coupons', () => {
   });
 
   it('starts on the open coupon with the nearest deadline', async () => {
-    await renderCouponTab();
+    await renderCouponTab(fixture);
 
     expect(await screen.findByRole('heading', { name: 'Giornata 19' })).toBeOnTheScreen();
   });
 
   it('shows the coupon whose chip is pressed', async () => {
-    await renderCouponTab();
+    await renderCouponTab(fixture);
 
-    await userEvent.press(await screen.findByRole('radio', { name: 'Giornata 20' }));
+    await pressRadio('Giornata 20');
 
     expect(await screen.findByText('Como')).toBeOnTheScreen();
   });
 
   it('names the category on the chips when categories differ', async () => {
     addCoupon(fixture, { matchday: 19, categoryName: 'Amatori' });
-    await renderCouponTab();
+    await renderCouponTab(fixture);
 
     expect(await screen.findByRole('radio', { name: 'Amatori · Giornata 19' })).toBeOnTheScreen();
   });
@@ -52,7 +49,7 @@ describe('with several coupons', () => {
 
 describe('with no open coupon', () => {
   it('tells a player that the organizer publishes the next one', async () => {
-    await renderCouponTab();
+    await renderCouponTab(fixture);
 
     expect(await screen.findByText('Nessuna schedina aperta')).toBeOnTheScreen();
     expect(screen.getByText(/appena l’organizzatore la pubblica/)).toBeOnTheScreen();
@@ -60,7 +57,7 @@ describe('with no open coupon', () => {
 
   it('says so above a coupon that awaits its results', async () => {
     addCoupon(fixture, { matchday: 18, status: 'closed' });
-    await renderCouponTab();
+    await renderCouponTab(fixture);
 
     expect(await screen.findByText('Nessuna schedina aperta')).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'Giornata 18' })).toBeOnTheScreen();
@@ -69,7 +66,7 @@ describe('with no open coupon', () => {
   it('shows the latest scored coupon with its tints', async () => {
     const coupon = addCoupon(fixture, { matchday: 18, status: 'scored', results: ['1', 'X', '2'] });
     addColumn(fixture, coupon, fixture.player, ['1', '2', '2']);
-    await renderCouponTab();
+    await renderCouponTab(fixture);
 
     expect(await screen.findByText('Serie A · Giornata 18')).toBeOnTheScreen();
     expect(screen.getByRole('img', { name: '1, indovinato' })).toBeOnTheScreen();
@@ -79,6 +76,7 @@ describe('with no open coupon', () => {
   it('tells a late joiner that they start from the next coupon', async () => {
     addCoupon(fixture);
     await renderCouponTab(
+      fixture,
       addPlayer(fixture, 'Rita Costa', { joinedAt: fixture.fakeApi.state.getTimestamp() }),
     );
 
@@ -96,13 +94,16 @@ describe('with no open coupon', () => {
 
   it('leads the organizer of a new league to invite friends', async () => {
     const league = addLeague(fixture.fakeApi, 'Ufficio');
-    await renderCouponTab(addPlayer({ ...fixture, league }, 'Rita Costa', { role: 'organizer' }));
+    await renderCouponTab(
+      fixture,
+      addPlayer({ ...fixture, league }, 'Rita Costa', { role: 'organizer' }),
+    );
 
     expect(await screen.findByRole('button', { name: 'Invita gli amici' })).toBeOnTheScreen();
   });
 
   it('leads the organizer of a league with players to prepare a coupon', async () => {
-    await renderCouponTab(fixture.organizer);
+    await renderCouponTab(fixture, fixture.organizer);
 
     expect(await screen.findByRole('button', { name: 'Prepara la schedina' })).toBeOnTheScreen();
   });
@@ -111,9 +112,9 @@ describe('with no open coupon', () => {
 it('shares the open coupon as text, without the picks', async () => {
   const coupon = addCoupon(fixture, { matchday: 19, deadline: '2100-01-16T14:00:00Z' });
   addColumn(fixture, coupon, fixture.player, ['1', 'X', '2']);
-  const { device } = await renderCouponTab();
+  const { device } = await renderCouponTab(fixture);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Condividi la schedina' }));
+  await pressButton('Condividi la schedina');
 
   expect(device.shareText.mock.lastCall?.[0].split('\n')).toEqual([
     '⚽ Bar dello Sport',
@@ -142,7 +143,7 @@ it('says that the coupon is also a cup tie', async () => {
     latestClosed: null,
     startsFromNextCoupon: false,
   });
-  await renderCouponTab();
+  await renderCouponTab(fixture);
 
   expect(await screen.findByText('Vale per la sfida con Giulia Riva')).toBeOnTheScreen();
   expect(screen.getByText('Coppa d’inverno · Finale')).toBeOnTheScreen();

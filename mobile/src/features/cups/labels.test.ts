@@ -1,4 +1,4 @@
-import { buildCupFormat } from '@/testing/cups';
+import { buildCupFormat } from '@/testing/cupData';
 
 import { formatCupOutline, formatGroupLetter } from './labels';
 

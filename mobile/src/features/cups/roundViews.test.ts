@@ -5,7 +5,7 @@ import {
   buildCupTie,
   CUP_ME,
   CUP_OPPONENT,
-} from '@/testing/cups';
+} from '@/testing/cupData';
 
 import { buildRoundViews, describeTie } from './roundViews';
 import type { Cup, CupCoupon } from './types';

@@ -4,36 +4,26 @@ import { shareAsync } from 'expo-sharing';
 
 import type { Schemas } from '@/api';
 import { nativeDevice } from '@/device';
-import { createFakeDevice, createLeagueFixture, type LeagueFixture, renderApp } from '@/testing';
+import {
+  createFakeDevice,
+  createLeagueFixture,
+  type LeagueFixture,
+  pressRadio,
+  renderApp,
+} from '@/testing';
+import { buildPastSeason, buildSeasonOverview } from '@/testing/standingsData';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const EXPORT_ROUTE = 'GET /export/{kind}';
 const FILE_NAME = 'classifica-bar-dello-sport.csv';
 const CSV_WITH_BOM = '\ufeffPosizione;Nome;Punti\r\n1;Niccolò Bianchi;2\r\n';
-const PAST_SEASON: Schemas['PastSeason'] = {
-  id: 'past-season',
-  name: '2025/26',
-  startedAt: '2025-08-01T12:00:00Z',
-  endedAt: '2026-08-01T12:00:00Z',
-  podium: [],
-  cupWinners: [],
-};
+const PAST_SEASON = buildPastSeason();
 
 let fixture: LeagueFixture;
 
 function stubSeasons(past: Schemas['PastSeason'][]) {
-  fixture.fakeApi.stub('GET /seasons', {
-    current: {
-      id: 'current-season',
-      name: '2026/27',
-      startedAt: '2026-08-01T12:00:00Z',
-      endedAt: null,
-    },
-    past,
-    suggestedName: '2027/28',
-    blocker: null,
-  });
+  fixture.fakeApi.stub('GET /seasons', buildSeasonOverview({ past }));
 }
 
 function renderExport(url = '/organizer/export') {
@@ -94,7 +84,7 @@ it.each([
 it('exports the selected past season', async () => {
   await renderExport();
 
-  await userEvent.press(await screen.findByRole('radio', { name: PAST_SEASON.name }));
+  await pressRadio(PAST_SEASON.name);
   await exportFile('Classifica');
 
   expect(getExportParams()).toMatchObject({ seasonId: PAST_SEASON.id });
@@ -112,7 +102,7 @@ it('offers no season choice without past seasons', async () => {
   await renderExport();
 
   await screen.findByText('Punteggi');
-  expect(screen.queryByRole('radio')).toBeNull();
+  expect(screen.queryByRole('radio')).not.toBeOnTheScreen();
 });
 
 it('shows a failed download instead of sharing it', async () => {

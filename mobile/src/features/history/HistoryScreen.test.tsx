@@ -1,6 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { createLeagueFixture, type LeagueFixture, renderApp } from '@/testing';
+import { createLeagueFixture, type LeagueFixture, pressButton, renderApp } from '@/testing';
 
 import type { AuditEvent } from './queries';
 
@@ -36,17 +36,17 @@ function buildEvent(
   };
 }
 
-function openHistory() {
+function renderHistory() {
   return renderApp('/history', { fakeApi: fixture.fakeApi, signedInAs: fixture.player });
 }
 
-function openHistoryWith(...events: AuditEvent[]) {
+function renderHistoryWith(...events: AuditEvent[]) {
   fixture.fakeApi.stub('GET /history', { events, nextCursor: null });
-  return openHistory();
+  return renderHistory();
 }
 
 it('says who changed which member', async () => {
-  await openHistoryWith(buildEvent('member_removed'));
+  await renderHistoryWith(buildEvent('member_removed'));
 
   expect(await screen.findByText('Giulia Riva ha rimosso Zio Nino dalla lega')).toBeOnTheScreen();
 });
@@ -69,14 +69,14 @@ it('distinguishes the late result of a postponed match from a correction', async
 });
 
 it('shows the time and the coupon of an event', async () => {
-  await openHistoryWith(buildEvent('coupon_published', { matchday: 3, categoryName: 'Serie A' }));
+  await renderHistoryWith(buildEvent('coupon_published', { matchday: 3, categoryName: 'Serie A' }));
 
   expect(await screen.findByText('12:30 · Serie A · Giornata 3')).toBeOnTheScreen();
 });
 
 it('shows the old and new result of a correction', async () => {
   const teams = { homeTeamName: 'Inter', awayTeamName: 'Milan' };
-  await openHistoryWith(
+  await renderHistoryWith(
     buildEvent('result_corrected', { ...teams, oldResult: 'postponed', newResult: 'X' }),
   );
 
@@ -85,7 +85,7 @@ it('shows the old and new result of a correction', async () => {
 
 it('shows the old and new deadline', async () => {
   const deadlines = { oldDeadline: '2025-09-13T13:00:00Z', newDeadline: '2025-09-14T16:00:00Z' };
-  await openHistoryWith(buildEvent('deadline_moved', deadlines));
+  await renderHistoryWith(buildEvent('deadline_moved', deadlines));
 
   expect(
     await screen.findByLabelText(/Prima: .*13 set.*15:00\. Dopo: .*14 set.*18:00/),
@@ -93,7 +93,7 @@ it('shows the old and new deadline', async () => {
 });
 
 it('groups the events of one day under one heading', async () => {
-  await openHistoryWith(
+  await renderHistoryWith(
     { ...buildEvent('member_readmitted'), id: 2 },
     buildEvent('member_removed'),
   );
@@ -103,7 +103,7 @@ it('groups the events of one day under one heading', async () => {
 });
 
 it('explains an empty history', async () => {
-  await openHistoryWith();
+  await renderHistoryWith();
 
   expect(await screen.findByText('Ancora nessuna attività')).toBeOnTheScreen();
 });
@@ -115,7 +115,7 @@ describe('paging', () => {
   it('appends the next page at the end of the list', async () => {
     fixture.fakeApi.handle('GET /history', ({ params }) => (params.cursor ? lastPage : firstPage));
 
-    await openHistory();
+    await renderHistory();
 
     expect(await screen.findByText(/ha rimosso/)).toBeOnTheScreen();
     expect(screen.getByText(/ha riammesso/)).toBeOnTheScreen();
@@ -126,11 +126,11 @@ describe('paging', () => {
       fixture.fakeApi.fail('GET /history', 500, 'internal_error');
       return firstPage;
     });
-    await openHistory();
+    await renderHistory();
     await screen.findByText(/^Errore del server/);
     fixture.fakeApi.stub('GET /history', lastPage);
 
-    await userEvent.press(screen.getByRole('button', { name: 'Mostra le attività precedenti' }));
+    await pressButton('Mostra le attività precedenti');
 
     expect(await screen.findByText(/ha rimosso/)).toBeOnTheScreen();
   });

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { addUser, FakeApi, renderApp, TEST_PASSWORD } from '@/testing';
-import { fillFields, pressButton } from '@/testing/formActions';
+import {
+  addUser,
+  FakeApi,
+  pressButton,
+  renderApp,
+  submitCredentials,
+  TEST_PASSWORD,
+} from '@/testing';
 
 let fakeApi: FakeApi;
 let user: ReturnType<typeof addUser>;
@@ -21,8 +27,7 @@ it('fills in the code of the link without joining', async () => {
 describe('a link opened while signed out', () => {
   beforeEach(async () => {
     await renderApp('/join/K7M4RX', { fakeApi });
-    await fillFields({ Email: user.email, Password: TEST_PASSWORD });
-    await pressButton('Accedi');
+    await submitCredentials(user.email, TEST_PASSWORD);
   });
 
   it('opens after signing in', async () => {

@@ -5,11 +5,12 @@ import {
   addCoupon,
   addUser,
   createLeagueFixture,
+  fillFields,
   type LeagueFixture,
+  pressButton,
   renderApp,
   type RenderedApp,
 } from '@/testing';
-import { fillFields, pressButton } from '@/testing/formActions';
 
 let fixture: LeagueFixture;
 

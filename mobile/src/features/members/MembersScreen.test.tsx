@@ -1,7 +1,12 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { addPlayer, createLeagueFixture, type LeagueFixture, renderApp } from '@/testing';
-import { pressButton } from '@/testing/formActions';
+import {
+  addPlayer,
+  createLeagueFixture,
+  type LeagueFixture,
+  pressButton,
+  renderApp,
+} from '@/testing';
 
 let fixture: LeagueFixture;
 
@@ -42,7 +47,7 @@ describe('list', () => {
     await userEvent.type(await screen.findByLabelText('Cerca un partecipante'), 'niccolo');
 
     expect(screen.getByText('Niccolò Bianchi')).toBeOnTheScreen();
-    expect(screen.queryByText('Luca Ferri')).toBeNull();
+    expect(screen.queryByText('Luca Ferri')).not.toBeOnTheScreen();
   });
 
   it('says when no name matches', async () => {

@@ -16,7 +16,7 @@ beforeEach(() => {
   fixture = createLeagueFixture();
 });
 
-async function openPlayer(overrides: Partial<PlayerProfile> = {}) {
+async function renderPlayer(overrides: Partial<PlayerProfile> = {}) {
   const profile: PlayerProfile = {
     playerId: 'marco-sala',
     displayName: 'Marco Sala',
@@ -37,50 +37,50 @@ async function openPlayer(overrides: Partial<PlayerProfile> = {}) {
 }
 
 it('shows the rank and the points', async () => {
-  await openPlayer();
+  await renderPlayer();
 
   expect(screen.getByText('1° posto · 99 punti')).toBeOnTheScreen();
 });
 
 it('shows the statistics', async () => {
-  await openPlayer();
+  await renderPlayer();
 
   expect(screen.root).toHaveTextContent(/55%indovinati9record4giornate vinte/);
 });
 
 it('shows dashes instead of statistics before the first scored coupon', async () => {
-  await openPlayer({ statistics: { hitRate: null, bestPoints: null, matchdaysWon: 0 } });
+  await renderPlayer({ statistics: { hitRate: null, bestPoints: null, matchdaysWon: 0 } });
 
   expect(screen.root).toHaveTextContent(/–indovinati–record/);
 });
 
 it('names a deleted account "Ex giocatore"', async () => {
-  await openPlayer({ displayName: null, active: false, rank: null, rankHistory: [] });
+  await renderPlayer({ displayName: null, active: false, rank: null, rankHistory: [] });
 
   expect(screen.getByRole('heading', { name: 'Ex giocatore' })).toBeOnTheScreen();
 });
 
 it('marks an inactive member', async () => {
-  await openPlayer({ active: false });
+  await renderPlayer({ active: false });
 
   expect(screen.getByText('Non fa più parte della lega')).toBeOnTheScreen();
 });
 
 describe('rank chart', () => {
   it("compares the player's ranks with the user's", async () => {
-    await openPlayer();
+    await renderPlayer();
 
     expect(screen.getByLabelText('Marco Sala: 9°, 1°. Tu: 3°, 4°')).toBeOnTheScreen();
   });
 
   it("has one series on the user's own page", async () => {
-    await openPlayer({ playerId: fixture.player.playerId });
+    await renderPlayer({ playerId: fixture.player.playerId });
 
     expect(screen.getByLabelText('Tu: 3°, 4°')).toBeOnTheScreen();
   });
 
   it('omits a user who has no rank in the season', async () => {
-    await openPlayer({
+    await renderPlayer({
       rankHistory: RANK_HISTORY.map((point) => ({ ...point, callerRank: null })),
     });
 
@@ -88,7 +88,7 @@ describe('rank chart', () => {
   });
 
   it('is hidden with one scored coupon', async () => {
-    await openPlayer({ rankHistory: RANK_HISTORY.slice(0, 1) });
+    await renderPlayer({ rankHistory: RANK_HISTORY.slice(0, 1) });
 
     expect(screen.queryByText('Posizione')).not.toBeOnTheScreen();
   });
@@ -96,14 +96,14 @@ describe('rank chart', () => {
 
 describe('columns', () => {
   it('shows the picks of a closed coupon', async () => {
-    await openPlayer();
+    await renderPlayer();
 
     expect(await screen.findByLabelText('1, indovinato')).toBeOnTheScreen();
     expect(screen.getByLabelText('X, sbagliato')).toBeOnTheScreen();
   });
 
   it('says that the column of an open coupon is hidden', async () => {
-    await openPlayer({
+    await renderPlayer({
       matchdays: [buildPlayerMatchday({ status: 'open', hidden: true, picks: [] })],
     });
 
@@ -112,7 +112,7 @@ describe('columns', () => {
 
   it('names the category when there are several', async () => {
     const cupColumn = buildPlayerMatchday({ couponId: 'coupon-2', categoryName: 'Coppa Italia' });
-    await openPlayer({ matchdays: [cupColumn, buildPlayerMatchday()] });
+    await renderPlayer({ matchdays: [cupColumn, buildPlayerMatchday()] });
 
     expect(await screen.findByText('Coppa Italia')).toBeOnTheScreen();
   });

@@ -4,12 +4,13 @@ import {
   addUser,
   createLeagueFixture,
   type FakeApi,
+  fillFields,
   goOffline,
   type LeagueFixture,
+  pressButton,
   renderApp,
   TEST_PASSWORD,
 } from '@/testing';
-import { fillFields, pressButton } from '@/testing/formActions';
 
 let fixture: LeagueFixture;
 let fakeApi: FakeApi;

@@ -10,10 +10,11 @@ import {
   goOffline,
   type LeagueFixture,
   pickSigns,
+  pressButton,
   renderApp,
+  renderCouponTab,
   submitSigns,
 } from '@/testing';
-import { pressButton } from '@/testing/formActions';
 
 let fixture: LeagueFixture;
 let fakeApi: FakeApi;
@@ -44,7 +45,7 @@ it('signs out although the account cannot be loaded', async () => {
 describe('with a queued column', () => {
   beforeEach(async () => {
     const coupon = addCoupon(fixture);
-    await renderApp('/coupon', { fakeApi, signedInAs: fixture.player });
+    await renderCouponTab(fixture);
     await screen.findByText('Juventus');
     await goOffline(fakeApi);
     await submitSigns(coupon, ['1', 'X', '2']);
@@ -98,7 +99,7 @@ describe('account deletion', () => {
 
 it('erases the picks of a deleted account whose session expires before the response', async () => {
   const coupon = addCoupon(fixture);
-  await renderApp('/coupon', { fakeApi, signedInAs: fixture.player });
+  await renderCouponTab(fixture);
   await pickSigns(coupon, ['1']);
   expect(await AsyncStorage.getItem('drafts')).toContain(coupon.id);
   const [token = ''] = fakeApi.state.userIdsByToken.keys();

@@ -1,7 +1,15 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { addUser, FakeApi, goOffline, renderApp, type RenderedApp, TEST_PASSWORD } from '@/testing';
-import { fillFields, pressButton } from '@/testing/formActions';
+import {
+  addUser,
+  FakeApi,
+  goOffline,
+  pressRadio,
+  renderApp,
+  type RenderedApp,
+  submitCredentials,
+  TEST_PASSWORD,
+} from '@/testing';
 import { themeColors } from '@/theme/tokens';
 
 const darkTextStyle = { color: themeColors.dark.foreground };
@@ -19,7 +27,7 @@ function renderAccount(): Promise<RenderedApp> {
 }
 
 async function selectDarkTheme(): Promise<void> {
-  await userEvent.press(await screen.findByRole('radio', { name: 'Scuro' }));
+  await pressRadio('Scuro');
 }
 
 it('saves the theme on the account', async () => {
@@ -45,8 +53,7 @@ it('applies the theme of the account at sign-in', async () => {
   user.theme = 'dark';
   await renderApp('/', { fakeApi });
 
-  await fillFields({ Email: user.email, Password: TEST_PASSWORD });
-  await pressButton('Accedi');
+  await submitCredentials(user.email, TEST_PASSWORD);
 
   expect(await screen.findByText('Le tue leghe')).toHaveStyle(darkTextStyle);
 });

@@ -1,4 +1,5 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { millisecondsInHour } from 'date-fns/constants';
 import { router } from 'expo-router';
 import { Linking } from 'react-native';
 
@@ -17,8 +18,6 @@ import {
   submitSigns,
 } from '@/testing';
 
-const HOUR_MS = 3_600_000;
-
 let fixture: LeagueFixture;
 let coupon: Coupon;
 let device: FakeDevice;
@@ -31,7 +30,7 @@ beforeEach(() => {
   notifications = device.notifications;
 });
 
-async function renderCouponTab(): Promise<void> {
+async function launchApp(): Promise<void> {
   await renderApp('/', { fakeApi: fixture.fakeApi, signedInAs: fixture.player, device });
   await screen.findByRole('timer');
 }
@@ -39,20 +38,21 @@ async function renderCouponTab(): Promise<void> {
 /** Returns how many hours before the deadline, by the phone's clock, the reminder is scheduled. */
 function getReminderLeadHours(): number {
   return (
-    (Date.parse(coupon.deadline) - Number(notifications.scheduled.get(coupon.id)?.date)) / HOUR_MS
+    (Date.parse(coupon.deadline) - Number(notifications.scheduled.get(coupon.id)?.date)) /
+    millisecondsInHour
   );
 }
 
 describe('the permission prompt', () => {
   it('is not shown at launch', async () => {
-    await renderCouponTab();
+    await launchApp();
 
     expect(notifications.promptCount).toBe(0);
   });
 
   it('follows the first submitted column, and enables reminders of other coupons', async () => {
     const nextCoupon = addCoupon(fixture, { deadline: '2100-01-23T14:00:00Z' });
-    await renderCouponTab();
+    await launchApp();
 
     await submitSigns(coupon, ['1', 'X', '2']);
 
@@ -61,7 +61,7 @@ describe('the permission prompt', () => {
 
   it('is not repeated after a refusal', async () => {
     notifications.promptAnswer = 'requestable';
-    await renderCouponTab();
+    await launchApp();
 
     await submitSigns(coupon, ['1', 'X', '2']);
     await submitSigns(coupon, ['2']);
@@ -74,7 +74,7 @@ describe('the permission prompt', () => {
 describe('with permission, the reminder', () => {
   beforeEach(async () => {
     notifications.permission = 'granted';
-    await renderCouponTab();
+    await launchApp();
     await waitFor(() => expect(notifications.scheduled.size).toBe(1));
   });
 
@@ -174,7 +174,7 @@ describe('a tap on the reminder of another league', () => {
   });
 
   it.each(['/profile', '/history', '/leagues'])('opens its coupon from %s', async (href) => {
-    await renderCouponTab();
+    await launchApp();
     await act(async () => router.navigate(href));
     await waitFor(() => expect(notifications.scheduled.has(otherCoupon.id)).toBe(true));
 
@@ -185,12 +185,12 @@ describe('a tap on the reminder of another league', () => {
   });
 
   it('opens its coupon when it launches the app', async () => {
-    await renderCouponTab();
+    await launchApp();
     await waitFor(() => expect(notifications.scheduled.has(otherCoupon.id)).toBe(true));
     screen.unmount();
 
     notifications.tapNotification(otherCoupon.id);
-    await renderCouponTab();
+    await launchApp();
 
     expect(await screen.findByRole('heading', { name: 'Giornata 7' })).toBeOnTheScreen();
   });

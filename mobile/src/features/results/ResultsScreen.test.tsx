@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import type { Coupon } from '@/api';
@@ -8,9 +8,10 @@ import {
   goOffline,
   goOnline,
   type LeagueFixture,
+  pressButton,
+  pressRadio,
   renderApp,
 } from '@/testing';
-import { pressButton } from '@/testing/formActions';
 
 const SAVE_ROUTE = 'PATCH /coupons/{id}/results';
 const CONFIRM_ROUTE = 'POST /coupons/{id}/results';
@@ -32,10 +33,6 @@ async function renderResults() {
   return app;
 }
 
-async function pressOption(name: string) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
-}
-
 function getStoredResults() {
   return coupon.matches.map(({ result }) => result);
 }
@@ -48,7 +45,7 @@ describe('closed coupon', () => {
   it('saves a result as soon as it is pressed', async () => {
     await renderResults();
 
-    await pressOption('Inter – Milan, 1');
+    await pressRadio('Inter – Milan, 1');
 
     await waitFor(() => expect(getStoredResults()).toEqual(['1', 'X', 'void']));
   });
@@ -58,8 +55,10 @@ describe('closed coupon', () => {
     await screen.findByRole('radio', { name: 'Inter – Milan, 1' });
     fixture.fakeApi.holdResponses('GET /dashboards/coupons/{id}');
 
-    await pressOption('Inter – Milan, 1');
-    await waitFor(() => expect(screen.queryByLabelText('Salvataggio in corso')).toBeNull());
+    await pressRadio('Inter – Milan, 1');
+    await waitFor(() =>
+      expect(screen.queryByLabelText('Salvataggio in corso')).not.toBeOnTheScreen(),
+    );
 
     expect(screen.getByRole('radio', { name: 'Inter – Milan, 1' })).toBeChecked();
   });
@@ -67,7 +66,7 @@ describe('closed coupon', () => {
   it('clears a result that is pressed again', async () => {
     await renderResults();
 
-    await pressOption('Napoli – Juventus, X');
+    await pressRadio('Napoli – Juventus, X');
 
     await waitFor(() => expect(getStoredResults()).toEqual([null, null, 'void']));
   });
@@ -78,7 +77,7 @@ describe('closed coupon', () => {
   ])('saves a void result with postponed=$postponed', async ({ reason, postponed }) => {
     await renderResults();
 
-    await pressOption('Inter – Milan, Nulla');
+    await pressRadio('Inter – Milan, Nulla');
     await pressButton(reason);
 
     await waitFor(() => expect(coupon.matches[0]).toMatchObject({ result: 'void', postponed }));
@@ -87,7 +86,7 @@ describe('closed coupon', () => {
   it('clears a void result from its sheet', async () => {
     await renderResults();
 
-    await pressOption('Roma – Lazio, Nulla');
+    await pressRadio('Roma – Lazio, Nulla');
     await pressButton('Togli il risultato');
 
     await waitFor(() => expect(getStoredResults()).toEqual([null, 'X', null]));
@@ -102,7 +101,7 @@ describe('closed coupon', () => {
   it('scores the coupon on confirmation', async () => {
     await renderResults();
 
-    await pressOption('Inter – Milan, 1');
+    await pressRadio('Inter – Milan, 1');
     await pressButton('Conferma');
 
     expect(
@@ -115,7 +114,7 @@ describe('closed coupon', () => {
     await renderResults();
     await screen.findByRole('radio', { name: 'Inter – Milan, 1' });
     await goOffline(fixture.fakeApi);
-    await pressOption('Inter – Milan, 1');
+    await pressRadio('Inter – Milan, 1');
     await screen.findByText('Non salvato');
 
     await goOnline(fixture.fakeApi);
@@ -129,7 +128,7 @@ describe('closed coupon', () => {
     beforeEach(async () => {
       releaseResponses = fixture.fakeApi.holdResponses(SAVE_ROUTE);
       await renderResults();
-      await pressOption('Inter – Milan, 1');
+      await pressRadio('Inter – Milan, 1');
     });
 
     // A pending mutation keeps restarting its garbage collection timer, so Jest would never exit.
@@ -142,7 +141,7 @@ describe('closed coupon', () => {
     });
 
     it('sends the next result only after the response', async () => {
-      await pressOption('Inter – Milan, 2');
+      await pressRadio('Inter – Milan, 2');
       expect(getStoredResults()[0]).toBe('1');
 
       releaseResponses();
@@ -157,7 +156,7 @@ describe('closed coupon', () => {
     beforeEach(async () => {
       restoreRoute = fixture.fakeApi.fail(SAVE_ROUTE, 500, 'internal_error');
       await renderResults();
-      await pressOption('Inter – Milan, 1');
+      await pressRadio('Inter – Milan, 1');
       await screen.findByText('1 risultato non salvato');
     });
 
@@ -194,13 +193,12 @@ describe('closed coupon', () => {
 
 describe('scored coupon', () => {
   beforeEach(() => {
-    coupon = addCoupon(fixture, { status: 'scored', results: ['1', 'X', 'void'] });
-    for (const match of coupon.matches) match.postponed = match.result === 'void';
+    coupon = addCoupon(fixture, { status: 'scored', results: ['1', 'X', 'postponed'] });
   });
 
   async function reviewCorrection(optionName: string) {
     await renderResults();
-    await pressOption(optionName);
+    await pressRadio(optionName);
     await pressButton('Conferma');
     await screen.findByText('Correggere il risultato?');
   }
@@ -222,7 +220,7 @@ describe('scored coupon', () => {
   it('shows the old and the new sign', async () => {
     await renderResults();
 
-    await pressOption('Napoli – Juventus, 1');
+    await pressRadio('Napoli – Juventus, 1');
 
     expect(screen.getByText('Da X a 1')).toBeOnTheScreen();
   });
@@ -230,8 +228,8 @@ describe('scored coupon', () => {
   it('drops a correction that returns to the stored sign', async () => {
     await renderResults();
 
-    await pressOption('Napoli – Juventus, 1');
-    await pressOption('Napoli – Juventus, X');
+    await pressRadio('Napoli – Juventus, 1');
+    await pressRadio('Napoli – Juventus, X');
 
     expect(screen.getByRole('button', { name: 'Conferma' })).toBeDisabled();
   });
@@ -279,12 +277,12 @@ describe('scored coupon', () => {
 
     await reviewCorrection('Roma – Lazio, 2');
 
-    expect(screen.queryByText(/Coppa del Bar/)).toBeNull();
+    expect(screen.queryByText(/Coppa del Bar/)).not.toBeOnTheScreen();
   });
 
   it('asks before discarding a correction', async () => {
     await renderResults();
-    await pressOption('Napoli – Juventus, 1');
+    await pressRadio('Napoli – Juventus, 1');
 
     await pressButton('Indietro');
 

@@ -4,14 +4,14 @@ import type { Schemas } from '@/api';
 import { createLeagueFixture, renderApp } from '@/testing';
 import { buildPastSeason, buildSeasonOverview } from '@/testing/standingsData';
 
-function openHallOfFame(past: Schemas['PastSeason'][]) {
+function renderHallOfFame(past: Schemas['PastSeason'][]) {
   const { fakeApi, player } = createLeagueFixture();
   fakeApi.stub('GET /seasons', buildSeasonOverview({ past }));
   return renderApp('/hall-of-fame', { fakeApi, signedInAs: player });
 }
 
 it('shows the podium of a past season', async () => {
-  await openHallOfFame([buildPastSeason()]);
+  await renderHallOfFame([buildPastSeason()]);
 
   expect(await screen.findByLabelText('Oro: Giulia Riva, 10 punti')).toBeOnTheScreen();
 });
@@ -19,7 +19,7 @@ it('shows the podium of a past season', async () => {
 it('opens a cup in its own season from its winner', async () => {
   const champion = { playerId: 'zio-nino', displayName: 'Zio Nino' };
   const cupWinners = [{ cupId: 'supercoppa', cupName: 'Supercoppa', champion }];
-  const app = await openHallOfFame([buildPastSeason({ cupWinners })]);
+  const app = await renderHallOfFame([buildPastSeason({ cupWinners })]);
 
   await userEvent.press(await screen.findByText('Zio Nino'));
 
@@ -28,7 +28,7 @@ it('opens a cup in its own season from its winner', async () => {
 });
 
 it('opens a past season', async () => {
-  const app = await openHallOfFame([buildPastSeason()]);
+  const app = await renderHallOfFame([buildPastSeason()]);
 
   await userEvent.press(await screen.findByText('Classifica e giornate'));
 
@@ -36,7 +36,7 @@ it('opens a past season', async () => {
 });
 
 it('leads to the standings until a season has ended', async () => {
-  const app = await openHallOfFame([]);
+  const app = await renderHallOfFame([]);
 
   await userEvent.press(await screen.findByText('Vai alla classifica'));
 

@@ -1,12 +1,12 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import type { ErrorCode } from '@/api';
-import { createLeagueFixture, renderApp } from '@/testing';
+import { createLeagueFixture, pressButton, renderApp } from '@/testing';
 import { buildSeasonOverview } from '@/testing/standingsData';
 
 const NAME_LABEL = 'Nome della nuova stagione';
 
-async function openNewSeason(blocker: ErrorCode | null = null) {
+async function renderNewSeason(blocker: ErrorCode | null = null) {
   const { fakeApi, organizer } = createLeagueFixture();
   const overview = buildSeasonOverview({ blocker });
   fakeApi.stub('GET /seasons', overview);
@@ -23,17 +23,17 @@ function getSubmitButton() {
 async function startSeason(name: string) {
   await userEvent.paste(screen.getByLabelText(NAME_LABEL), name);
   await userEvent.press(getSubmitButton());
-  await userEvent.press(await screen.findByRole('button', { name: 'Chiudi e inizia' }));
+  await pressButton('Chiudi e inizia');
 }
 
 it('prefills the suggested name', async () => {
-  await openNewSeason();
+  await renderNewSeason();
 
   expect(await screen.findByDisplayValue('2027/28')).toBeOnTheScreen();
 });
 
 it('sends the trimmed name', async () => {
-  const { fakeApi } = await openNewSeason();
+  const { fakeApi } = await renderNewSeason();
 
   await startSeason(' Ritorno ');
   await screen.findByText('La nuova stagione è iniziata');
@@ -42,7 +42,7 @@ it('sends the trimmed name', async () => {
 });
 
 it('opens the hall of fame afterwards', async () => {
-  await openNewSeason();
+  await renderNewSeason();
 
   await startSeason('Ritorno');
 
@@ -50,16 +50,16 @@ it('opens the hall of fame afterwards', async () => {
 });
 
 it('sends nothing when the confirmation is cancelled', async () => {
-  const { fakeApi } = await openNewSeason();
+  const { fakeApi } = await renderNewSeason();
 
   await userEvent.press(getSubmitButton());
-  await userEvent.press(await screen.findByRole('button', { name: 'Annulla' }));
+  await pressButton('Annulla');
 
   expect(fakeApi.getRequests('POST /seasons')).toEqual([]);
 });
 
 it('requires a name', async () => {
-  await openNewSeason();
+  await renderNewSeason();
 
   await userEvent.clear(screen.getByLabelText(NAME_LABEL));
   await userEvent.press(getSubmitButton());
@@ -68,7 +68,7 @@ it('requires a name', async () => {
 });
 
 it('keeps the name when the server refuses', async () => {
-  const { fakeApi } = await openNewSeason();
+  const { fakeApi } = await renderNewSeason();
   fakeApi.fail('POST /seasons', 409, 'season_has_unscored_coupons');
 
   await startSeason('Ritorno');
@@ -78,7 +78,7 @@ it('keeps the name when the server refuses', async () => {
 });
 
 it('says why it is disabled', async () => {
-  await openNewSeason('season_has_unscored_coupons');
+  await renderNewSeason('season_has_unscored_coupons');
 
   expect(screen.getByText(/^Prima conferma i risultati/)).toBeOnTheScreen();
   expect(getSubmitButton()).toBeDisabled();
@@ -88,9 +88,9 @@ it.each<{ blocker: ErrorCode; expectedPathname: string }>([
   { blocker: 'season_has_unscored_coupons', expectedPathname: '/organizer/coupons' },
   { blocker: 'season_has_cup_under_way', expectedPathname: '/organizer/cups' },
 ])('links $blocker to $expectedPathname', async ({ blocker, expectedPathname }) => {
-  const { app } = await openNewSeason(blocker);
+  const { app } = await renderNewSeason(blocker);
 
-  await userEvent.press(screen.getByRole('button', { name: /^Vai alle/ }));
+  await pressButton(/^Vai alle/);
 
   expect(app.getPathname()).toBe(expectedPathname);
 });

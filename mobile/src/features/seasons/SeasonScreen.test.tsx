@@ -1,12 +1,12 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { createLeagueFixture, renderApp } from '@/testing';
+import { createLeagueFixture, pressButton, renderApp } from '@/testing';
 import { buildArchiveEntry, buildSeasonOverview, buildStandings } from '@/testing/standingsData';
 
 const SEASON_ID = 'past-season';
 
 /** Only the past season has standings and matchdays. */
-async function openPastSeason(role: 'player' | 'organizer' = 'player') {
+async function renderPastSeason(role: 'player' | 'organizer' = 'player') {
   const fixture = createLeagueFixture();
   const { fakeApi } = fixture;
   fakeApi.stub('GET /seasons', buildSeasonOverview());
@@ -22,13 +22,13 @@ async function openPastSeason(role: 'player' | 'organizer' = 'player') {
 }
 
 it("shows the season's table", async () => {
-  await openPastSeason();
+  await renderPastSeason();
 
   expect(await screen.findByLabelText('1° posto, Giulia Riva, 10 punti')).toBeOnTheScreen();
 });
 
 it("shows the season's matchdays", async () => {
-  await openPastSeason();
+  await renderPastSeason();
 
   await userEvent.press(screen.getByRole('tab', { name: 'Giornate' }));
 
@@ -36,7 +36,7 @@ it("shows the season's matchdays", async () => {
 });
 
 it("opens a player's page for that season", async () => {
-  const { fakeApi } = await openPastSeason();
+  const { fakeApi } = await renderPastSeason();
 
   await userEvent.press(await screen.findByLabelText('1° posto, Giulia Riva, 10 punti'));
 
@@ -49,15 +49,15 @@ it("opens a player's page for that season", async () => {
 });
 
 it('leads an organizer to the export', async () => {
-  const { app } = await openPastSeason('organizer');
+  const { app } = await renderPastSeason('organizer');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Esporta la stagione' }));
+  await pressButton('Esporta la stagione');
 
   expect(app.getPathname()).toBe('/organizer/export');
 });
 
 it('offers a player no export', async () => {
-  await openPastSeason();
+  await renderPastSeason();
 
   expect(screen.queryByText('Esporta la stagione')).not.toBeOnTheScreen();
 });

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { FakeApi, renderApp } from '@/testing';
-import { pressButton } from '@/testing/formActions';
+import { FakeApi, pressButton, renderApp } from '@/testing';
 
 it('leads from an unknown link back to the first screen', async () => {
   await renderApp('/non/esiste', { fakeApi: new FakeApi() });

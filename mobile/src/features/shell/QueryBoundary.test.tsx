@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   addCoupon,
@@ -7,7 +7,8 @@ import {
   goOffline,
   goOnline,
   type LeagueFixture,
-  renderApp,
+  pressButton,
+  renderCouponTab,
   type RenderedApp,
   waitForPersistedCache,
 } from '@/testing';
@@ -23,32 +24,28 @@ beforeEach(() => {
   addCoupon(fixture, { matchday: 19 });
 });
 
-function renderCouponTab(): Promise<RenderedApp> {
-  return renderApp('/coupon', { fakeApi, signedInAs: fixture.player });
-}
-
 it('shows a skeleton during the first load', async () => {
   fakeApi.holdResponses(ROUTE);
 
-  await renderCouponTab();
+  await renderCouponTab(fixture);
 
   expect(screen.getByLabelText('Caricamento in corso')).toBeOnTheScreen();
 });
 
 it('loads the content when a failed read is retried', async () => {
   const restoreRoute = fakeApi.fail(ROUTE, 500, 'internal_error');
-  await renderCouponTab();
+  await renderCouponTab(fixture);
   await screen.findByText('Caricamento non riuscito');
   restoreRoute();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Riprova' }));
+  await pressButton('Riprova');
 
   expect(await screen.findByText('Giornata 19')).toBeOnTheScreen();
 });
 
 it('says that it is offline with nothing cached, and loads on reconnect', async () => {
   fakeApi.disconnect();
-  await renderCouponTab();
+  await renderCouponTab(fixture);
   await screen.findByText('Sei offline');
 
   await goOnline(fakeApi);
@@ -60,7 +57,7 @@ describe('with cached data', () => {
   let app: RenderedApp;
 
   beforeEach(async () => {
-    app = await renderCouponTab();
+    app = await renderCouponTab(fixture);
     await waitForPersistedCache('Juventus');
   });
 

@@ -1,6 +1,12 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
 
-import { createLeagueFixture, type LeagueFixture, renderApp } from '@/testing';
+import {
+  createLeagueFixture,
+  type LeagueFixture,
+  pressButton,
+  pressRadio,
+  renderApp,
+} from '@/testing';
 import { buildStandingRow, buildStandings } from '@/testing/standingsData';
 
 import type { Standings } from './queries';
@@ -23,7 +29,7 @@ beforeEach(() => {
   fixture = createLeagueFixture();
 });
 
-function openStandings(overrides: Partial<Standings> = {}) {
+function renderStandings(overrides: Partial<Standings> = {}) {
   fixture.fakeApi.stub('GET /standings', buildStandings(overrides));
   return renderApp('/standings', { fakeApi: fixture.fakeApi, signedInAs: fixture.player });
 }
@@ -34,19 +40,19 @@ function buildRows(ranks: number[]) {
 
 describe('position', () => {
   it('shows the podium gap', async () => {
-    await openStandings({ position: FOURTH_POSITION });
+    await renderStandings({ position: FOURTH_POSITION });
 
     expect(await screen.findByText('3 punti al podio')).toBeOnTheScreen();
   });
 
   it('shows "Sul podio" without a gap', async () => {
-    await openStandings({ position: { ...FOURTH_POSITION, rank: 3, podiumGap: null } });
+    await renderStandings({ position: { ...FOURTH_POSITION, rank: 3, podiumGap: null } });
 
     expect(await screen.findByText('Sul podio')).toBeOnTheScreen();
   });
 
   it('shows the adjacent rows', async () => {
-    await openStandings({ position: FOURTH_POSITION });
+    await renderStandings({ position: FOURTH_POSITION });
 
     expect(await screen.findByLabelText('Subito sopra: Zio Nino, 7 punti')).toBeOnTheScreen();
     expect(screen.getByLabelText('Subito sotto: Sara Conti, 1 punto')).toBeOnTheScreen();
@@ -61,7 +67,7 @@ describe('podium', () => {
     { ranks: [1, 1, 3], expectedMedals: ['Oro', 'Oro', 'Bronzo'] },
     { ranks: [1, 1, 1], expectedMedals: ['Oro', 'Oro', 'Oro'] },
   ])('shows $expectedMedals for ranks $ranks', async ({ ranks, expectedMedals }) => {
-    await openStandings({ rows: buildRows(ranks) });
+    await renderStandings({ rows: buildRows(ranks) });
 
     const steps = await screen.findAllByLabelText(/^(Oro|Argento|Bronzo):/);
 
@@ -69,7 +75,7 @@ describe('podium', () => {
   });
 
   it('names the medallists who have no step', async () => {
-    await openStandings({ rows: buildRows([1, 2, 3, 3, 5]) });
+    await renderStandings({ rows: buildRows([1, 2, 3, 3, 5]) });
 
     expect(await screen.findByText('Al 3° posto anche Giocatore 4')).toBeOnTheScreen();
   });
@@ -77,14 +83,14 @@ describe('podium', () => {
 
 describe('before the first scored coupon', () => {
   it('lists the players without ranks or medals', async () => {
-    await openStandings({ scoredCouponCount: 0, rows: buildRows([1, 1]) });
+    await renderStandings({ scoredCouponCount: 0, rows: buildRows([1, 1]) });
 
     expect(await screen.findByLabelText('Giocatore 1')).toBeOnTheScreen();
     expect(screen.queryByLabelText(/posto|Oro/)).not.toBeOnTheScreen();
   });
 
   it('offers no sharing', async () => {
-    await openStandings({ scoredCouponCount: 0 });
+    await renderStandings({ scoredCouponCount: 0 });
     await screen.findByText('Si parte da zero');
 
     expect(screen.queryByLabelText('Condividi la classifica')).not.toBeOnTheScreen();
@@ -98,7 +104,7 @@ describe('table', () => {
     { overrides: { active: false }, expectedNote: 'Non attivo' },
     { overrides: { decidedByOnTimeCount: true }, expectedNote: '2 colonne in tempo' },
   ])('notes "$expectedNote" on a row with $overrides', async ({ overrides, expectedNote }) => {
-    await openStandings({ rows: [buildStandingRow(1, 'Zio Nino', 7, overrides)] });
+    await renderStandings({ rows: [buildStandingRow(1, 'Zio Nino', 7, overrides)] });
 
     expect(
       await screen.findByLabelText(`1° posto, Zio Nino, 7 punti, ${expectedNote}`),
@@ -106,7 +112,7 @@ describe('table', () => {
   });
 
   it('explains the tie-break when on-time columns separate equal points', async () => {
-    await openStandings({
+    await renderStandings({
       rows: [buildStandingRow(1, 'Zio Nino', 7, { decidedByOnTimeCount: true })],
     });
 
@@ -115,13 +121,15 @@ describe('table', () => {
 
   it("marks the user's row", async () => {
     const { playerId } = fixture.player;
-    await openStandings({ rows: [buildStandingRow(1, 'Luca Ferri', 7, { playerId })] });
+    await renderStandings({ rows: [buildStandingRow(1, 'Luca Ferri', 7, { playerId })] });
 
     expect(await screen.findByLabelText('1° posto, Luca Ferri (tu), 7 punti')).toBeOnTheScreen();
   });
 
   it('mounts only the first rows of 300', async () => {
-    await openStandings({ rows: buildRows(Array.from({ length: 300 }, (_, index) => index + 1)) });
+    await renderStandings({
+      rows: buildRows(Array.from({ length: 300 }, (_, index) => index + 1)),
+    });
 
     const rows = await screen.findAllByLabelText(/posto, Giocatore/);
 
@@ -129,7 +137,7 @@ describe('table', () => {
   });
 
   it("opens a player's page from their row", async () => {
-    const app = await openStandings();
+    const app = await renderStandings();
 
     await userEvent.press(await screen.findByLabelText('2° posto, Marco Sala, 9 punti'));
 
@@ -139,16 +147,16 @@ describe('table', () => {
 
 describe('category filter', () => {
   it('is hidden with one category', async () => {
-    await openStandings();
+    await renderStandings();
     await screen.findByText('Dopo 2 giornate');
 
     expect(screen.queryByRole('radio')).not.toBeOnTheScreen();
   });
 
   it('shows the table of the selected category', async () => {
-    await openStandings({ categories: TWO_CATEGORIES });
+    await renderStandings({ categories: TWO_CATEGORIES });
 
-    await userEvent.press(await screen.findByRole('radio', { name: 'Coppa Italia' }));
+    await pressRadio('Coppa Italia');
     await screen.findByText('Dopo 2 giornate');
 
     expect(fixture.fakeApi.getRequests('GET /standings').at(-1)?.params.categoryId).toBe(
@@ -157,7 +165,7 @@ describe('category filter', () => {
   });
 
   it('stays available when a category fails to load', async () => {
-    await openStandings({ categories: TWO_CATEGORIES });
+    await renderStandings({ categories: TWO_CATEGORIES });
     const categoryChip = await screen.findByRole('radio', { name: 'Coppa Italia' });
     fixture.fakeApi.fail('GET /standings', 500, 'internal_error');
 
@@ -170,12 +178,12 @@ describe('category filter', () => {
 
 describe('sharing', () => {
   async function openShareSheet() {
-    await userEvent.press(await screen.findByRole('button', { name: 'Condividi la classifica' }));
+    await pressButton('Condividi la classifica');
     return within(screen.getByLabelText('Condividi la classifica'));
   }
 
   it('counts the players that the image omits', async () => {
-    await openStandings({ rows: buildRows([1, 2, 3, 4, 5, 6, 7, 8, 9, 10]) });
+    await renderStandings({ rows: buildRows([1, 2, 3, 4, 5, 6, 7, 8, 9, 10]) });
 
     const sheet = await openShareSheet();
 
@@ -183,7 +191,7 @@ describe('sharing', () => {
   });
 
   it('hands the image to the share sheet', async () => {
-    const { device } = await openStandings();
+    const { device } = await renderStandings();
     const sheet = await openShareSheet();
 
     await userEvent.press(sheet.getByRole('button', { name: 'Condividi l’immagine' }));
@@ -192,7 +200,7 @@ describe('sharing', () => {
   });
 
   it('reports a failed capture', async () => {
-    const { device } = await openStandings();
+    const { device } = await renderStandings();
     device.shareView.mockRejectedValue(new Error('The view cannot be captured'));
     const sheet = await openShareSheet();
 

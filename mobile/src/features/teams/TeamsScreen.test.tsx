@@ -1,7 +1,14 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { addCoupon, createLeagueFixture, type LeagueFixture, renderApp } from '@/testing';
-import { fillFields, pressButton } from '@/testing/formActions';
+import {
+  addCoupon,
+  createLeagueFixture,
+  fillFields,
+  type LeagueFixture,
+  pressButton,
+  pressRadio,
+  renderApp,
+} from '@/testing';
 
 let fixture: LeagueFixture;
 
@@ -22,7 +29,7 @@ it('saves both kit colours', async () => {
   await pressButton('Inter');
 
   for (const name of ['Rosso', 'Destra', 'Nero']) {
-    await userEvent.press(screen.getByRole('radio', { name }));
+    await pressRadio(name);
   }
   await pressButton('Salva');
 

@@ -1,7 +1,13 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
 
 import type { Column, Coupon } from '@/api';
-import { addCoupon, createLeagueFixture, type LeagueFixture, renderApp } from '@/testing';
+import {
+  addCoupon,
+  createLeagueFixture,
+  type LeagueFixture,
+  pressButton,
+  renderApp,
+} from '@/testing';
 
 let fixture: LeagueFixture;
 let coupon: Coupon;
@@ -28,7 +34,7 @@ function buildColumn(overrides: Partial<Column> = {}): Column {
   };
 }
 
-function openMatchday(columns: Column[], shownCoupon = coupon) {
+function renderMatchday(columns: Column[], shownCoupon = coupon) {
   const { fakeApi, player } = fixture;
   fakeApi.stub('GET /archive/{id}', { coupon: shownCoupon, columns });
   return renderApp(`/matchdays/${shownCoupon.id}`, { fakeApi, signedInAs: player });
@@ -36,24 +42,21 @@ function openMatchday(columns: Column[], shownCoupon = coupon) {
 
 describe('grid', () => {
   it('shows the result of each match', async () => {
-    await openMatchday([buildColumn()]);
+    await renderMatchday([buildColumn()]);
 
     expect(await screen.findByLabelText('Inter – Milan: 1')).toBeOnTheScreen();
     expect(screen.getByLabelText('Roma – Lazio: Nulla')).toBeOnTheScreen();
   });
 
   it('distinguishes a postponed match from a void one', async () => {
-    const matches = coupon.matches.map((match) => ({
-      ...match,
-      postponed: match.result === 'void',
-    }));
-    await openMatchday([buildColumn()], { ...coupon, matches });
+    coupon = addCoupon(fixture, { status: 'scored', results: ['1', 'X', 'postponed'] });
+    await renderMatchday([buildColumn()]);
 
     expect(await screen.findByLabelText('Roma – Lazio: Rinviata')).toBeOnTheScreen();
   });
 
   it('shows one tile for each match in a row', async () => {
-    await openMatchday([buildColumn()]);
+    await renderMatchday([buildColumn()]);
 
     const tiles = within(await screen.findByLabelText(/Marco Sala/)).getAllByRole('img');
 
@@ -65,19 +68,19 @@ describe('grid', () => {
   });
 
   it('shows when a column arrived', async () => {
-    await openMatchday([buildColumn({ submittedAt: '2026-09-12T10:30:00Z' })]);
+    await renderMatchday([buildColumn({ submittedAt: '2026-09-12T10:30:00Z' })]);
 
     expect(await screen.findByText('12 set 12:30')).toBeOnTheScreen();
   });
 
   it('marks a carried-over column', async () => {
-    await openMatchday([buildColumn({ submittedAt: null, carriedOver: true })]);
+    await renderMatchday([buildColumn({ submittedAt: null, carriedOver: true })]);
 
     expect(await screen.findByLabelText(/Marco Sala.*Colonna riportata/)).toBeOnTheScreen();
   });
 
   it("marks the user's row", async () => {
-    await openMatchday([
+    await renderMatchday([
       buildColumn({ playerId: fixture.player.playerId, displayName: 'Luca Ferri' }),
     ]);
 
@@ -85,13 +88,13 @@ describe('grid', () => {
   });
 
   it('names a deleted account "Ex giocatore"', async () => {
-    await openMatchday([buildColumn({ displayName: null })]);
+    await renderMatchday([buildColumn({ displayName: null })]);
 
     expect(await screen.findByLabelText(/^1° posto, Ex giocatore/)).toBeOnTheScreen();
   });
 
   it('mounts only the first rows of 300', async () => {
-    await openMatchday(
+    await renderMatchday(
       Array.from({ length: 300 }, (_, index) => buildColumn({ playerId: `player-${index}` })),
     );
 
@@ -101,10 +104,10 @@ describe('grid', () => {
   });
 
   it("leads from a row to the player's page", async () => {
-    const app = await openMatchday([buildColumn()]);
+    const app = await renderMatchday([buildColumn()]);
 
     await userEvent.press(await screen.findByLabelText(/Marco Sala/));
-    await userEvent.press(screen.getByRole('button', { name: 'Vedi le statistiche' }));
+    await pressButton('Vedi le statistiche');
 
     expect(app.getPathname()).toBe('/players/marco-sala');
   });
@@ -112,7 +115,7 @@ describe('grid', () => {
 
 describe('summary', () => {
   it('names the players who share the best score', async () => {
-    await openMatchday([
+    await renderMatchday([
       buildColumn(),
       buildColumn({ playerId: 'zio-nino', displayName: 'Zio Nino' }),
     ]);
@@ -122,7 +125,7 @@ describe('summary', () => {
   });
 
   it('is provisional while results come in', async () => {
-    await openMatchday(
+    await renderMatchday(
       [buildColumn()],
       addCoupon(fixture, { status: 'closed', results: ['1', 'X'] }),
     );
@@ -133,29 +136,29 @@ describe('summary', () => {
 
   it('awaits the first result', async () => {
     const column = buildColumn({ rank: null, points: 0, isBest: false });
-    await openMatchday([column], addCoupon(fixture, { status: 'closed' }));
+    await renderMatchday([column], addCoupon(fixture, { status: 'closed' }));
 
     expect(await screen.findByText('In attesa dei risultati')).toBeOnTheScreen();
   });
 
   it('has no best when nobody scored', async () => {
-    await openMatchday([buildColumn({ points: 0, isBest: false })]);
+    await renderMatchday([buildColumn({ points: 0, isBest: false })]);
 
     expect(await screen.findByText('Nessuno ha fatto punti')).toBeOnTheScreen();
   });
 
   it('is shared as an image', async () => {
-    const { device } = await openMatchday([buildColumn()]);
+    const { device } = await renderMatchday([buildColumn()]);
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Condividi la giornata' }));
-    await userEvent.press(screen.getByRole('button', { name: 'Condividi l’immagine' }));
+    await pressButton('Condividi la giornata');
+    await pressButton('Condividi l’immagine');
 
     expect(device.shareView).toHaveBeenCalledWith('giornata-18.png', expect.anything());
   });
 });
 
 it('lists the results of a matchday without columns', async () => {
-  await openMatchday([]);
+  await renderMatchday([]);
 
   expect(await screen.findByText('Nessuno ha giocato questa giornata.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Napoli – Juventus: X')).toBeOnTheScreen();

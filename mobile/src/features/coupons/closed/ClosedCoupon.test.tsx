@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { secondsInDay } from 'date-fns/constants';
 
 import {
   addColumn,
@@ -7,12 +8,9 @@ import {
   goOffline,
   type LeagueFixture,
   pickSigns,
-  renderApp,
-  type RenderedApp,
+  renderCouponTab,
   skipTime,
 } from '@/testing';
-
-const SECONDS_IN_DAY = 86_400;
 
 let fixture: LeagueFixture;
 
@@ -20,16 +18,12 @@ beforeEach(() => {
   fixture = createLeagueFixture();
 });
 
-function renderCouponTab(): Promise<RenderedApp> {
-  return renderApp('/coupon', { fakeApi: fixture.fakeApi, signedInAs: fixture.player });
-}
-
 describe('with partial results', () => {
   beforeEach(async () => {
     const coupon = addCoupon(fixture, { status: 'closed', results: ['1', 'X'] });
     addColumn(fixture, coupon, fixture.player, ['1', '2', '2'], { rank: 2 });
     addColumn(fixture, coupon, fixture.organizer, ['1', 'X', '1']);
-    await renderCouponTab();
+    await renderCouponTab(fixture);
   });
 
   it.each([
@@ -53,11 +47,10 @@ it('shows a pick on a postponed match as neutral', async () => {
   const coupon = addCoupon(fixture, {
     status: 'closed',
     matches: [['Inter', 'Milan']],
-    results: ['void'],
+    results: ['postponed'],
   });
-  coupon.matches = coupon.matches.map((match) => ({ ...match, postponed: true }));
   addColumn(fixture, coupon, fixture.player, ['1']);
-  await renderCouponTab();
+  await renderCouponTab(fixture);
 
   expect(await screen.findByLabelText(/Inter – Milan, 1, partita nulla/)).toBeChecked();
   expect(screen.getByText('Rinviata')).toBeOnTheScreen();
@@ -65,7 +58,7 @@ it('shows a pick on a postponed match as neutral', async () => {
 
 it('says that the player has no column', async () => {
   addCoupon(fixture, { status: 'closed' });
-  await renderCouponTab();
+  await renderCouponTab(fixture);
 
   expect(await screen.findByText('Nessuna colonna inviata')).toBeOnTheScreen();
 });
@@ -73,11 +66,11 @@ it('says that the player has no column', async () => {
 describe('when the deadline passes on screen', () => {
   it('turns read-only without the server', async () => {
     addColumn(fixture, addCoupon(fixture), fixture.player, ['1', 'X', '2']);
-    await renderCouponTab();
+    await renderCouponTab(fixture);
     await screen.findByRole('timer');
     await goOffline(fixture.fakeApi);
 
-    skipTime(SECONDS_IN_DAY);
+    skipTime(secondsInDay);
 
     expect(await screen.findByText('Chiusa')).toBeOnTheScreen();
     expect(screen.getByLabelText('Inter – Milan, X')).toBeDisabled();
@@ -86,10 +79,10 @@ describe('when the deadline passes on screen', () => {
   it('fetches the carried-over column', async () => {
     addColumn(fixture, addCoupon(fixture, { status: 'scored' }), fixture.player, ['2', '2', '2']);
     addCoupon(fixture);
-    await renderCouponTab();
+    await renderCouponTab(fixture);
     await screen.findByRole('timer');
 
-    skipTime(SECONDS_IN_DAY);
+    skipTime(secondsInDay);
 
     expect(await screen.findByText('Colonna riportata')).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Inter – Milan, 2/)).toBeChecked();
@@ -97,10 +90,10 @@ describe('when the deadline passes on screen', () => {
 
   it('says that unsent picks do not count', async () => {
     const coupon = addCoupon(fixture);
-    await renderCouponTab();
+    await renderCouponTab(fixture);
     await pickSigns(coupon, ['1']);
 
-    skipTime(SECONDS_IN_DAY);
+    skipTime(secondsInDay);
 
     expect(await screen.findByText(/senza inviarli non contano/)).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Inter – Milan, 1/)).not.toBeChecked();

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Coupon } from '@/api';
 import {
@@ -7,8 +7,8 @@ import {
   createLeagueFixture,
   type LeagueFixture,
   pickSigns,
-  renderApp,
-  type RenderedApp,
+  pressButton,
+  renderCouponTab,
   submitSigns,
 } from '@/testing';
 
@@ -20,12 +20,8 @@ beforeEach(() => {
   coupon = addCoupon(fixture);
 });
 
-function renderCouponTab(): Promise<RenderedApp> {
-  return renderApp('/coupon', { fakeApi: fixture.fakeApi, signedInAs: fixture.player });
-}
-
 it('disables submit while a match has no pick', async () => {
-  await renderCouponTab();
+  await renderCouponTab(fixture);
 
   await pickSigns(coupon, ['1', 'X']);
 
@@ -34,7 +30,7 @@ it('disables submit while a match has no pick', async () => {
 });
 
 it('says that a complete column is not submitted yet', async () => {
-  await renderCouponTab();
+  await renderCouponTab(fixture);
 
   await pickSigns(coupon, ['1', 'X', '2']);
 
@@ -43,7 +39,7 @@ it('says that a complete column is not submitted yet', async () => {
 });
 
 it('submits a complete column and shows when it was received', async () => {
-  await renderCouponTab();
+  await renderCouponTab(fixture);
 
   await submitSigns(coupon, ['1', 'X', '2']);
 
@@ -53,7 +49,7 @@ it('submits a complete column and shows when it was received', async () => {
 });
 
 it('keeps unsubmitted taps across a restart', async () => {
-  const app = await renderCouponTab();
+  const app = await renderCouponTab(fixture);
   await pickSigns(coupon, ['X']);
 
   await app.restart();
@@ -62,7 +58,7 @@ it('keeps unsubmitted taps across a restart', async () => {
 });
 
 it('ignores taps on matches that the organizer has replaced', async () => {
-  const app = await renderCouponTab();
+  const app = await renderCouponTab(fixture);
   await pickSigns(coupon, ['1', 'X', '2']);
 
   coupon.matches = addCoupon(fixture, { status: 'draft', matches: [['Como', 'Parma']] }).matches;
@@ -74,7 +70,7 @@ it('ignores taps on matches that the organizer has replaced', async () => {
 describe('after a column was received', () => {
   beforeEach(async () => {
     addColumn(fixture, coupon, fixture.player, ['1', 'X', '2']);
-    await renderCouponTab();
+    await renderCouponTab(fixture);
   });
 
   it('marks a changed pick as unsent', async () => {
@@ -93,7 +89,7 @@ describe('after a column was received', () => {
   it('restores the received picks when changes are discarded', async () => {
     await pickSigns(coupon, ['2']);
 
-    await userEvent.press(screen.getByRole('button', { name: 'Annulla modifiche' }));
+    await pressButton('Annulla modifiche');
 
     expect(screen.getByLabelText('Inter – Milan, 1')).toBeChecked();
   });
@@ -112,7 +108,7 @@ it.each([
   [5 * 60 + 55, /5 min \d+ sec/],
 ])('counts %i seconds down as %s', async (secondsLeft, expectedDuration) => {
   coupon.deadline = fixture.fakeApi.state.getTimestamp(secondsLeft);
-  await renderCouponTab();
+  await renderCouponTab(fixture);
 
   expect(await screen.findByRole('timer')).toHaveAccessibleName(expectedDuration, { exact: false });
 });

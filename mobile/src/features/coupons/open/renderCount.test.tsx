@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Coupon } from '@/api';
 import { SignSelector, Text } from '@/components';
-import { addCoupon, createLeagueFixture, pickSigns, renderApp } from '@/testing';
+import { addCoupon, createLeagueFixture, pickSigns, renderCouponTab } from '@/testing';
 
 jest.mock('@/components/Text', () => ({
   Text: jest.fn(jest.requireActual('@/components/Text').Text),
@@ -22,7 +22,7 @@ function listRenderedTexts(): unknown[] {
 beforeEach(async () => {
   const fixture = createLeagueFixture();
   coupon = addCoupon(fixture);
-  await renderApp('/coupon', { fakeApi: fixture.fakeApi, signedInAs: fixture.player });
+  await renderCouponTab(fixture);
   await screen.findByRole('timer');
   jest.mocked(Text).mockClear();
   jest.mocked(SignSelector).mockClear();

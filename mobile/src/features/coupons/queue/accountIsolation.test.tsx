@@ -13,7 +13,7 @@ import {
   goOffline,
   goOnline,
   type LeagueFixture,
-  renderApp,
+  renderCouponTab,
   type RenderedApp,
   submitSigns,
   waitForPersistedCache,
@@ -28,7 +28,7 @@ beforeEach(async () => {
   fixture = createLeagueFixture();
   fakeApi = fixture.fakeApi;
   coupon = addCoupon(fixture);
-  app = await renderApp('/coupon', { fakeApi, signedInAs: fixture.player });
+  app = await renderCouponTab(fixture);
   await waitForPersistedCache('Juventus');
   await goOffline(fakeApi);
   await submitSigns(coupon, ['1', 'X', '2']);
@@ -91,7 +91,7 @@ it('leaves no cache, draft or queued column in storage after sign-out', async ()
 it('does not restore the cache of another account', async () => {
   screen.unmount();
 
-  await renderApp('/coupon', { fakeApi, signedInAs: fixture.organizer });
+  await renderCouponTab(fixture, fixture.organizer);
 
   expect(await screen.findByText('Sei offline')).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { secondsInDay } from 'date-fns/constants';
 
 import type { Coupon } from '@/api';
 import {
@@ -10,7 +11,8 @@ import {
   goOnline,
   type LeagueFixture,
   pickSigns,
-  renderApp,
+  pressButton,
+  renderCouponTab,
   type RenderedApp,
   setAppState,
   skipTime,
@@ -19,7 +21,6 @@ import {
 } from '@/testing';
 
 const SUBMIT_ROUTE = 'PUT /coupons/{id}/column';
-const SECONDS_IN_DAY = 86_400;
 
 let fixture: LeagueFixture;
 let fakeApi: FakeApi;
@@ -30,7 +31,7 @@ beforeEach(async () => {
   fixture = createLeagueFixture();
   fakeApi = fixture.fakeApi;
   coupon = addCoupon(fixture, { matchday: 19 });
-  app = await renderApp('/coupon', { fakeApi, signedInAs: fixture.player });
+  app = await renderCouponTab(fixture);
   await screen.findByRole('timer');
 });
 
@@ -98,7 +99,7 @@ describe('a column submitted offline', () => {
   });
 
   describe('and still queued at the deadline', () => {
-    beforeEach(() => skipTime(SECONDS_IN_DAY));
+    beforeEach(() => skipTime(secondsInDay));
 
     it('warns that it has not arrived', async () => {
       expect(
@@ -125,7 +126,7 @@ describe('a column submitted offline', () => {
     it('leaves a status that the player can dismiss', async () => {
       await goOnline(fakeApi);
 
-      await userEvent.press(await screen.findByRole('button', { name: 'Ho capito' }));
+      await pressButton('Ho capito');
 
       expect(screen.queryByText('Giornata 19: colonna rifiutata')).not.toBeOnTheScreen();
     });
@@ -153,7 +154,7 @@ it('shows a column as received when its response was lost and the retry is late'
   fakeApi.disconnectAfter(SUBMIT_ROUTE);
   await submitSigns(coupon, ['1', 'X', '2']);
   await screen.findByText('Colonna in attesa di invio');
-  skipTime(SECONDS_IN_DAY);
+  skipTime(secondsInDay);
 
   await goOnline(fakeApi);
 

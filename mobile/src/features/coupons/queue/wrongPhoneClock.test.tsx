@@ -6,7 +6,7 @@ import {
   createLeagueFixture,
   type FakeApi,
   goOffline,
-  renderApp,
+  renderCouponTab,
   type RenderedApp,
   skipTime,
   submitSigns,
@@ -29,7 +29,7 @@ describe.each([
     fakeApi = fixture.fakeApi;
     fakeApi.advanceClock(serverOffsetSeconds);
     coupon = addCoupon(fixture, { deadline: fakeApi.state.getTimestamp(SECONDS_TO_DEADLINE) });
-    app = await renderApp('/coupon', { fakeApi, signedInAs: fixture.player });
+    app = await renderCouponTab(fixture);
   });
 
   it('counts down on server time', async () => {

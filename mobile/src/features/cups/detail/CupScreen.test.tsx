@@ -1,7 +1,13 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { createLeagueFixture, renderApp, type RenderedApp } from '@/testing';
-import { buildCup, buildCupCoupon, buildCupFinal, CUP_ME, CUP_OPPONENT } from '@/testing/cups';
+import {
+  createLeagueFixture,
+  pressButton,
+  pressRadio,
+  renderApp,
+  type RenderedApp,
+} from '@/testing';
+import { buildCup, buildCupCoupon, buildCupFinal, CUP_ME, CUP_OPPONENT } from '@/testing/cupData';
 
 import type { Cup } from '../types';
 
@@ -96,7 +102,7 @@ it('filters the schedule to the ties of the user', async () => {
   await renderCup({ ties: [buildCupFinal({ playerA: null })] }, 'Calendario');
   await screen.findByLabelText('1° girone A contro Giulia Riva');
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Le mie' }));
+  await pressRadio('Le mie');
 
   expect(screen.queryByLabelText('1° girone A contro Giulia Riva')).not.toBeOnTheScreen();
 });
@@ -104,7 +110,7 @@ it('filters the schedule to the ties of the user', async () => {
 it('links a round to its matchday', async () => {
   const app = await renderCup({}, 'Calendario');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Giornata 6' }));
+  await pressButton('Giornata 6');
 
   expect(app.getPathname()).toBe('/matchdays/coupon');
 });
@@ -120,7 +126,7 @@ it('opens the columns of a closed tie', async () => {
 it('shares the ties of the current round', async () => {
   const { device } = await renderCup();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Condividi' }));
+  await pressButton('Condividi');
 
   expect(device.shareText).toHaveBeenCalledWith(
     '🏆 Coppa d’inverno\nFinale · Giornata da assegnare\n\nLuca Ferri contro Giulia Riva',

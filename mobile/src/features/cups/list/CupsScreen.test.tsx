@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { createLeagueFixture, renderApp, type RenderedApp } from '@/testing';
-import { buildCup } from '@/testing/cups';
+import { buildCup } from '@/testing/cupData';
 
 import type { CupSummary } from '../types';
 

@@ -1,7 +1,15 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { createLeagueFixture, type FakeApi, goOffline, goOnline, renderApp } from '@/testing';
-import { buildCup, buildCupFormat } from '@/testing/cups';
+import {
+  createLeagueFixture,
+  type FakeApi,
+  goOffline,
+  goOnline,
+  pressButton,
+  pressRadio,
+  renderApp,
+} from '@/testing';
+import { buildCup, buildCupFormat } from '@/testing/cupData';
 
 import type { CupFormOptions, CupPreview } from '../types';
 
@@ -52,7 +60,7 @@ async function renderForm({
 }
 
 async function submitNewCup(fakeApi: FakeApi): Promise<unknown> {
-  await userEvent.press(screen.getByRole('button', { name: 'Crea la coppa' }));
+  await pressButton('Crea la coppa');
   await screen.findByText('Coppa creata');
   return fakeApi.getRequests('POST /cups')[0]?.body;
 }
@@ -76,7 +84,7 @@ it('admits as many players as the steppers put in the groups', async () => {
 it('applies a preset', async () => {
   const fakeApi = await renderForm();
 
-  await userEvent.press(await screen.findByRole('radio', { name: 'Primi 16' }));
+  await pressRadio('Primi 16');
 
   expect(await submitNewCup(fakeApi)).toMatchObject({ groupCount: 4, admitTopN: 16 });
 });
@@ -84,7 +92,7 @@ it('applies a preset', async () => {
 it('takes the suggested matchday of the chosen category', async () => {
   const fakeApi = await renderForm();
 
-  await userEvent.press(await screen.findByRole('radio', { name: 'Serie B' }));
+  await pressRadio('Serie B');
 
   expect(await submitNewCup(fakeApi)).toMatchObject({
     categoryId: 'serie-b',
@@ -109,7 +117,7 @@ it('sends no cup without a name', async () => {
   const fakeApi = await renderForm();
 
   await userEvent.clear(await screen.findByLabelText('Nome'));
-  await userEvent.press(screen.getByRole('button', { name: 'Crea la coppa' }));
+  await pressButton('Crea la coppa');
 
   expect(await screen.findByRole('alert')).toBeOnTheScreen();
   expect(fakeApi.getRequests('POST /cups')).toEqual([]);
@@ -119,7 +127,7 @@ it('saves the changes to an existing cup', async () => {
   const fakeApi = await renderForm({ url: '/organizer/cups/cup' });
 
   await userEvent.press(await screen.findByLabelText('Aumenta: Dopo la giornata'));
-  await userEvent.press(screen.getByRole('button', { name: 'Salva' }));
+  await pressButton('Salva');
 
   await screen.findByText('Coppa aggiornata');
   expect(fakeApi.getRequests('PUT /cups/{id}')[0]?.body).toEqual({

@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { createLeagueFixture, type FakeApi, renderApp } from '@/testing';
-import { buildCup } from '@/testing/cups';
+import { createLeagueFixture, type FakeApi, pressButton, renderApp } from '@/testing';
+import { buildCup } from '@/testing/cupData';
 
 async function openCupActions(): Promise<FakeApi> {
   const { fakeApi, organizer } = createLeagueFixture();
@@ -31,7 +31,7 @@ it('deletes a cup after confirmation', async () => {
   fakeApi.handle('DELETE /cups/{id}', () => void fakeApi.stub('GET /cups', []));
 
   await userEvent.press(await screen.findByText('Elimina la coppa'));
-  await userEvent.press(await screen.findByRole('button', { name: 'Elimina' }));
+  await pressButton('Elimina');
 
   expect(await screen.findByText('Ancora nessuna coppa')).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { Column, Team } from '@/api';
 import { createLeagueFixture, renderApp } from '@/testing';
-import { buildCupCoupon, buildCupTie, CUP_ME, CUP_OPPONENT } from '@/testing/cups';
+import { buildCupCoupon, buildCupTie, CUP_ME, CUP_OPPONENT } from '@/testing/cupData';
 
 import type { CupTie } from '../types';
 

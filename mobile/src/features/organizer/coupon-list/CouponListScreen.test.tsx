@@ -1,6 +1,12 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { addCoupon, createLeagueFixture, type LeagueFixture, renderApp } from '@/testing';
+import {
+  addCoupon,
+  createLeagueFixture,
+  type LeagueFixture,
+  pressButton,
+  renderApp,
+} from '@/testing';
 
 function renderCouponList({ fakeApi, organizer }: LeagueFixture) {
   return renderApp('/organizer/coupons', { fakeApi, signedInAs: organizer });
@@ -33,7 +39,7 @@ it('counts the results of a closed coupon', async () => {
 it('leads from the empty list to the editor', async () => {
   const app = await renderCouponList(createLeagueFixture());
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Nuova schedina' }));
+  await pressButton('Nuova schedina');
 
   expect(app.getPathname()).toBe('/organizer/coupons/new');
 });

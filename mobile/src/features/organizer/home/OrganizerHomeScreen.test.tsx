@@ -7,9 +7,9 @@ import {
   addPlayer,
   createLeagueFixture,
   type LeagueFixture,
+  pressButton,
   renderApp,
 } from '@/testing';
-import { pressButton } from '@/testing/formActions';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
@@ -113,7 +113,7 @@ describe('with an open coupon', () => {
     await renderHome();
 
     expect(await screen.findByText('Sono arrivate tutte le colonne.')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Ricordalo in chat' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Ricordalo in chat' })).not.toBeOnTheScreen();
   });
 
   it('shares the coupon as text', async () => {
@@ -158,8 +158,7 @@ describe('task list', () => {
   });
 
   it('keeps a scored coupon with a postponed match', async () => {
-    const coupon = addCoupon(fixture, { status: 'scored', results: ['1', 'X', 'void'] });
-    for (const match of coupon.matches) match.postponed = match.result === 'void';
+    addCoupon(fixture, { status: 'scored', results: ['1', 'X', 'postponed'] });
 
     await renderHome();
 
@@ -167,12 +166,11 @@ describe('task list', () => {
   });
 
   it('lists missing results before an older postponed match', async () => {
-    const coupon = addCoupon(fixture, {
+    addCoupon(fixture, {
       status: 'scored',
-      results: ['void', 'void', 'void'],
+      results: ['1', 'X', 'postponed'],
       deadline: '2020-01-04T14:00:00Z',
     });
-    for (const match of coupon.matches) match.postponed = true;
     addCoupon(fixture, { status: 'closed' });
 
     await renderHome();
