@@ -1,6 +1,6 @@
 import type { Sign } from '@/api/types';
 
-import { expect, openApp, parseResponse, test, type TestUser } from '../support';
+import { buildMatches, expect, openApp, test, type TestUser } from '../support';
 
 test('the archive opens the grid of all columns', async ({ page, league }) => {
   const { organizer } = league;
@@ -23,18 +23,11 @@ test('the archive opens the grid of all columns', async ({ page, league }) => {
 
 test('a saved result updates the provisional table of the day', async ({ page, league }) => {
   const player = await league.addPlayer('Giulia Riva');
-  const coupon = await league.publishCoupon();
-  await league.submitColumn(player, coupon, ['1', 'X', '2']);
-  await league.passDeadline(coupon);
+  const coupon = await league.createClosedCoupon([[player, ['1', 'X', '2']]]);
   await openApp(page, player, league, `/matchdays/${coupon.id}`);
   await expect(page.getByText('In attesa dei risultati')).toBeVisible();
 
-  await parseResponse(
-    league.organizer.client.PATCH('/coupons/{id}/results', {
-      params: { path: { id: coupon.id } },
-      body: { matchId: coupon.matches[0]?.id ?? '', result: '1', postponed: false },
-    }),
-  );
+  await league.saveResult(coupon, 0, '1');
 
   await expect(page.getByText('Classifica provvisoria: 1 risultato su 3')).toBeVisible();
   await expect(
@@ -44,10 +37,7 @@ test('a saved result updates the provisional table of the day', async ({ page, l
 
 test.describe('a grid larger than the screen', () => {
   test.beforeEach(async ({ page, league }) => {
-    const matches = Array.from({ length: 20 }, (_, index): [string, string] => [
-      `Casa ${index + 1}`,
-      `Ospite ${index + 1}`,
-    ]);
+    const matches = buildMatches(20);
     const results = matches.map((): Sign => '1');
     const columns: [TestUser, Sign[]][] = [[league.organizer, matches.map(() => '2')]];
     for (let number = 10; number < 40; number++) {

@@ -1,5 +1,14 @@
-import { createLeague, expect, openApp, parseResponse, test } from '../support';
-import { addMatchOfNewTeams, CHAT_MESSAGE, copyToClipboard, tapButtons } from '../support/editor';
+import {
+  addMatchOfNewTeams,
+  CHAT_MESSAGE,
+  copyToClipboard,
+  createLeague,
+  expect,
+  openApp,
+  parseResponse,
+  tapButtons,
+  test,
+} from '../support';
 
 test('acceptance check 2: a published coupon reaches only the members of its league', async ({
   page,

@@ -1,7 +1,6 @@
 import type { Sign } from '@/api/types';
 
 import { expect, openApp, test, type TestUser } from '../support';
-import { createCup } from '../support/cups';
 
 test('acceptance check 10: top 8 in 2 groups of 4 with 2 qualifiers gives 3 group rounds, semifinals and a final', async ({
   page,
@@ -37,7 +36,7 @@ test('an organizer shrinks a cup that has too few members, which starts it', asy
   league,
 }) => {
   await league.addPlayer('Giulia Riva');
-  const cup = await createCup(league, { groupCount: 1, groupSize: 3 });
+  const cup = await league.createCup({ groupCount: 1, groupSize: 3 });
   await league.playMatchday([], ['1', '1', '1']);
   await openApp(page, league.organizer, league, `/cup/${cup.id}`);
   await expect(page.getByText('Manca 1 giocatore')).toBeVisible();
@@ -52,7 +51,7 @@ test('an organizer shrinks a cup that has too few members, which starts it', asy
 
 test('a round whose coupon is open leads to the Coupon tab', async ({ page, league }) => {
   const giulia = await league.addPlayer('Giulia Riva');
-  await createCup(league, { groupCount: 1, groupSize: 2 });
+  await league.createCup({ groupCount: 1, groupSize: 2 });
   await league.playMatchday([], ['1', '1', '1']);
   await league.publishCoupon();
   await openApp(page, giulia, league, '/cups');
@@ -73,7 +72,7 @@ test('a cup is played from admission to its champion', async ({ page, league }) 
     [league.organizer, ['X', 'X', 'X']],
   ];
   const playMatchday = (): Promise<unknown> => league.playMatchday(columns, ['1', '1', '1']);
-  const cup = await createCup(league, { groupCount: 2, groupSize: 2 });
+  const cup = await league.createCup({ groupCount: 2, groupSize: 2 });
   await openApp(page, giulia, league, `/cup/${cup.id}`);
   await expect(page.getByText('Parte dopo la giornata 1')).toBeVisible();
 

@@ -2,12 +2,9 @@ import { readFile } from 'node:fs/promises';
 
 import type { Sign } from '@/api/types';
 
-import { expect, openApp, parseResponse, test } from '../support';
+import { buildMatches, expect, openApp, test } from '../support';
 
-const TEN_MATCHES = Array.from({ length: 10 }, (_, index): [string, string] => [
-  `Casa ${index + 1}`,
-  `Ospite ${index + 1}`,
-]);
+const TEN_MATCHES = buildMatches(10);
 const PNG_WIDTH_OFFSET = 16;
 
 /** Returns ten signs that score `points` when every result is 1. */
@@ -43,8 +40,7 @@ test('acceptance check 7: with 10, 9, 7 and 5 points, the fourth sees a podium g
 test('the category filter ranks by the coupons of one category', async ({ page, league }) => {
   const { organizer } = league;
   const player = await league.addPlayer('Giulia Riva');
-  const body = { leagueId: league.id, name: 'Coppa Italia' };
-  const category = await parseResponse(organizer.client.POST('/categories', { body }));
+  const category = await league.createCategory('Coppa Italia');
   await league.playMatchday([[organizer, ['1', '1', '1']]], ['1', '1', '1']);
   await league.playMatchday([[player, ['1', '1', '2']]], ['1', '1', '1'], {
     categoryId: category.id,

@@ -1,5 +1,4 @@
-import { expect, openApp, test } from '../support';
-import { tapButtons } from '../support/editor';
+import { expect, openApp, tapButtons, test } from '../support';
 
 test('an unused team is created, edited and deleted', async ({ page, league }) => {
   await openApp(page, league.organizer, league, '/organizer/teams');

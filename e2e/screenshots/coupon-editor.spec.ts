@@ -2,11 +2,13 @@ import {
   captureResizedScreen,
   captureScreen,
   captureStates,
+  CHAT_MESSAGE,
+  copyToClipboard,
   expect,
   openApp,
+  tapButtons,
   test,
 } from '../support';
-import { CHAT_MESSAGE, copyToClipboard, tapButtons } from '../support/editor';
 
 const LONG_TEAM_NAME = 'Polisportiva San Giovanni in Persiceto B';
 

@@ -5,7 +5,6 @@ import {
   createLeague,
   expect,
   openApp,
-  parseResponse,
   test,
 } from '../support';
 
@@ -60,17 +59,12 @@ test('long names and a postponed match', async ({ page, api }) => {
   const organizer = await api.createUser();
   const league = await createLeague(api, organizer, 'Amici del calcetto del giovedì sera 1998');
   const coupon = await league.publishCoupon({ matchday: 138, matches: LONG_MATCHES });
-  const { picks } = await league.submitColumn(organizer, coupon, ['1', 'X', '2']);
+  await league.submitColumn(organizer, coupon, ['1', 'X', '2']);
   await openApp(page, organizer, league);
   await captureResizedScreen(page, 'coupon-long-names-320');
 
   await league.passDeadline(coupon);
-  await parseResponse(
-    organizer.client.PATCH('/coupons/{id}/results', {
-      params: { path: { id: coupon.id } },
-      body: { matchId: picks[2]?.matchId ?? '', result: 'void', postponed: true },
-    }),
-  );
+  await league.saveResult(coupon, 2, 'postponed');
   await expect(page.getByText('Rinviata')).toBeVisible();
   await captureScreen(page, 'coupon-postponed');
 });

@@ -12,7 +12,6 @@ import {
   test,
   type TestUser,
 } from '../support';
-import { createCup } from '../support/cups';
 
 const TABS = {
   entrants: 'Ammessi',
@@ -80,7 +79,7 @@ test('finished cup', async ({ page, seededLeague }) => {
 });
 
 test('cup in setup', async ({ page, league }) => {
-  await createCup(league, { groupCount: 1, groupSize: 3, admitAfterMatchday: 5 });
+  await league.createCup({ groupCount: 1, groupSize: 3, admitAfterMatchday: 5 });
   await openApp(page, league.organizer, league, '/cups');
   await captureScreen(page, 'cups-too-few');
   await page.getByRole('button', { name: 'Coppa d’inverno' }).click();
@@ -94,7 +93,7 @@ test('cup in setup', async ({ page, league }) => {
 
 test('cup with a large bracket', async ({ page, league }) => {
   test.slow();
-  const cup = await createCup(league, { groupCount: 14, groupSize: 2 });
+  const cup = await league.createCup({ groupCount: 14, groupSize: 2 });
   await playFirstMatchday(league);
   await league.playMatchday([], ['1', '1', '1']);
   await league.playMatchday([], ['1', '1', '1']);

@@ -1,28 +1,4 @@
-import { addMinutes } from 'date-fns/addMinutes';
-
-import type { Coupon } from '@/api/types';
-
-import {
-  type ApiDriver,
-  captureResizedScreen,
-  captureScreen,
-  captureStates,
-  type LeagueDriver,
-  openApp,
-  test,
-} from '../support';
-
-async function createClosedCoupon(
-  api: ApiDriver,
-  league: LeagueDriver,
-  matches?: [string, string][],
-): Promise<Coupon> {
-  // The shortest allowed lead, so that the seeded league's coupon stays open.
-  const deadline = addMinutes(await api.getServerTime(), 16);
-  const coupon = await league.publishCoupon({ deadline, matches });
-  await league.passDeadline(coupon);
-  return coupon;
-}
+import { captureResizedScreen, captureScreen, captureStates, openApp, test } from '../support';
 
 test('result entry', async ({ page, seededLeague }) => {
   await openApp(page, seededLeague.organizer, seededLeague, '/organizer');
@@ -34,8 +10,8 @@ test('result entry', async ({ page, seededLeague }) => {
   await captureStates(page, 'results', '/dashboards/coupons');
 });
 
-test('result entry with failed saves', async ({ page, api, league, network }) => {
-  const coupon = await createClosedCoupon(api, league);
+test('result entry with failed saves', async ({ page, league, network }) => {
+  const coupon = await league.createClosedCoupon();
   await openApp(page, league.organizer, league, `/organizer/results/${coupon.id}`);
   await page.getByRole('radio', { name: 'Inter – Milan, Nulla' }).click();
   await page.getByRole('button', { name: 'Rinviata' }).click();
@@ -47,12 +23,12 @@ test('result entry with failed saves', async ({ page, api, league, network }) =>
   await captureScreen(page, 'results-failed-save');
 });
 
-test('result entry with 20 matches and the longest team names', async ({ page, api, league }) => {
+test('result entry with 20 matches and the longest team names', async ({ page, league }) => {
   const matches = Array.from({ length: 20 }, (_, index): [string, string] => [
     `Polisportiva Sant’Angelo dei Lombardi ${index + 10}`,
     `Borussia Mönchengladbach ${index + 10}`,
   ]);
-  const coupon = await createClosedCoupon(api, league, matches);
+  const coupon = await league.createClosedCoupon([], { matches });
   await openApp(page, league.organizer, league, `/organizer/results/${coupon.id}`);
   await captureScreen(page, 'results-long');
   await captureResizedScreen(page, 'results-long-320');

@@ -24,15 +24,6 @@ async function captureRoute(page: Page, league: LeagueDriver, route: string, nam
   await captureResizedScreen(page, `${name}-320`);
 }
 
-async function updateMember(
-  league: LeagueDriver,
-  user: TestUser,
-  body: { role?: 'organizer' | 'player'; active?: boolean },
-) {
-  const params = { path: { playerId: await league.getPlayerId(user) } };
-  await parseResponse(league.organizer.client.PATCH('/members/{playerId}', { params, body }));
-}
-
 test('a league without matchdays', async ({ page, league }) => {
   const playerId = await league.getPlayerId(await league.addPlayer('Giulia Riva'));
   await captureRoute(page, league, '/standings', 'standings-empty');
@@ -50,7 +41,7 @@ test('one player', async ({ page, league }) => {
   await captureRoute(page, league, `/matchdays/${unplayedCoupon.id}`, 'matchday-empty');
 });
 
-test('a three-way tie and two categories', async ({ page, api, league }) => {
+test('a three-way tie and two categories', async ({ page, league }) => {
   const names = ['Giulia Riva', LONGEST_PLAYER_NAME];
   const players = [
     league.organizer,
@@ -58,15 +49,12 @@ test('a three-way tie and two categories', async ({ page, api, league }) => {
   ];
   const columns = players.map((player): [TestUser, Sign[]] => [player, RESULTS]);
   const removedPlayer = await league.addPlayer('Zio Nino');
-  const body = { leagueId: league.id, name: 'Coppa Italia' };
-  const category = await parseResponse(league.organizer.client.POST('/categories', { body }));
+  const category = await league.createCategory('Coppa Italia');
   await league.playMatchday([...columns, [removedPlayer, RESULTS]], RESULTS);
   await league.playMatchday(columns, RESULTS);
   await league.playMatchday([], RESULTS, { categoryId: category.id });
-  await updateMember(league, removedPlayer, { active: false });
-  const deadline = addHours(await api.getServerTime(), 1);
-  const closedCoupon = await league.publishCoupon({ deadline });
-  await league.passDeadline(closedCoupon);
+  await league.updateMember(removedPlayer, { active: false });
+  const closedCoupon = await league.createClosedCoupon();
   await league.publishCoupon();
   await captureRoute(page, league, '/standings', 'standings-tie');
   await captureRoute(page, league, '/archive', 'archive-tie');
@@ -117,8 +105,8 @@ test('300 players and 20 matches', async ({ page, league }) => {
 test('a history of changed coupons and members', async ({ page, league }) => {
   const { client } = league.organizer;
   const player = await league.addPlayer(LONGEST_PLAYER_NAME);
-  await updateMember(league, player, { role: 'organizer' });
-  await updateMember(league, player, { active: false });
+  await league.updateMember(player, { role: 'organizer' });
+  await league.updateMember(player, { active: false });
   const scoredCoupon = await league.playMatchday([], ['postponed'], {
     matches: [[LONGEST_TEAM_NAME, 'Mantova']],
   });

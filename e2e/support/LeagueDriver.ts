@@ -2,7 +2,7 @@ import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 
-import type { Column, Coupon, MatchResult, Sign } from '@/api/types';
+import type { Category, Column, Coupon, MatchResult, Schemas, Sign } from '@/api/types';
 
 import { parseResponse } from './apiClient';
 import type { ApiDriver, TestUser } from './ApiDriver';
@@ -23,6 +23,11 @@ interface CouponOptions {
   matches?: [homeTeamName: string, awayTeamName: string][];
 }
 
+type CupOptions = Pick<Schemas['CupInput'], 'groupCount' | 'groupSize'> &
+  Partial<Schemas['CupInput']>;
+
+type Result = MatchResult | 'postponed';
+
 const DEFAULT_MATCHES: [string, string][] = [
   ['Inter', 'Milan'],
   ['Roma', 'Lazio'],
@@ -33,6 +38,16 @@ function getMatchId(coupon: Coupon, index: number): string {
   const match = coupon.matches[index];
   if (!match) throw new Error(`Coupon ${coupon.id} has no match at index ${index}.`);
   return match.id;
+}
+
+function buildResultInput(coupon: Coupon, index: number, result: Result): Schemas['ResultInput'] {
+  const postponed = result === 'postponed';
+  return { matchId: getMatchId(coupon, index), result: postponed ? 'void' : result, postponed };
+}
+
+/** Returns "Casa 1" against "Ospite 1", and so on up to `count`. */
+export function buildMatches(count: number): [string, string][] {
+  return Array.from({ length: count }, (_, index) => [`Casa ${index + 1}`, `Ospite ${index + 1}`]);
 }
 
 /** Arranges a league's data through the real API. Every method throws if the server refuses. */
@@ -73,6 +88,30 @@ export class LeagueDriver implements League {
     return member.playerId;
   }
 
+  async updateMember(user: TestUser, body: Schemas['MemberUpdate']): Promise<void> {
+    const params = { path: { playerId: await this.getPlayerId(user) } };
+    await parseResponse(this.organizer.client.PATCH('/members/{playerId}', { params, body }));
+  }
+
+  async createCategory(name: string): Promise<Category> {
+    const body = { leagueId: this.id, name };
+    return parseResponse(this.organizer.client.POST('/categories', { body }));
+  }
+
+  /** By default the cup admits after matchday 1, and two players of each group qualify. */
+  async createCup(options: CupOptions): Promise<Schemas['CupView']> {
+    const body = {
+      leagueId: this.id,
+      categoryId: this.categoryId,
+      name: 'Coppa d’inverno',
+      admitAfterMatchday: 1,
+      admitTopN: options.groupCount * options.groupSize,
+      qualifiersPerGroup: 2,
+      ...options,
+    };
+    return parseResponse(this.organizer.client.POST('/cups', { body }));
+  }
+
   async createDraft(options: CouponOptions = {}): Promise<Coupon> {
     const { matchday, categoryId = this.categoryId, matches = DEFAULT_MATCHES } = options;
     const deadline = options.deadline ?? addHours(await this.api.getServerTime(), 24);
@@ -105,22 +144,24 @@ export class LeagueDriver implements League {
     await this.api.advanceClock(Math.max(remainingSeconds + 1, 0));
   }
 
-  async confirmResults(coupon: Coupon, results: (MatchResult | 'postponed')[]): Promise<Coupon> {
+  /** Saves the provisional result of the match at `index`. */
+  async saveResult(coupon: Coupon, index: number, result: Result): Promise<void> {
+    const params = { path: { id: coupon.id } };
+    const body = buildResultInput(coupon, index, result);
+    await parseResponse(this.organizer.client.PATCH('/coupons/{id}/results', { params, body }));
+  }
+
+  async confirmResults(coupon: Coupon, results: Result[]): Promise<Coupon> {
     const body = {
-      results: results.map((result, index) => ({
-        matchId: getMatchId(coupon, index),
-        result: result === 'postponed' ? 'void' : result,
-        postponed: result === 'postponed',
-      })),
+      results: results.map((result, index) => buildResultInput(coupon, index, result)),
     };
     const params = { path: { id: coupon.id } };
     return parseResponse(this.organizer.client.POST('/coupons/{id}/results', { params, body }));
   }
 
-  /** Publishes a coupon, submits `columns`, passes the deadline and confirms `results`. */
-  async playMatchday(
-    columns: [user: TestUser, signs: Sign[]][],
-    results: (MatchResult | 'postponed')[],
+  /** Publishes a coupon, submits `columns` and passes the deadline. */
+  async createClosedCoupon(
+    columns: [user: TestUser, signs: Sign[]][] = [],
     options?: CouponOptions,
   ): Promise<Coupon> {
     // The shortest allowed lead, so that the server's other open coupons stay open.
@@ -128,6 +169,15 @@ export class LeagueDriver implements League {
     const coupon = await this.publishCoupon({ deadline, ...options });
     for (const [user, signs] of columns) await this.submitColumn(user, coupon, signs);
     await this.passDeadline(coupon);
-    return this.confirmResults(coupon, results);
+    return coupon;
+  }
+
+  /** Closes a new coupon with `columns` and confirms `results`. */
+  async playMatchday(
+    columns: [user: TestUser, signs: Sign[]][],
+    results: Result[],
+    options?: CouponOptions,
+  ): Promise<Coupon> {
+    return this.confirmResults(await this.createClosedCoupon(columns, options), results);
   }
 }

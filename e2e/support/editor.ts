@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { tapButtons } from './actions';
+
 /** Ten matches between two lines of other text. */
 export const CHAT_MESSAGE = `[14/01/27, 18:02] Marco: *SCHEDINA* ⚽
 1) Atalanta - Torino sab 15:00
@@ -13,14 +15,6 @@ export const CHAT_MESSAGE = `[14/01/27, 18:02] Marco: *SCHEDINA* ⚽
 9) Napoli - Juve
 10) Inter - Milan dom 20:45
 In bocca al lupo a tutti!`;
-
-export async function copyToClipboard(page: Page, text: string): Promise<void> {
-  await page.evaluate((value) => navigator.clipboard.writeText(value), text);
-}
-
-export async function tapButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) await page.getByRole('button', { name, exact: true }).click();
-}
 
 export async function addMatchOfNewTeams(page: Page, home: string, away: string): Promise<void> {
   await tapButtons(page, 'Aggiungi una partita');
