@@ -4,7 +4,7 @@ import { renderComponent } from '@/testing/renderComponent';
 
 import { Button } from './Button';
 
-test('a loading button ignores presses', async () => {
+it('ignores presses while loading', async () => {
   const onPress = jest.fn();
   renderComponent(<Button label="Pubblica" loading onPress={onPress} />);
 
@@ -13,7 +13,7 @@ test('a loading button ignores presses', async () => {
   expect(onPress).not.toHaveBeenCalled();
 });
 
-test('disabledReason disables the button and is shown', () => {
+it('is disabled by disabledReason, which it shows', () => {
   renderComponent(
     <Button label="Pubblica" disabledReason="Aggiungi una partita" onPress={jest.fn()} />,
   );

@@ -43,6 +43,7 @@ export { Notice } from './Notice';
 export { ActionSheet, type SheetAction } from './overlays/ActionSheet';
 export { BottomSheet } from './overlays/BottomSheet';
 export { ConfirmDialog } from './overlays/ConfirmDialog';
+export { DestructiveButton } from './overlays/DestructiveButton';
 export { OverlayHost } from './overlays/OverlayHost';
 export { TextEditSheet } from './overlays/TextEditSheet';
 export { showToast } from './overlays/Toast';

@@ -27,11 +27,11 @@ beforeEach(() => {
   render(<DateTimePicker {...props} />);
 });
 
-test('asks for the day first', () => {
+it('asks for the day first', () => {
   expect(openDialog.mock.lastCall?.[0]).toMatchObject({ mode: 'date', value: props.value });
 });
 
-test('asks for a 24-hour time on the selected day', async () => {
+it('asks for a 24-hour time on the selected day', async () => {
   await confirmDialog(selectedDay);
 
   expect(openDialog.mock.lastCall?.[0]).toMatchObject({
@@ -41,14 +41,14 @@ test('asks for a 24-hour time on the selected day', async () => {
   });
 });
 
-test('reports the value once, after both dialogs', async () => {
+it('reports the value once, after both dialogs', async () => {
   await confirmDialog(selectedDay);
   await confirmDialog(selectedDateTime);
 
   expect(props.onChange.mock.calls).toEqual([[selectedDateTime]]);
 });
 
-test('closes with no change when the time dialog is cancelled', async () => {
+it('closes with no change when the time dialog is cancelled', async () => {
   await confirmDialog(selectedDay);
   await cancelDialog();
 
@@ -56,13 +56,13 @@ test('closes with no change when the time dialog is cancelled', async () => {
   expect(props.onClose).toHaveBeenCalledTimes(1);
 });
 
-test('skips the time dialog when the day dialog is cancelled', async () => {
+it('skips the time dialog when the day dialog is cancelled', async () => {
   await cancelDialog();
 
   expect(openDialog).toHaveBeenCalledTimes(1);
 });
 
-test('does not reopen the dialog when its parent renders again', () => {
+it('does not reopen the dialog when its parent renders again', () => {
   screen.rerender(<DateTimePicker {...props} onChange={jest.fn()} />);
 
   expect(openDialog).toHaveBeenCalledTimes(1);

@@ -21,19 +21,19 @@ function renderPicker() {
   return { onChange, picker: screen.getByLabelText('Scadenza') };
 }
 
-test('asks for the day and the time in one Italian spinner', () => {
+it('asks for the day and the time in one Italian spinner', () => {
   const { picker } = renderPicker();
 
   expect(picker.props).toMatchObject({ mode: 'datetime', display: 'spinner', locale: 'it-IT' });
 });
 
-test("follows the app's theme", () => {
+it("follows the app's theme", () => {
   const { picker } = renderPicker();
 
   expect(picker).toHaveProp('themeVariant', 'dark');
 });
 
-test('reports each change', () => {
+it('reports each change', () => {
   const { picker, onChange } = renderPicker();
   const selectedValue = new Date('2027-01-17T20:45:00');
 

@@ -6,7 +6,7 @@ const nativeModule = jest.mocked(Notifications);
 
 beforeEach(() => jest.clearAllMocks());
 
-test('asks for permission only after the channel exists', async () => {
+it('asks for permission only after the channel exists', async () => {
   const permission = notifications.requestPermission();
 
   expect(nativeModule.setNotificationChannelAsync).toHaveBeenCalled();
@@ -14,7 +14,7 @@ test('asks for permission only after the channel exists', async () => {
   expect(await permission).toBe('granted');
 });
 
-test('schedules on the channel that it creates', async () => {
+it('schedules on the channel that it creates', async () => {
   await notifications.schedule({ id: '1', title: '', body: '', date: new Date(), data: {} });
 
   expect(nativeModule.setNotificationChannelAsync.mock.lastCall?.[0]).toBe('reminders');

@@ -26,12 +26,12 @@ const tapResponse: Notifications.NotificationResponse = {
 
 beforeEach(() => jest.clearAllMocks());
 
-test.each([
+it.each([
   { status: PermissionStatus.GRANTED, canAskAgain: true, expected: 'granted' },
   { status: PermissionStatus.UNDETERMINED, canAskAgain: true, expected: 'requestable' },
   { status: PermissionStatus.DENIED, canAskAgain: true, expected: 'requestable' },
   { status: PermissionStatus.DENIED, canAskAgain: false, expected: 'blocked' },
-])('$status with canAskAgain=$canAskAgain is $expected', async ({ expected, ...response }) => {
+])('maps $status, canAskAgain=$canAskAgain to $expected', async ({ expected, ...response }) => {
   nativeModule.getPermissionsAsync.mockResolvedValueOnce({
     ...response,
     granted: response.status === PermissionStatus.GRANTED,
@@ -41,7 +41,7 @@ test.each([
   expect(await notifications.getPermission()).toBe(expected);
 });
 
-test('schedules a notification for its date under its id', async () => {
+it('schedules a notification for its date under its id', async () => {
   await notifications.schedule(reminder);
 
   expect(nativeModule.scheduleNotificationAsync.mock.lastCall?.[0]).toMatchObject({
@@ -51,20 +51,20 @@ test('schedules a notification for its date under its id', async () => {
   });
 });
 
-test('cancels a notification by id', async () => {
+it('cancels a notification by id', async () => {
   await notifications.cancel('coupon-19');
 
   expect(nativeModule.cancelScheduledNotificationAsync).toHaveBeenCalledWith('coupon-19');
 });
 
-test('lists the scheduled ids', async () => {
+it('lists the scheduled ids', async () => {
   nativeModule.getAllScheduledNotificationsAsync.mockResolvedValueOnce([request]);
 
   expect(await notifications.listScheduledIds()).toEqual(['coupon-19']);
 });
 
 describe('addTapListener', () => {
-  test('reports a tap while the app is running', () => {
+  it('reports a tap while the app is running', () => {
     const listener = jest.fn();
     notifications.addTapListener(listener);
 
@@ -73,7 +73,7 @@ describe('addTapListener', () => {
     expect(listener).toHaveBeenCalledWith(reminder.data);
   });
 
-  test('reports the tap that launched the app', () => {
+  it('reports the tap that launched the app', () => {
     const listener = jest.fn();
     nativeModule.getLastNotificationResponse.mockReturnValueOnce(tapResponse);
 
@@ -82,7 +82,7 @@ describe('addTapListener', () => {
     expect(listener).toHaveBeenCalledWith(reminder.data);
   });
 
-  test('clears a tap that it has reported', () => {
+  it('clears a tap that it has reported', () => {
     nativeModule.getLastNotificationResponse.mockReturnValueOnce(tapResponse);
 
     notifications.addTapListener(jest.fn());
@@ -90,7 +90,7 @@ describe('addTapListener', () => {
     expect(nativeModule.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
   });
 
-  test('returns a function that removes the subscription', () => {
+  it('returns a function that removes the subscription', () => {
     const remove = jest.fn();
     nativeModule.addNotificationResponseReceivedListener.mockReturnValueOnce({ remove });
     const removeListener = notifications.addTapListener(jest.fn());

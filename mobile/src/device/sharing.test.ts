@@ -15,7 +15,7 @@ async function readCacheFile(fileName: string) {
   return [...(await new File(Paths.cache, fileName).bytes())];
 }
 
-test('shareText opens the share sheet with the message', async () => {
+it('opens the share sheet with a text', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
 
   await shareText('Codice: K7M2QX');
@@ -24,13 +24,13 @@ test('shareText opens the share sheet with the message', async () => {
 });
 
 describe('shareCsv', () => {
-  test('keeps the byte order mark', async () => {
+  it('keeps the byte order mark', async () => {
     await shareCsv('classifica.csv', Uint8Array.from([...BYTE_ORDER_MARK, 0x31]).buffer);
 
     expect(await readCacheFile('classifica.csv')).toEqual([...BYTE_ORDER_MARK, 0x31]);
   });
 
-  test('replaces an earlier export with the same name', async () => {
+  it('replaces an earlier export with the same name', async () => {
     await shareCsv('punteggi.csv', Uint8Array.from([0x31, 0x32]).buffer);
 
     await shareCsv('punteggi.csv', Uint8Array.from([0x33]).buffer);
@@ -38,7 +38,7 @@ describe('shareCsv', () => {
     expect(await readCacheFile('punteggi.csv')).toEqual([0x33]);
   });
 
-  test('declares the file type to Android and iOS', async () => {
+  it('declares the file type to Android and iOS', async () => {
     await shareCsv('schedine.csv', new ArrayBuffer(1));
 
     expect(shareAsync).toHaveBeenLastCalledWith(expect.stringMatching(/\/schedine\.csv$/), {
@@ -53,13 +53,13 @@ describe('shareView', () => {
     jest.mocked(captureRef).mockResolvedValue(btoa(String.fromCharCode(...PNG_SIGNATURE)));
   });
 
-  test('writes the decoded capture', async () => {
+  it('writes the decoded capture', async () => {
     await shareView('classifica.png', createRef());
 
     expect(await readCacheFile('classifica.png')).toEqual(PNG_SIGNATURE);
   });
 
-  test('declares the file type to Android and iOS', async () => {
+  it('declares the file type to Android and iOS', async () => {
     await shareView('classifica.png', createRef());
 
     expect(shareAsync).toHaveBeenLastCalledWith(expect.stringMatching(/\/classifica\.png$/), {

@@ -61,20 +61,20 @@ const graphicPairs = combineTokens(['primary', 'accent', 'success', 'danger'], [
 describe.each(['light', 'dark'] as const)('%s theme', (scheme) => {
   const colors = themeColors[scheme];
 
-  test.each(textPairs)('%s text is readable on %s', (foreground, background) => {
+  it.each(textPairs)('keeps %s text readable on %s', (foreground, background) => {
     expect(computeContrast(colors[foreground], colors[background])).toBeGreaterThanOrEqual(
       MIN_TEXT_CONTRAST,
     );
   });
 
-  test.each(graphicPairs)('a %s shape is visible on %s', (foreground, background) => {
+  it.each(graphicPairs)('keeps a %s shape visible on %s', (foreground, background) => {
     expect(computeContrast(colors[foreground], colors[background])).toBeGreaterThanOrEqual(
       MIN_GRAPHIC_CONTRAST,
     );
   });
 
-  test.each(avatarColors[scheme])(
-    'initials are readable on $background',
+  it.each(avatarColors[scheme])(
+    'keeps initials readable on $background',
     ({ foreground, background }) => {
       expect(computeContrast(foreground, background)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
     },

@@ -11,7 +11,7 @@ import {
 const now = '2027-01-09T15:19:00';
 
 describe('formatRelativeDateTime', () => {
-  test.each([
+  it.each([
     ['2027-01-08T23:59:00', 'ieri alle 23:59'],
     ['2027-01-09T20:45:00', 'oggi alle 20:45'],
     ['2027-01-10T00:05:00', 'domani alle 00:05'],
@@ -24,30 +24,30 @@ describe('formatRelativeDateTime', () => {
   });
 });
 
-test('formatLongDateTime starts with a capitalized weekday', () => {
+it('starts a long date with a capitalized weekday', () => {
   expect(formatLongDateTime('2027-01-16T15:00:00')).toBe('Sabato 16 gennaio, 15:00');
 });
 
-test('formatDate includes the year', () => {
+it('includes the year in a date', () => {
   expect(formatDate(now)).toBe('9 gennaio 2027');
 });
 
-test('formatShortDate abbreviates the month', () => {
+it('abbreviates the month in a short date', () => {
   expect(formatShortDate(now)).toBe('9 gen');
 });
 
 describe('formatDataAge', () => {
-  test('omits the day for data from today', () => {
+  it('omits the day for data from today', () => {
     expect(formatDataAge('2027-01-09T14:32:00', now)).toBe('alle 14:32');
   });
 
-  test('names the day for older data', () => {
+  it('names the day for older data', () => {
     expect(formatDataAge('2027-01-08T14:32:00', now)).toBe('ieri alle 14:32');
   });
 });
 
 describe('getCountdownParts', () => {
-  test('splits the remaining time', () => {
+  it('splits the remaining time', () => {
     expect(getCountdownParts('2027-01-11T18:23:05', now)).toEqual({
       days: 2,
       hours: 3,
@@ -56,11 +56,11 @@ describe('getCountdownParts', () => {
     });
   });
 
-  test('shows one second until the deadline is reached', () => {
+  it('shows one second until the deadline is reached', () => {
     expect(getCountdownParts('2027-01-09T15:19:00.200', now).seconds).toBe(1);
   });
 
-  test('stays at zero after the deadline', () => {
+  it('stays at zero after the deadline', () => {
     expect(getCountdownParts('2027-01-09T15:00:00', now)).toEqual({
       days: 0,
       hours: 0,

@@ -1,7 +1,7 @@
 import { formatList, getInitials, matchesSearch } from './text';
 
 describe('getInitials', () => {
-  test.each([
+  it.each([
     ['Luca Ferri', 'LF'],
     ['Bar dello Sport', 'BS'],
     ['  èlia  ', 'È'],
@@ -13,7 +13,7 @@ describe('getInitials', () => {
 });
 
 describe('matchesSearch', () => {
-  test.each([
+  it.each([
     ['Niccolò Bianchi', 'NICCOLO'],
     ['Sudtirol', 'südtirol'],
     ['Hellas Verona', ' verona  hel '],
@@ -23,13 +23,13 @@ describe('matchesSearch', () => {
     expect(matchesSearch(text, query)).toBe(true);
   });
 
-  test('requires every word of the query', () => {
+  it('requires every word of the query', () => {
     expect(matchesSearch('Hellas Verona', 'chievo verona')).toBe(false);
   });
 });
 
 describe('formatList', () => {
-  test.each([
+  it.each([
     [[], ''],
     [['Anna'], 'Anna'],
     [['Anna', 'Bruno'], 'Anna e Bruno'],
@@ -38,7 +38,7 @@ describe('formatList', () => {
     expect(formatList(items)).toBe(expected);
   });
 
-  test('counts the items beyond maxItemCount', () => {
+  it('counts the items beyond maxItemCount', () => {
     expect(formatList(['Anna', 'Bruno', 'Carla', 'Dario'], 3)).toBe('Anna, Bruno e altri 2');
   });
 });

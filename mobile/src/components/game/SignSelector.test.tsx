@@ -12,13 +12,13 @@ const commonProps = { matchLabel: 'Inter – Milan', value: '1', onChange } as c
 
 beforeEach(() => jest.clearAllMocks());
 
-test('screen readers get the match and the selected sign', () => {
+it('names the match and the selected sign for screen readers', () => {
   renderComponent(<SignSelector options={SIGN_OPTIONS} {...commonProps} />);
 
   expect(screen.getByRole('radio', { selected: true })).toHaveAccessibleName('Inter – Milan, 1');
 });
 
-test('a press reports the sign with a haptic tick', async () => {
+it('reports the pressed sign with a haptic tick', async () => {
   renderComponent(<SignSelector options={SIGN_OPTIONS} {...commonProps} />);
 
   await userEvent.press(screen.getByRole('radio', { name: 'Inter – Milan, X' }));
@@ -27,7 +27,7 @@ test('a press reports the sign with a haptic tick', async () => {
   expect(playHaptics).toHaveBeenCalledTimes(1);
 });
 
-test('"Nulla" reports a void result', async () => {
+it('reports "Nulla" as a void result', async () => {
   renderComponent(<SignSelector options={RESULT_OPTIONS} {...commonProps} />);
 
   await userEvent.press(screen.getByRole('radio', { name: 'Inter – Milan, Nulla' }));
@@ -35,7 +35,7 @@ test('"Nulla" reports a void result', async () => {
   expect(onChange).toHaveBeenCalledWith('void');
 });
 
-test('a disabled selector ignores presses', async () => {
+it('ignores presses while disabled', async () => {
   renderComponent(<SignSelector disabled options={SIGN_OPTIONS} {...commonProps} />);
 
   await userEvent.press(screen.getByRole('radio', { name: 'Inter – Milan, X' }));

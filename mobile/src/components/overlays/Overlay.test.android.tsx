@@ -5,7 +5,7 @@ import { renderComponent } from '@/testing/renderComponent';
 import { Text } from '../Text';
 import { Overlay } from './Overlay';
 
-test('the back button dismisses the overlay instead of the screen', () => {
+it('handles the back button instead of the screen', () => {
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
   const onDismiss = jest.fn();
   renderComponent(

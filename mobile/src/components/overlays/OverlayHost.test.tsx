@@ -21,19 +21,19 @@ beforeEach(() => {
 
 afterEach(() => jest.useRealTimers());
 
-test('a sheet hides the screen under it from screen readers', () => {
+it('hides the screen under a sheet from screen readers', () => {
   expect(screen.getByText('Anteprima')).toBeOnTheScreen();
   expect(screen.queryByText('Classifica')).not.toBeOnTheScreen();
 });
 
-test('a toast is shown and announced while a sheet is open', () => {
+it('shows and announces a toast while a sheet is open', () => {
   act(() => showToast('Colonna inviata'));
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Colonna inviata/);
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Colonna inviata');
 });
 
-test('a toast disappears by itself', () => {
+it('hides a toast after its timeout', () => {
   act(() => showToast('Colonna inviata'));
 
   act(() => jest.runOnlyPendingTimers());

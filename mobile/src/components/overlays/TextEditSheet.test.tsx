@@ -24,7 +24,7 @@ beforeEach(() => {
   );
 });
 
-test('submits the cleaned text and closes', async () => {
+it('submits the cleaned text and closes', async () => {
   await userEvent.paste(screen.getByLabelText('Nome'), ' Inter ');
   await pressButton('Salva');
 
@@ -32,14 +32,14 @@ test('submits the cleaned text and closes', async () => {
   expect(onClose).toHaveBeenCalled();
 });
 
-test('shows the schema message instead of submitting invalid text', async () => {
+it('shows the schema message instead of submitting invalid text', async () => {
   await pressButton('Salva');
 
   expect(await screen.findByText('Scrivi un nome')).toBeOnTheScreen();
   expect(onSubmit).not.toHaveBeenCalled();
 });
 
-test('keeps the text and shows the reason when saving fails', async () => {
+it('keeps the text and shows the reason when saving fails', async () => {
   onSubmit.mockRejectedValueOnce(new Error('duplicate name'));
 
   await userEvent.paste(screen.getByLabelText('Nome'), 'Inter');
@@ -49,13 +49,13 @@ test('keeps the text and shows the reason when saving fails', async () => {
   expect(screen.getByLabelText('Nome')).toHaveDisplayValue('Inter');
 });
 
-test('closes at once when nothing was typed', async () => {
+it('closes at once when nothing was typed', async () => {
   await pressButton('Chiudi');
 
   expect(onClose).toHaveBeenCalled();
 });
 
-test('discards typed text only after confirmation', async () => {
+it('discards typed text only after confirmation', async () => {
   await userEvent.paste(screen.getByLabelText('Nome'), 'Inter');
   await pressButton('Chiudi');
   expect(onClose).not.toHaveBeenCalled();

@@ -36,21 +36,21 @@ beforeEach(() => {
   act(() => router.push('/form'));
 });
 
-test('stays on the form when the user keeps editing', async () => {
+it('stays on the form when the user keeps editing', async () => {
   act(() => router.back());
   await pressButton('Continua a modificare');
 
   expect(screen.getByRole('button', { name: 'Salva' })).toBeOnTheScreen();
 });
 
-test('leaves the form when the user discards the changes', async () => {
+it('leaves the form when the user discards the changes', async () => {
   act(() => router.back());
   await pressButton('Esci senza salvare');
 
   expect(screen.getByText('Elenco')).toBeOnTheScreen();
 });
 
-test('leaves without asking after allowLeaving', async () => {
+it('leaves without asking after allowLeaving', async () => {
   await pressButton('Salva');
   act(() => router.back());
 

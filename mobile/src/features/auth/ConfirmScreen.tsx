@@ -19,14 +19,14 @@ const resolver = zodResolver(z.object({ code: codeSchema }));
 function ConfirmForm({ signup }: { signup: Schemas['SignupInput'] }): ReactElement {
   const { t } = useTranslation();
   const { email, password, displayName } = signup;
-  const confirmation = useConfirmSignupMutation();
-  const login = useLoginMutation();
-  const resend = useSignupMutation();
+  const confirmSignupMutation = useConfirmSignupMutation();
+  const loginMutation = useLoginMutation();
+  const signupMutation = useSignupMutation();
   const form = useForm({ resolver, defaultValues: { code: '' } });
   const { submitForm, isSubmitting } = useFormSubmission(form, async ({ code }) => {
     // A code works once, so a retry after a failed login repeats only the login.
-    if (!confirmation.isSuccess) await confirmation.mutateAsync({ email, code });
-    await login.mutateAsync({ email, password });
+    if (!confirmSignupMutation.isSuccess) await confirmSignupMutation.mutateAsync({ email, code });
+    await loginMutation.mutateAsync({ email, password });
     showToast(t('auth.confirm.welcome', { name: displayName }));
   });
 
@@ -38,7 +38,9 @@ function ConfirmForm({ signup }: { signup: Schemas['SignupInput'] }): ReactEleme
       }
     >
       <MailedCodeField email={email} control={form.control} name="code" onComplete={submitForm} />
-      <ResendCode onResend={() => resend.mutateAsync(signup, { onSuccess: () => form.reset() })} />
+      <ResendCode
+        onResend={() => signupMutation.mutateAsync(signup, { onSuccess: () => form.reset() })}
+      />
     </FormScreen>
   );
 }

@@ -16,10 +16,10 @@ const resolver = zodResolver(z.object({ email: emailSchema }));
 export function ForgotPasswordScreen(): ReactElement {
   const { t } = useTranslation();
   const { email = '' } = useLocalSearchParams<{ email?: string }>();
-  const codeRequest = useForgotPasswordMutation();
+  const forgotPasswordMutation = useForgotPasswordMutation();
   const form = useForm({ resolver, defaultValues: { email } });
   const { submitForm, isSubmitting } = useFormSubmission(form, async (values) => {
-    await codeRequest.mutateAsync(values);
+    await forgotPasswordMutation.mutateAsync(values);
     router.push({ pathname: '/reset-password', params: values });
   });
 

@@ -17,19 +17,20 @@ const resolver = zodResolver(z.object({ code: codeSchema, password: newPasswordS
 
 function ResetPasswordForm({ email }: { email: string }): ReactElement {
   const { t } = useTranslation();
-  const passwordReset = useResetPasswordMutation();
-  const login = useLoginMutation();
-  const resend = useForgotPasswordMutation();
+  const resetPasswordMutation = useResetPasswordMutation();
+  const loginMutation = useLoginMutation();
+  const forgotPasswordMutation = useForgotPasswordMutation();
   const form = useForm({ resolver, defaultValues: { code: '', password: '' } });
   const { submitForm, isSubmitting } = useFormSubmission(form, async ({ code, password }) => {
     // A code works once, so a retry after a failed login repeats only the login.
-    if (!passwordReset.isSuccess) await passwordReset.mutateAsync({ email, code, password });
-    await login.mutateAsync({ email, password });
+    if (!resetPasswordMutation.isSuccess)
+      await resetPasswordMutation.mutateAsync({ email, code, password });
+    await loginMutation.mutateAsync({ email, password });
     showToast(t('auth.passwordChanged'));
   });
 
   function discardPreviousCode(): void {
-    passwordReset.reset();
+    resetPasswordMutation.reset();
     form.resetField('code');
   }
 
@@ -58,7 +59,9 @@ function ResetPasswordForm({ email }: { email: string }): ReactElement {
         onSubmitEditing={submitForm}
       />
       <ResendCode
-        onResend={() => resend.mutateAsync({ email }, { onSuccess: discardPreviousCode })}
+        onResend={() =>
+          forgotPasswordMutation.mutateAsync({ email }, { onSuccess: discardPreviousCode })
+        }
       />
     </FormScreen>
   );

@@ -20,11 +20,11 @@ const resolver = zodResolver(z.object({ email: emailSchema, password: currentPas
 
 export function SignInForm(): ReactElement {
   const { t } = useTranslation();
-  const login = useLoginMutation();
+  const loginMutation = useLoginMutation();
   const form = useForm({ resolver, defaultValues: { email: '', password: '' } });
   const { submitForm, isSubmitting } = useFormSubmission(form, async (credentials) => {
     try {
-      await login.mutateAsync(credentials);
+      await loginMutation.mutateAsync(credentials);
     } catch (error) {
       // The server names no field for these errors, so that it reveals nothing about the address.
       if (!hasErrorCode(error, 'invalid_credentials', 'too_many_attempts')) throw error;

@@ -31,11 +31,11 @@ const resolver = zodResolver(
 
 export function SignUpScreen(): ReactElement {
   const { t } = useTranslation();
-  const signup = useSignupMutation();
+  const signupMutation = useSignupMutation();
   const form = useForm({ resolver, defaultValues: { displayName: '', email: '', password: '' } });
-  const { discardDialog } = useDiscardGuard(form.formState.isDirty && !signup.isSuccess);
+  const { discardDialog } = useDiscardGuard(form.formState.isDirty && !signupMutation.isSuccess);
   const { submitForm, isSubmitting } = useFormSubmission(form, async (values) => {
-    await signup.mutateAsync(values);
+    await signupMutation.mutateAsync(values);
     router.push('/confirm');
   });
 

@@ -17,10 +17,10 @@ describe('newPasswordSchema', () => {
   });
 });
 
-it.each([' L ', 'a'.repeat(31)])('displayNameSchema rejects "%s"', (name) => {
+it.each([' L ', 'a'.repeat(31)])('rejects the display name "%s"', (name) => {
   expect(() => displayNameSchema.parse(name)).toThrow('da 2 a 30 caratteri');
 });
 
-it.each(['luca', 'luca@example', 'luca ferri@example.com'])('emailSchema rejects "%s"', (email) => {
+it.each(['luca', 'luca@example', 'luca ferri@example.com'])('rejects the email "%s"', (email) => {
   expect(() => emailSchema.parse(email)).toThrow('email valida');
 });

@@ -14,13 +14,13 @@ import {
 export function CategoryRow({ id, name, couponCount }: CategoryListItem): ReactElement {
   const { t } = useTranslation();
   const [overlay, setOverlay] = useState<'menu' | 'rename' | 'delete' | null>(null);
-  const renaming = useRenameCategoryMutation(id);
-  const deletion = useDeleteCategoryMutation();
+  const renameCategoryMutation = useRenameCategoryMutation(id);
+  const deleteCategoryMutation = useDeleteCategoryMutation();
   const usage = t('categories.couponCount', { count: couponCount });
 
   function closeOverlay(): void {
     setOverlay(null);
-    deletion.reset();
+    deleteCategoryMutation.reset();
   }
 
   function handleDeleted(): void {
@@ -61,7 +61,7 @@ export function CategoryRow({ id, name, couponCount }: CategoryListItem): ReactE
         visible={overlay === 'rename'}
         title={t('categories.rename')}
         initialValue={name}
-        onSubmit={renaming.mutateAsync}
+        onSubmit={renameCategoryMutation.mutateAsync}
         onClose={closeOverlay}
       />
       <ConfirmDialog
@@ -70,9 +70,11 @@ export function CategoryRow({ id, name, couponCount }: CategoryListItem): ReactE
         title={t('categories.deleteTitle', { name })}
         message={t('categories.deleteMessage')}
         confirmLabel={t('common.actions.delete')}
-        loading={deletion.isPending}
-        error={deletion.error ? getErrorMessage(deletion.error) : undefined}
-        onConfirm={() => deletion.mutate(id, { onSuccess: handleDeleted })}
+        loading={deleteCategoryMutation.isPending}
+        error={
+          deleteCategoryMutation.error ? getErrorMessage(deleteCategoryMutation.error) : undefined
+        }
+        onConfirm={() => deleteCategoryMutation.mutate(id, { onSuccess: handleDeleted })}
         onCancel={closeOverlay}
       />
     </>

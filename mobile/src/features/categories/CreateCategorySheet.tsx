@@ -17,13 +17,13 @@ export function CreateCategorySheet({
   ...sheetProps
 }: CreateCategorySheetProps): ReactElement {
   const { t } = useTranslation();
-  const creation = useCreateCategoryMutation();
+  const createCategoryMutation = useCreateCategoryMutation();
   return (
     <CategoryNameSheet
       {...sheetProps}
       title={t('categories.create')}
       submitLabel={t('common.actions.create')}
-      onSubmit={(name) => creation.mutateAsync(name).then(onCreated)}
+      onSubmit={(name) => createCategoryMutation.mutateAsync(name).then(onCreated)}
     />
   );
 }

@@ -1,8 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Coupon } from '@/api';
-import { Button, ConfirmDialog } from '@/components';
+import { DestructiveButton } from '@/components';
 
 import { useDeleteDraftMutation } from './queries';
 
@@ -13,31 +13,22 @@ interface DeleteDraftButtonProps {
 
 export function DeleteDraftButton({ coupon, onDeleted }: DeleteDraftButtonProps): ReactElement {
   const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const deleteDraft = useDeleteDraftMutation();
-  const closeDialog = (): void => setIsConfirming(false);
+  const deleteDraftMutation = useDeleteDraftMutation();
 
   return (
-    <>
-      <Button
-        variant="danger"
-        icon="trash-outline"
-        className="mt-auto"
-        label={t('editor.draft.delete')}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmDialog
-        destructive
-        visible={isConfirming}
-        title={t('editor.draft.deleteTitle')}
-        message={t('editor.draft.deleteMessage', { matchday: coupon.matchday })}
-        confirmLabel={t('common.actions.delete')}
-        loading={deleteDraft.isPending}
-        onConfirm={() =>
-          deleteDraft.mutate(coupon.id, { onSuccess: onDeleted, onSettled: closeDialog })
-        }
-        onCancel={closeDialog}
-      />
-    </>
+    <DestructiveButton
+      icon="trash-outline"
+      className="mt-auto"
+      label={t('editor.draft.delete')}
+      dialog={{
+        title: t('editor.draft.deleteTitle'),
+        message: t('editor.draft.deleteMessage', { matchday: coupon.matchday }),
+        confirmLabel: t('common.actions.delete'),
+        loading: deleteDraftMutation.isPending,
+      }}
+      onConfirm={(closeDialog) =>
+        deleteDraftMutation.mutate(coupon.id, { onSuccess: onDeleted, onSettled: closeDialog })
+      }
+    />
   );
 }

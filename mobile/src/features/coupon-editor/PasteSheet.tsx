@@ -15,7 +15,7 @@ export function PasteSheet(props: FixtureImportProps & { onClose: () => void }):
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
-  const parsing = useParseFixturesMutation();
+  const parseFixturesMutation = useParseFixturesMutation();
   const hasText = text.trim() !== '';
 
   function changeText(value: string): void {
@@ -26,7 +26,7 @@ export function PasteSheet(props: FixtureImportProps & { onClose: () => void }):
   function parseText(value: string): void {
     if (value.length > MAX_TEXT_LENGTH)
       return setError(t('editor.paste.tooLong', { max: MAX_TEXT_LENGTH }));
-    parsing.mutate(value, {
+    parseFixturesMutation.mutate(value, {
       onSuccess: ({ matches }) =>
         setError(matches.length > 0 ? undefined : t('editor.paste.noMatches')),
       onError: (cause) => setError(getErrorMessage(cause)),
@@ -41,8 +41,14 @@ export function PasteSheet(props: FixtureImportProps & { onClose: () => void }):
     parseText(value);
   }
 
-  if (parsing.data?.matches.length) {
-    return <FixturePreviewSheet {...props} fixtures={parsing.data} onEditText={parsing.reset} />;
+  if (parseFixturesMutation.data?.matches.length) {
+    return (
+      <FixturePreviewSheet
+        {...props}
+        fixtures={parseFixturesMutation.data}
+        onEditText={parseFixturesMutation.reset}
+      />
+    );
   }
   return (
     <BottomSheet
@@ -55,7 +61,7 @@ export function PasteSheet(props: FixtureImportProps & { onClose: () => void }):
         hasText ? (
           <Button
             label={t('editor.paste.parse')}
-            loading={parsing.isPending}
+            loading={parseFixturesMutation.isPending}
             onPress={() => parseText(text)}
           />
         ) : (

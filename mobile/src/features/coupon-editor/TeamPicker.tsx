@@ -34,7 +34,7 @@ export function TeamPicker({
 }: TeamPickerProps): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const creation = useCreateTeamMutation();
+  const createTeamMutation = useCreateTeamMutation();
   const name = searchText.trim();
   const isOnCoupon = (team: Team): boolean => countTeamMatches(couponMatches, team) > 0;
   const results = teams
@@ -45,7 +45,7 @@ export function TeamPicker({
 
   function changeSearchText(text: string): void {
     setSearchText(text);
-    creation.reset();
+    createTeamMutation.reset();
   }
 
   function selectTeam(team: Team): void {
@@ -78,7 +78,9 @@ export function TeamPicker({
         value={searchText}
         onChangeText={changeSearchText}
       />
-      {creation.error && <Notice tone="danger" message={getErrorMessage(creation.error)} />}
+      {createTeamMutation.error && (
+        <Notice tone="danger" message={getErrorMessage(createTeamMutation.error)} />
+      )}
       {teams.length < 2 && name === '' && <Notice message={t('editor.teamPicker.empty')} />}
       <View className="-mx-4 -mt-2 flex-1">
         <VirtualizedListCard
@@ -91,8 +93,8 @@ export function TeamPicker({
                 variant="secondary"
                 icon="add"
                 label={t('editor.teamPicker.create', { name })}
-                loading={creation.isPending}
-                onPress={() => creation.mutate(name, { onSuccess: selectTeam })}
+                loading={createTeamMutation.isPending}
+                onPress={() => createTeamMutation.mutate(name, { onSuccess: selectTeam })}
               />
             )
           }

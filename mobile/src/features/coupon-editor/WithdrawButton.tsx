@@ -1,42 +1,34 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ConfirmDialog, showToast } from '@/components';
+import { DestructiveButton, showToast } from '@/components';
 
 import { useWithdrawCouponMutation } from './queries';
 import type { CouponDashboard } from './types';
 
 export function WithdrawButton({ coupon, columnCount }: CouponDashboard): ReactElement {
   const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const withdrawal = useWithdrawCouponMutation();
+  const withdrawCouponMutation = useWithdrawCouponMutation();
 
-  function withdrawCoupon(): void {
-    withdrawal.mutate(coupon.id, {
+  function withdrawCoupon(closeDialog: () => void): void {
+    withdrawCouponMutation.mutate(coupon.id, {
       onSuccess: () => showToast(t('editor.published.withdrawn')),
-      onSettled: () => setIsConfirming(false),
+      onSettled: closeDialog,
     });
   }
 
   return (
-    <>
-      <Button
-        variant="danger"
-        icon="arrow-undo-outline"
-        className="mt-auto"
-        label={t('editor.published.withdraw')}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmDialog
-        destructive
-        visible={isConfirming}
-        title={t('editor.published.withdrawTitle', { matchday: coupon.matchday })}
-        message={t('editor.published.withdrawMessage', { count: columnCount })}
-        confirmLabel={t('editor.published.withdrawConfirm')}
-        loading={withdrawal.isPending}
-        onConfirm={withdrawCoupon}
-        onCancel={() => setIsConfirming(false)}
-      />
-    </>
+    <DestructiveButton
+      icon="arrow-undo-outline"
+      className="mt-auto"
+      label={t('editor.published.withdraw')}
+      dialog={{
+        title: t('editor.published.withdrawTitle', { matchday: coupon.matchday }),
+        message: t('editor.published.withdrawMessage', { count: columnCount }),
+        confirmLabel: t('editor.published.withdrawConfirm'),
+        loading: withdrawCouponMutation.isPending,
+      }}
+      onConfirm={withdrawCoupon}
+    />
   );
 }

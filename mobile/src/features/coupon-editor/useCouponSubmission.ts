@@ -23,14 +23,14 @@ export function useCouponSubmission(
   // A new coupon gets its id at the first save, so a retry after a refused publish updates it.
   const [couponId, setCouponId] = useState(storedCouponId);
   const [pendingAction, setPendingAction] = useState<SubmitAction | null>(null);
-  const createCategory = useCreateCategoryMutation();
-  const saveCoupon = useSaveCouponMutation();
-  const publishCoupon = usePublishCouponMutation();
+  const createCategoryMutation = useCreateCategoryMutation();
+  const saveCouponMutation = useSaveCouponMutation();
+  const publishCouponMutation = usePublishCouponMutation();
 
   async function ensureCategoryId(): Promise<string> {
     const { id, name } = form.values.category;
     if (id !== null) return id;
-    const category = await createCategory.mutateAsync(name);
+    const category = await createCategoryMutation.mutateAsync(name);
     // Stored in the form, so that a retry after a failed save does not create it again.
     form.setValue('category', category);
     return category.id;
@@ -38,7 +38,7 @@ export function useCouponSubmission(
 
   async function runAction(action: SubmitAction): Promise<string> {
     const { matchday, deadline, matches } = form.values;
-    const coupon = await saveCoupon.mutateAsync({
+    const coupon = await saveCouponMutation.mutateAsync({
       couponId,
       categoryId: await ensureCategoryId(),
       matchday: Number(matchday),
@@ -50,7 +50,7 @@ export function useCouponSubmission(
     if (action === 'save') {
       return i18n.t(coupon.status === 'draft' ? 'editor.draft.saved' : 'editor.published.saved');
     }
-    const { recipientCount } = await publishCoupon.mutateAsync(coupon.id);
+    const { recipientCount } = await publishCouponMutation.mutateAsync(coupon.id);
     return i18n.t('editor.publish.done', { count: recipientCount });
   }
 

@@ -10,10 +10,10 @@ import { useCreateLeagueMutation } from './queries';
 
 export function CreateLeagueSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const createLeague = useCreateLeagueMutation();
+  const createLeagueMutation = useCreateLeagueMutation();
 
   async function handleSubmit(name: string): Promise<void> {
-    const league = await createLeague.mutateAsync({ name });
+    const league = await createLeagueMutation.mutateAsync({ name });
     openLeague(league.id, '/organizer');
   }
 

@@ -30,10 +30,10 @@ const resolver = zodResolver(
 /** Returns the two parts of the form that joins and opens a league, for a sheet or a screen. */
 export function useJoinForm({ initialCode = '', onJoined }: JoinFormOptions): JoinForm {
   const { t } = useTranslation();
-  const joinLeague = useJoinLeagueMutation();
+  const joinLeagueMutation = useJoinLeagueMutation();
   const form = useForm({ resolver, defaultValues: { code: extractInviteCode(initialCode) } });
   const { submitForm, isSubmitting } = useFormSubmission(form, async (values) => {
-    const league = await joinLeague.mutateAsync(values);
+    const league = await joinLeagueMutation.mutateAsync(values);
     onJoined?.();
     openLeague(league.id);
     showToast(t('leagues.join.success', { name: league.name }));

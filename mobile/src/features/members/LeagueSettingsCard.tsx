@@ -17,7 +17,7 @@ export function LeagueSettingsCard(): ReactElement {
   const { t } = useTranslation();
   const leagueName = useCurrentLeague().name;
   const dashboardQuery = useOrganizerDashboardQuery();
-  const renameLeague = useRenameLeagueMutation();
+  const renameLeagueMutation = useRenameLeagueMutation();
   const [overlay, setOverlay] = useState<'regenerate' | 'rename' | null>(null);
   return (
     <QueryBoundary inline query={dashboardQuery} skeleton={<SkeletonList rowCount={3} />}>
@@ -48,7 +48,7 @@ export function LeagueSettingsCard(): ReactElement {
             field={{ label: t('members.rename.label') }}
             initialValue={leagueName}
             schema={nameSchema}
-            onSubmit={renameLeague.mutateAsync}
+            onSubmit={renameLeagueMutation.mutateAsync}
             getErrorMessage={getErrorMessage}
             onClose={() => setOverlay(null)}
           />

@@ -19,12 +19,12 @@ import { useUpdateAccountMutation } from './queries';
 
 export function AccountCard({ account }: { account: User }): ReactElement {
   const { t } = useTranslation();
-  const updateAccount = useUpdateAccountMutation();
+  const updateAccountMutation = useUpdateAccountMutation();
   const isNarrowScreen = useIsNarrowScreen();
   const [isEditing, setIsEditing] = useState(false);
 
   async function saveName(displayName: string): Promise<void> {
-    await updateAccount.mutateAsync({ displayName });
+    await updateAccountMutation.mutateAsync({ displayName });
     showToast(t('profile.name.saved'));
   }
 

@@ -10,7 +10,7 @@ import { SignOutRow } from './SignOutRow';
 
 export function AccountSection(): ReactElement {
   const { t } = useTranslation();
-  const deleteAccount = useDeleteAccountMutation();
+  const deleteAccountMutation = useDeleteAccountMutation();
   const [isChangingPassword, setIsChangingPassword] = useState(false);
   return (
     <>
@@ -30,7 +30,7 @@ export function AccountSection(): ReactElement {
             message: t('profile.deletion.message'),
             confirmLabel: t('profile.deletion.confirm'),
           }}
-          mutation={deleteAccount}
+          mutation={deleteAccountMutation}
         />
       </ListCard>
       {isChangingPassword && <ChangePasswordSheet onClose={() => setIsChangingPassword(false)} />}

@@ -21,10 +21,10 @@ const resolver = zodResolver(
 
 export function ChangePasswordSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const changePassword = useChangePasswordMutation();
+  const changePasswordMutation = useChangePasswordMutation();
   const form = useForm({ resolver, defaultValues: { currentPassword: '', newPassword: '' } });
   const { submitForm, isSubmitting } = useFormSubmission(form, async (passwords) => {
-    await changePassword.mutateAsync(passwords);
+    await changePasswordMutation.mutateAsync(passwords);
     onClose();
     showToast(t('auth.passwordChanged'));
   });

@@ -12,7 +12,7 @@ import { useLeaveLeagueMutation } from './queries';
 export function LeagueSection(): ReactElement {
   const { t } = useTranslation();
   const league = useCurrentLeague();
-  const leaveLeague = useLeaveLeagueMutation(league);
+  const leaveLeagueMutation = useLeaveLeagueMutation(league);
   return (
     <>
       <SectionHeader title={league.name} />
@@ -20,24 +20,24 @@ export function LeagueSection(): ReactElement {
         {league.role === 'organizer' && (
           <ListRow
             icon="options-outline"
-            title={t('profile.league.manage')}
+            title={t('shell.manageLeague')}
             onPress={() => router.push('/organizer')}
           />
         )}
         <RulesRow />
         <ListRow
           icon="time-outline"
-          title={t('profile.league.history')}
+          title={t('history.title')}
           onPress={() => router.push('/history')}
         />
         <ListRow
           icon="ribbon-outline"
-          title={t('profile.league.hallOfFame')}
+          title={t('seasons.hallOfFame.title')}
           onPress={() => router.push('/hall-of-fame')}
         />
         <ListRow
           icon="swap-horizontal-outline"
-          title={t('profile.league.switch')}
+          title={t('profile.switchLeague')}
           onPress={() => router.push('/leagues')}
         />
         <DestructiveRow
@@ -48,7 +48,7 @@ export function LeagueSection(): ReactElement {
             message: t('profile.leave.message'),
             confirmLabel: t('profile.leave.action'),
           }}
-          mutation={leaveLeague}
+          mutation={leaveLeagueMutation}
         />
       </ListCard>
     </>

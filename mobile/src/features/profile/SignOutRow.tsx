@@ -9,7 +9,7 @@ import { useLogoutMutation } from './queries';
 /** Asks first only when signing out would discard a queued column. */
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation();
-  const logout = useLogoutMutation();
+  const logoutMutation = useLogoutMutation();
   const queuedCount = useQueuedColumnCount();
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -18,7 +18,7 @@ export function SignOutRow(): ReactElement {
 
   function handlePress(): void {
     if (queuedCount > 0) setIsConfirming(true);
-    else logout.mutate();
+    else logoutMutation.mutate();
   }
 
   return (
@@ -35,7 +35,7 @@ export function SignOutRow(): ReactElement {
         title={t('profile.signOut.title')}
         message={t('profile.signOut.message', { count: queuedCount })}
         confirmLabel={t('profile.signOut.confirm')}
-        onConfirm={logout.mutate}
+        onConfirm={logoutMutation.mutate}
         onCancel={() => setIsConfirming(false)}
       />
     </>

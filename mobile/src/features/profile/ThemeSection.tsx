@@ -11,11 +11,11 @@ import { useUpdateAccountMutation } from './queries';
 export function ThemeSection(): ReactElement {
   const { t } = useTranslation();
   const selectedTheme = usePreferencesStore((state) => state.theme);
-  const updateAccount = useUpdateAccountMutation();
+  const updateAccountMutation = useUpdateAccountMutation();
 
   function changeTheme(theme: Theme): void {
     setTheme(theme);
-    updateAccount.mutate(
+    updateAccountMutation.mutate(
       { theme },
       { onError: () => showToast(t('profile.theme.savedLocally'), 'info') },
     );

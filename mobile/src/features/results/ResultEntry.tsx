@@ -22,7 +22,7 @@ interface ResultEntryProps {
 /** The results of a closed coupon: each tap is saved at once, and Conferma scores the coupon. */
 export function ResultEntry({ coupon, editor }: ResultEntryProps): ReactElement {
   const { t } = useTranslation();
-  const confirmMutation = useConfirmResultsMutation(coupon.id);
+  const confirmResultsMutation = useConfirmResultsMutation(coupon.id);
   const editedMatches = applyEdits(coupon.matches, editor.edits);
   const failedMatches = editedMatches.filter(({ hasFailed }) => hasFailed);
   const results = buildResultInputs(editedMatches);
@@ -33,7 +33,7 @@ export function ResultEntry({ coupon, editor }: ResultEntryProps): ReactElement 
   }
 
   function confirmResults(): void {
-    confirmMutation.mutate(results, {
+    confirmResultsMutation.mutate(results, {
       onSuccess: () => {
         showToast(t('results.confirmed'));
         allowLeaving();
@@ -51,7 +51,7 @@ export function ResultEntry({ coupon, editor }: ResultEntryProps): ReactElement 
           isClearable
           editedMatches={editedMatches}
           BadgeComponent={EntryBadge}
-          disabled={confirmMutation.isPending}
+          disabled={confirmResultsMutation.isPending}
           onChange={editor.saveResult}
         />
         <Text variant="footnote" tone="muted" className="text-center">
@@ -65,7 +65,7 @@ export function ResultEntry({ coupon, editor }: ResultEntryProps): ReactElement 
           resultCount={results.length}
           matchCount={editedMatches.length}
           isSaving={editor.edits.length > 0}
-          isConfirming={confirmMutation.isPending}
+          isConfirming={confirmResultsMutation.isPending}
           onConfirm={confirmResults}
         />
       )}

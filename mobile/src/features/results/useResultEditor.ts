@@ -18,7 +18,7 @@ export interface ResultEditor {
 
 export function useResultEditor(couponId: string): ResultEditor {
   const { t } = useTranslation();
-  const saveMutation = useSaveResultMutation(couponId);
+  const saveResultMutation = useSaveResultMutation(couponId);
   const [edits, setEdits] = useState<ResultEdit[]>([]);
 
   function editResult(match: Match, value: ResultValue): ResultEdit {
@@ -31,7 +31,7 @@ export function useResultEditor(couponId: string): ResultEditor {
   async function saveResult(match: Match, value: ResultValue): Promise<void> {
     const edit = editResult(match, value);
     try {
-      await saveMutation.mutateAsync({ matchId: match.id, ...value });
+      await saveResultMutation.mutateAsync({ matchId: match.id, ...value });
       setEdits((current) => current.filter((other) => other !== edit));
     } catch (error) {
       setEdits((current) =>

@@ -27,25 +27,27 @@ const seasonSchema = z.object({ name: nameSchema });
 export function NewSeasonScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useSeasonsQuery();
-  const startSeason = useStartSeasonMutation();
+  const startSeasonMutation = useStartSeasonMutation();
   const form = useForm({
     resolver: zodResolver(seasonSchema),
     values: { name: query.data?.suggestedName ?? '' },
     resetOptions: { keepDirtyValues: true },
   });
-  const { discardDialog } = useDiscardGuard(form.formState.isDirty && !startSeason.isSuccess);
+  const { discardDialog } = useDiscardGuard(
+    form.formState.isDirty && !startSeasonMutation.isSuccess,
+  );
   const [nameToConfirm, setNameToConfirm] = useState<string | null>(null);
   const submitForm = form.handleSubmit(({ name }) => setNameToConfirm(name));
 
   function confirmSeason(name: string): void {
-    startSeason.mutate(name, {
+    startSeasonMutation.mutate(name, {
       onSettled: () => setNameToConfirm(null),
       onError: (error) => showFormError(form, error),
       onSuccess: () => showToast(t('seasons.create.started')),
     });
   }
 
-  if (startSeason.isSuccess) return <Redirect href="/hall-of-fame" />;
+  if (startSeasonMutation.isSuccess) return <Redirect href="/hall-of-fame" />;
   return (
     <FormScreen
       header={<ScreenHeader title={t('seasons.create.title')} fallbackHref="/organizer" />}
@@ -79,7 +81,7 @@ export function NewSeasonScreen(): ReactElement {
                 title={t('seasons.create.confirm.title', { name: current.name })}
                 message={t('seasons.create.confirm.message', { name: nameToConfirm })}
                 confirmLabel={t('seasons.create.confirm.submit')}
-                loading={startSeason.isPending}
+                loading={startSeasonMutation.isPending}
                 onConfirm={() => confirmSeason(nameToConfirm)}
                 onCancel={() => setNameToConfirm(null)}
               />

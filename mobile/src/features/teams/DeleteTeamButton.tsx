@@ -1,7 +1,7 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ConfirmDialog, showToast } from '@/components';
+import { DestructiveButton, showToast } from '@/components';
 
 import { type TeamListItem, useDeleteTeamMutation } from './queries';
 
@@ -12,9 +12,7 @@ interface DeleteTeamButtonProps {
 
 export function DeleteTeamButton({ team, onDeleted }: DeleteTeamButtonProps): ReactElement {
   const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useDeleteTeamMutation();
-  const closeDialog = (): void => setIsConfirming(false);
+  const deleteTeamMutation = useDeleteTeamMutation();
 
   function handleDeleted(): void {
     showToast(t('teams.deleted'));
@@ -22,28 +20,21 @@ export function DeleteTeamButton({ team, onDeleted }: DeleteTeamButtonProps): Re
   }
 
   return (
-    <>
-      <Button
-        variant="danger"
-        icon="trash-outline"
-        label={t('teams.delete')}
-        disabledReason={
-          team.matchCount > 0 ? t('teams.inUse', { count: team.matchCount }) : undefined
-        }
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmDialog
-        destructive
-        visible={isConfirming}
-        title={t('teams.deleteTitle', { name: team.name })}
-        message={t('teams.deleteMessage')}
-        confirmLabel={t('common.actions.delete')}
-        loading={deletion.isPending}
-        onConfirm={() =>
-          deletion.mutate(team.id, { onSuccess: handleDeleted, onError: closeDialog })
-        }
-        onCancel={closeDialog}
-      />
-    </>
+    <DestructiveButton
+      icon="trash-outline"
+      label={t('teams.delete')}
+      disabledReason={
+        team.matchCount > 0 ? t('teams.inUse', { count: team.matchCount }) : undefined
+      }
+      dialog={{
+        title: t('teams.deleteTitle', { name: team.name }),
+        message: t('teams.deleteMessage'),
+        confirmLabel: t('common.actions.delete'),
+        loading: deleteTeamMutation.isPending,
+      }}
+      onConfirm={(closeDialog) =>
+        deleteTeamMutation.mutate(team.id, { onSuccess: handleDeleted, onError: closeDialog })
+      }
+    />
   );
 }

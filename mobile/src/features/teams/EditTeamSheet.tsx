@@ -37,10 +37,10 @@ export function EditTeamSheet({ team, onClose }: EditTeamSheetProps): ReactEleme
     control: form.control,
     name: ['primaryColor', 'secondaryColor'],
   });
-  const update = useUpdateTeamMutation(team.id);
+  const updateTeamMutation = useUpdateTeamMutation(team.id);
 
   const { submitForm, isSubmitting } = useFormSubmission(form, async (values) => {
-    await update.mutateAsync(values);
+    await updateTeamMutation.mutateAsync(values);
     showToast(t('teams.saved'));
     onClose();
   });

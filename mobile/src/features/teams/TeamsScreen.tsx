@@ -21,7 +21,7 @@ import { TeamList } from './TeamList';
 export function TeamsScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useTeamsQuery();
-  const creation = useCreateTeamMutation();
+  const createTeamMutation = useCreateTeamMutation();
   const [isCreating, setIsCreating] = useState(false);
   const createAction = {
     label: t('teams.create'),
@@ -30,7 +30,7 @@ export function TeamsScreen(): ReactElement {
   } as const;
 
   async function createTeam(name: string): Promise<void> {
-    await creation.mutateAsync(name);
+    await createTeamMutation.mutateAsync(name);
     showToast(t('teams.created'));
   }
 

@@ -44,10 +44,6 @@ export const organizer = {
   },
   menu: {
     coupons: 'Schedine e risultati',
-    teams: 'Squadre',
-    categories: 'Categorie',
-    season: 'Stagione',
-    history: 'Cronologia',
   },
   inviteCode: {
     label: 'Codice di invito',

@@ -3,12 +3,7 @@ export const profile = {
     edit: 'Modifica il nome',
     saved: 'Nome aggiornato',
   },
-  league: {
-    manage: 'Gestione lega',
-    history: 'Cronologia',
-    hallOfFame: 'Albo d’oro',
-    switch: 'Cambia lega',
-  },
+  switchLeague: 'Cambia lega',
   leave: {
     action: 'Lascia la lega',
     title: 'Lasciare «{{name}}»?',

@@ -39,7 +39,7 @@ export function CupForm({ header, options, initialValues, cupId }: CupFormProps)
   });
   const values = { ...initialValues, ...useWatch({ control: form.control }) };
   const preview = useCupPreviewQuery(buildCupSettings(values));
-  const saving = useSaveCupMutation(cupId);
+  const saveCupMutation = useSaveCupMutation(cupId);
   const { discardDialog, allowLeaving } = useDiscardGuard(form.formState.isDirty);
 
   function setField(name: keyof CupFormValues, value: string | number): void {
@@ -47,7 +47,7 @@ export function CupForm({ header, options, initialValues, cupId }: CupFormProps)
   }
 
   const { submitForm, isSubmitting } = useFormSubmission(form, async (validValues) => {
-    await saving.mutateAsync({ name: validValues.name, ...buildCupSettings(validValues) });
+    await saveCupMutation.mutateAsync({ name: validValues.name, ...buildCupSettings(validValues) });
     showToast(t(cupId ? 'cups.form.saved' : 'cups.form.created'));
     allowLeaving();
     goBack('/cups');

@@ -14,7 +14,7 @@ interface DeleteCupDialogProps {
 
 export function DeleteCupDialog({ cup, onClose }: DeleteCupDialogProps): ReactElement {
   const { t } = useTranslation();
-  const deletion = useDeleteCupMutation();
+  const deleteCupMutation = useDeleteCupMutation();
 
   function handleSuccess(): void {
     showToast(t('cups.manage.deleted'));
@@ -28,9 +28,9 @@ export function DeleteCupDialog({ cup, onClose }: DeleteCupDialogProps): ReactEl
       title={t('cups.manage.deleteTitle', { name: cup.name })}
       message={t('cups.manage.deleteMessage')}
       confirmLabel={t('common.actions.delete')}
-      loading={deletion.isPending}
-      error={deletion.error ? getErrorMessage(deletion.error) : undefined}
-      onConfirm={() => deletion.mutate(cup.id, { onSuccess: handleSuccess })}
+      loading={deleteCupMutation.isPending}
+      error={deleteCupMutation.error ? getErrorMessage(deleteCupMutation.error) : undefined}
+      onConfirm={() => deleteCupMutation.mutate(cup.id, { onSuccess: handleSuccess })}
       onCancel={onClose}
     />
   );

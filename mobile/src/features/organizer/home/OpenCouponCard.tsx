@@ -38,7 +38,7 @@ interface OpenCouponCardProps {
 
 export function OpenCouponCard({ progress, withCategory }: OpenCouponCardProps): ReactElement {
   const { t } = useTranslation();
-  const shareCoupon = useShareCouponMutation();
+  const shareCouponMutation = useShareCouponMutation();
   const { coupon, recipientCount } = progress;
   const { matchday, columnCount } = coupon;
   return (
@@ -65,8 +65,8 @@ export function OpenCouponCard({ progress, withCategory }: OpenCouponCardProps):
         <IconButton
           icon="share-outline"
           label={t('coupons.share.action')}
-          loading={shareCoupon.isPending}
-          onPress={() => shareCoupon.mutate(coupon.id)}
+          loading={shareCouponMutation.isPending}
+          onPress={() => shareCouponMutation.mutate(coupon.id)}
         />
       </View>
       <ProgressBar

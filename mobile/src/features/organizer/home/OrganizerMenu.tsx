@@ -31,13 +31,13 @@ export function OrganizerMenu({ dashboard }: { dashboard: OrganizerDashboard }):
         />
         <ListRow
           icon="shield-outline"
-          title={t('organizer.menu.teams')}
+          title={t('teams.title')}
           value={dashboard.teamCount}
           onPress={() => router.push('/organizer/teams')}
         />
         <ListRow
           icon="pricetags-outline"
-          title={t('organizer.menu.categories')}
+          title={t('categories.title')}
           value={dashboard.categoryCount}
           onPress={() => router.push('/organizer/categories')}
         />
@@ -45,13 +45,13 @@ export function OrganizerMenu({ dashboard }: { dashboard: OrganizerDashboard }):
       <ListCard>
         <ListRow
           icon="flag-outline"
-          title={t('organizer.menu.season')}
+          title={t('seasons.title')}
           value={dashboard.seasonName}
           onPress={() => router.push('/organizer/season')}
         />
         <ListRow
           icon="time-outline"
-          title={t('organizer.menu.history')}
+          title={t('history.title')}
           onPress={() => router.push('/history')}
         />
         <ListRow
