@@ -8,4 +8,4 @@ export { test } from './fixtures';
 export { buildMatches, type LeagueDriver } from './LeagueDriver';
 export { createLeague } from './leagues';
 export { captureResizedScreen, captureScreen, captureStates } from './screenshots';
-export { openApp, signIn, waitUntilCached } from './session';
+export { openApp, waitUntilCached } from './session';

@@ -11,23 +11,7 @@ async function stopApp(page: Page): Promise<void> {
   await page.goto('/metadata.json');
 }
 
-/** Signs in through the form. With `leagueName`, also opens that league from the picker. */
-export async function signIn(
-  page: Page,
-  { email, password }: Pick<TestUser, 'email' | 'password'>,
-  leagueName?: string,
-): Promise<void> {
-  await page.goto('/');
-  await page.getByLabel('Email', { exact: true }).fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(password);
-  await page.getByRole('button', { name: 'Accedi', exact: true }).click();
-  await expect(page).toHaveURL('/leagues');
-  if (leagueName === undefined) return;
-  await page.getByRole('button', { name: leagueName }).click();
-  await expect(page).not.toHaveURL('/leagues');
-}
-
-/** Starts the app at `route` with a stored session, as after a restart. Faster than `signIn`. */
+/** Starts the app at `route` with a stored session, as after a restart. */
 export async function openApp(
   page: Page,
   user: TestUser,

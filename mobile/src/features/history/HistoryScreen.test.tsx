@@ -53,7 +53,7 @@ it('says who changed which member', async () => {
 
 it('words a self-demotion without repeating the name', async () => {
   const event = buildEvent('member_demoted');
-  await openHistoryWith({ ...event, subject: event.actor });
+  await renderHistoryWith({ ...event, subject: event.actor });
 
   expect(
     await screen.findByText('Giulia Riva ha lasciato il ruolo di organizzatore'),
@@ -61,7 +61,9 @@ it('words a self-demotion without repeating the name', async () => {
 });
 
 it('distinguishes the late result of a postponed match from a correction', async () => {
-  await openHistoryWith(buildEvent('result_corrected', { oldResult: 'postponed', newResult: 'X' }));
+  await renderHistoryWith(
+    buildEvent('result_corrected', { oldResult: 'postponed', newResult: 'X' }),
+  );
 
   expect(
     await screen.findByText(/ha inserito il risultato di una partita rinviata/),

@@ -1,5 +1,5 @@
-import { formatPlayerName } from '@/features/players/labels';
 import { i18n } from '@/i18n';
+import { formatPlayerName } from '@/utils/labels';
 
 import type { AuditEvent } from './queries';
 
