@@ -22,7 +22,7 @@ test('acceptance check 5: results 1, X, 2 give the column 1, 2, 2 two points', a
   league,
 }) => {
   const player = await league.addPlayer('Giulia Riva');
-  const coupon = await league.createClosedCoupon([[player, ['1', '2', '2']]]);
+  await league.createClosedCoupon([[player, ['1', '2', '2']]]);
 
   await openApp(page, league.organizer, league);
   await page.getByRole('button', { name: 'Gestione lega' }).click();
@@ -77,7 +77,7 @@ test('a live matchday tints picks at once and scores its postponed match later',
   page,
   league,
 }) => {
-  const coupon = await league.createClosedCoupon([[league.organizer, ['1', 'X', '2']]]);
+  await league.createClosedCoupon([[league.organizer, ['1', 'X', '2']]]);
   const backButton = page.getByRole('button', { name: 'Indietro' });
   const resultsTask = page.getByRole('button', { name: 'Inserisci i risultati' });
   const postponedTask = page.getByRole('button', { name: 'Aggiorna la partita rinviata' });

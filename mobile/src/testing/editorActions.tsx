@@ -4,8 +4,10 @@ import { TextInput } from 'react-native';
 
 import type { DateTimePickerProps } from '@/device';
 
-import { createFakeDevice, type LeagueFixture, renderApp, type RenderedApp } from '.';
+import type { LeagueFixture } from '../../../dev/fake-api';
+import { createFakeDevice } from './fakeDevice';
 import { fillFields, pressButton } from './formActions';
+import { renderApp, type RenderedApp } from './renderApp';
 
 function TextDateTimePicker({ label, onChange }: DateTimePickerProps): ReactElement {
   return <TextInput aria-label={label} onChangeText={(text) => onChange(new Date(text))} />;
