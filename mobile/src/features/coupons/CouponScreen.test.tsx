@@ -86,7 +86,10 @@ describe('with no open coupon', () => {
   it('leads an organizer who joined late to prepare a coupon', async () => {
     addCoupon(fixture, { status: 'closed' });
     const joinedAt = fixture.fakeApi.state.getTimestamp();
-    await renderCouponTab(addPlayer(fixture, 'Rita Costa', { role: 'organizer', joinedAt }));
+    await renderCouponTab(
+      fixture,
+      addPlayer(fixture, 'Rita Costa', { role: 'organizer', joinedAt }),
+    );
     await screen.findByText(/giochi dalla prossima/);
 
     expect(screen.getByRole('button', { name: 'Prepara la schedina' })).toBeOnTheScreen();
