@@ -3,7 +3,6 @@ from datetime import UTC, datetime
 import asyncpg
 import pytest
 
-from tredici.database import Model, open_transaction
 from tredici_dev import databases
 from tredici_dev.app import create_dev_settings
 from tredici_dev.drivers import open_api_driver, parse_response
@@ -37,9 +36,7 @@ def start_time():
 @pytest.fixture
 async def api(session_api, start_time):
     """The application on empty tables, with an empty outbox and the clock at `start_time`."""
-    async with open_transaction(session_api.runtime.engine) as db:
-        for table in reversed(Model.metadata.sorted_tables):
-            await db.execute(table.delete())
+    await databases.delete_all_rows(session_api.runtime.engine)
     session_api.clock.set_time(start_time)
     session_api.mailer.outbox.clear()
     yield session_api

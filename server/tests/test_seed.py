@@ -1,4 +1,5 @@
 from collections import Counter
+from unittest.mock import AsyncMock
 
 import pytest
 
@@ -36,4 +37,16 @@ async def test_seed_leaves_a_database_with_users_unchanged(api, organizer):
 
     response = await api.post("/auth/login", email="luca@example.com", password="tredici13")
 
+    assert response.status_code == 401
+
+
+async def test_interrupted_seed_leaves_no_user(api, monkeypatch):
+    monkeypatch.setattr(
+        "tredici_dev.seed.main.play_past_season", AsyncMock(side_effect=InterruptedError)
+    )
+
+    with pytest.raises(InterruptedError):
+        await seed_empty_database(api.runtime.settings)
+
+    response = await api.post("/auth/login", email="luca@example.com", password="tredici13")
     assert response.status_code == 401

@@ -10,8 +10,9 @@ from urllib.parse import unquote, urlsplit
 import asyncpg
 from alembic import command
 from alembic.config import Config
+from sqlalchemy.ext.asyncio import AsyncEngine
 
-from tredici.database import CONNECT_TIMEOUT_SECONDS
+from tredici.database import CONNECT_TIMEOUT_SECONDS, Model, open_transaction
 
 DEFAULT_DATABASE_URL = "postgresql://localhost/tredici"
 PYPROJECT_PATH = Path(__file__).parents[3] / "server" / "pyproject.toml"
@@ -56,6 +57,12 @@ async def prepare_database(database_url: str) -> None:
         )
     # Alembic's env.py starts an event loop of its own.
     await asyncio.to_thread(command.upgrade, create_alembic_config(database_url), "head")
+
+
+async def delete_all_rows(engine: AsyncEngine) -> None:
+    async with open_transaction(engine) as db:
+        for table in reversed(Model.metadata.sorted_tables):
+            await db.execute(table.delete())
 
 
 async def drop_database(database_url: str) -> None:

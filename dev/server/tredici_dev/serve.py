@@ -3,6 +3,7 @@
 import argparse
 import asyncio
 import os
+import signal
 
 import asyncpg
 import uvicorn
@@ -25,7 +26,10 @@ def main() -> None:
     except (OSError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:
         raise SystemExit(describe_connection_error(error)) from None
     if arguments.seed:
+        # On Ctrl-C, `npm run dev` also sends SIGTERM, which would skip the seed's clean-up.
+        signal.pthread_sigmask(signal.SIG_BLOCK, {signal.SIGTERM})
         asyncio.run(seed_empty_database(settings))
+        signal.pthread_sigmask(signal.SIG_UNBLOCK, {signal.SIGTERM})
     uvicorn.run(
         create_dev_app(settings, FakeMailer(prints_messages=True), FakeClock()),
         host=os.environ.get("HOST", "127.0.0.1"),

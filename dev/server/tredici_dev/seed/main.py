@@ -12,6 +12,7 @@ from tredici.database import open_transaction
 from tredici.leagues.season_names import build_season_name
 from tredici.reminders.models import Reminder
 from tredici.settings import Settings
+from tredici_dev.databases import delete_all_rows
 from tredici_dev.drivers import ApiDriver, Json, UserDriver, open_api_driver, parse_response
 from tredici_dev.league_driver import build_results, create_league
 from tredici_dev.seed.cups import create_current_season_cups, create_past_season_cup
@@ -37,19 +38,28 @@ async def seed_empty_database(settings: Settings) -> None:
             if await db.scalar(select(User.id).limit(1)):
                 return
         print("Seeding the sample leagues...", flush=True)
-        api.clock.set_time(get_deadline(weeks=PAST_SEASON_START_WEEK))
-        users = [
-            await api.sign_up_user(name, f"{name.split()[0].lower()}@example.com")
-            for name in PLAYER_NAMES
-        ]
-        simulation = await start_simulation(api, "Bar dello Sport", users)
-        await play_past_season(simulation)
-        await play_current_season(simulation)
-        await open_current_coupons(simulation)
-        await seed_secondary_leagues(api, simulation.players)
-        # The reminders of the simulated past would otherwise be mailed at start-up.
-        async with open_transaction(api.runtime.engine) as db:
-            await db.execute(delete(Reminder))
+        try:
+            await play_sample_leagues(api)
+        except BaseException:
+            # After Ctrl-C, the next start would take the partial data for a finished seed.
+            await delete_all_rows(api.runtime.engine)
+            raise
+
+
+async def play_sample_leagues(api: ApiDriver) -> None:
+    api.clock.set_time(get_deadline(weeks=PAST_SEASON_START_WEEK))
+    users = [
+        await api.sign_up_user(name, f"{name.split()[0].lower()}@example.com")
+        for name in PLAYER_NAMES
+    ]
+    simulation = await start_simulation(api, "Bar dello Sport", users)
+    await play_past_season(simulation)
+    await play_current_season(simulation)
+    await open_current_coupons(simulation)
+    await seed_secondary_leagues(api, simulation.players)
+    # The reminders of the simulated past would otherwise be mailed at start-up.
+    async with open_transaction(api.runtime.engine) as db:
+        await db.execute(delete(Reminder))
 
 
 async def start_simulation(api: ApiDriver, name: str, users: list[UserDriver]) -> LeagueSimulation:
