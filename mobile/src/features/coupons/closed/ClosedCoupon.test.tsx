@@ -8,6 +8,7 @@ import {
   goOffline,
   type LeagueFixture,
   pickSigns,
+  pressButton,
   renderCouponTab,
   skipTime,
 } from '@/testing';
@@ -16,6 +17,30 @@ let fixture: LeagueFixture;
 
 beforeEach(() => {
   fixture = createLeagueFixture();
+});
+
+it('leads an organizer to the entry of its results', async () => {
+  const coupon = addCoupon(fixture, { status: 'closed' });
+  const app = await renderCouponTab(fixture, fixture.organizer);
+
+  await pressButton('Inserisci i risultati');
+
+  expect(app.getPathname()).toBe(`/organizer/results/${coupon.id}`);
+});
+
+it('asks an organizer to confirm once every result is entered', async () => {
+  addCoupon(fixture, { status: 'closed', results: ['1', 'X', '2'] });
+  await renderCouponTab(fixture, fixture.organizer);
+
+  expect(await screen.findByRole('button', { name: 'Conferma i risultati' })).toBeOnTheScreen();
+});
+
+it('offers a player no entry of results', async () => {
+  addCoupon(fixture, { status: 'closed' });
+  await renderCouponTab(fixture);
+  await screen.findByText('Inter');
+
+  expect(screen.queryByRole('button', { name: 'Inserisci i risultati' })).not.toBeOnTheScreen();
 });
 
 describe('with partial results', () => {

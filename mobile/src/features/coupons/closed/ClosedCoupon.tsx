@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, ListCard, Notice, Text } from '@/components';
+import { useCurrentLeague } from '@/features/shell';
 
 import { CouponBanner } from '../CouponBanner';
 import { CupTieList } from '../CupTieList';
@@ -16,11 +17,22 @@ export function ClosedCoupon({ playerCoupon, columnKey }: ColumnProps): ReactEle
   const { t } = useTranslation();
   const { coupon, column, splits, cupTies } = playerCoupon;
   const { isQueued, hasUnsentChanges } = useLocalColumn({ playerCoupon, columnKey });
+  const isOrganizer = useCurrentLeague().role === 'organizer';
+  const hasEveryResult = coupon.matches.every(({ result }) => result !== null);
   return (
     <>
       <CouponBanner coupon={coupon}>
         <ProvisionalScore playerCoupon={playerCoupon} />
       </CouponBanner>
+      {isOrganizer && coupon.status === 'closed' && (
+        <Button
+          icon="create-outline"
+          label={t(
+            hasEveryResult ? 'organizer.tasks.confirmResults' : 'organizer.tasks.enterResults',
+          )}
+          onPress={() => router.push(`/organizer/results/${coupon.id}`)}
+        />
+      )}
       <CupTieList cupTies={cupTies} />
       {isQueued && (
         <Notice
