@@ -54,6 +54,15 @@ describe('a league card', () => {
   });
 });
 
+it('closes to the tab that opened it', async () => {
+  const app = await renderApp('/profile', { fakeApi: fixture.fakeApi, signedInAs: fixture.player });
+  await pressButton('Bar dello Sport, cambia lega');
+
+  await pressButton('Chiudi');
+
+  expect(app.getPathname()).toBe('/profile');
+});
+
 describe('a user with no league', () => {
   let app: RenderedApp;
 

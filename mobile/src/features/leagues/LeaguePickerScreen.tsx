@@ -1,9 +1,19 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, Screen, ScrollBody, SkeletonList, TabHeader } from '@/components';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  Screen,
+  ScrollBody,
+  SkeletonList,
+  TabHeader,
+} from '@/components';
 import { AccountButton } from '@/features/profile/AccountButton';
 import { QueryBoundary, useLeaguesQuery } from '@/features/shell';
+import { useSessionStore } from '@/store/session';
+import { goBack } from '@/utils/navigation';
 
 import { CreateLeagueSheet } from './CreateLeagueSheet';
 import { JoinLeagueSheet } from './JoinLeagueSheet';
@@ -13,9 +23,15 @@ export function LeaguePickerScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useLeaguesQuery();
   const [openSheet, setOpenSheet] = useState<'join' | 'create' | null>(null);
+  const hasOpenLeague = useSessionStore((state) => state.selectedLeagueId !== null);
+  const headerAction = hasOpenLeague ? (
+    <IconButton icon="close" label={t('common.actions.close')} onPress={() => goBack('/')} />
+  ) : (
+    <AccountButton />
+  );
   return (
     <Screen
-      header={<TabHeader title={t('leagues.title')} actions={<AccountButton />} />}
+      header={<TabHeader title={t('leagues.title')} actions={headerAction} />}
       footer={
         <>
           <Button
