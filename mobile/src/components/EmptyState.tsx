@@ -23,7 +23,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
         {title}
       </Text>
       {message !== undefined && (
-        <Text tone="muted" className="max-w-80 text-center">
+        <Text tone="muted" className="max-w-72 text-center">
           {message}
         </Text>
       )}

@@ -39,6 +39,6 @@ describe('formatList', () => {
   });
 
   it('counts the items beyond maxItemCount', () => {
-    expect(formatList(['Anna', 'Bruno', 'Carla', 'Dario'], 3)).toBe('Anna, Bruno e altri 2');
+    expect(formatList(['Anna', 'Bruno', 'Carla', 'Dario'], 3)).toBe('Anna, Bruno e altri\u00a02');
   });
 });

@@ -11,7 +11,7 @@ const appearances = {
   correct: { classes: 'border-success bg-success-tint', tone: 'success' },
   wrong: { classes: 'border-danger-tint bg-danger-tint', tone: 'danger' },
   pending: { classes: 'border-inset bg-inset', tone: 'default' },
-  void: { classes: 'border-inset bg-inset', tone: 'muted' },
+  void: { classes: 'border-dashed border-muted bg-transparent', tone: 'muted' },
   empty: { classes: 'border-dashed border-border-strong bg-transparent', tone: 'muted' },
 } satisfies Record<string, { classes: string; tone: Tone }>;
 
@@ -41,13 +41,7 @@ export function PickTile({ pick, className = 'w-[30px]' }: PickTileProps): React
         className,
       )}
     >
-      <Text
-        variant="bodyStrong"
-        weight="bold"
-        tone={tone}
-        maxFontSizeMultiplier={1.2}
-        className={clsx(pick?.outcome === 'void' && 'line-through')}
-      >
+      <Text variant="bodyStrong" weight="bold" tone={tone} maxFontSizeMultiplier={1.2}>
         {pick?.sign ?? '–'}
       </Text>
     </View>

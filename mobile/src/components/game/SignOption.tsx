@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { AndroidHaptics, performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
-import { Platform, Pressable, View } from 'react-native';
+import { Platform, Pressable, View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
 import { Text } from '../Text';
@@ -16,7 +16,7 @@ interface SignOptionProps {
   selected: boolean;
   disabled: boolean;
   onSelect: () => void;
-  className: string;
+  style: ViewStyle;
 }
 
 /** On Android, `selectionAsync` runs the vibrator for 50 ms instead of the system's touch feedback. */
@@ -32,7 +32,7 @@ export function SignOption({
   selected,
   disabled,
   onSelect,
-  className,
+  style,
 }: SignOptionProps): ReactElement {
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
@@ -53,7 +53,7 @@ export function SignOption({
       onPress={handlePress}
       onPressIn={() => scale.set(withSpring(PRESSED_SCALE, SPRING_CONFIG))}
       onPressOut={() => scale.set(withSpring(1, SPRING_CONFIG))}
-      className={className}
+      style={style}
     >
       <Animated.View style={scaleStyle}>
         <View

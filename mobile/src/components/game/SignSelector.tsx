@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useIsNarrowScreen } from '../layout/useIsNarrowScreen';
+import { useOptionWidth } from './selectorLayout';
 import { SignOption } from './SignOption';
 
 export const SIGN_OPTIONS = ['1', 'X', '2'] as const;
@@ -30,8 +30,7 @@ export function SignSelector<Option extends (typeof RESULT_OPTIONS)[number]>({
   fullWidth = false,
 }: SignSelectorProps<Option>): ReactElement {
   const { t } = useTranslation();
-  const isCompact = useIsNarrowScreen() || options.length > SIGN_OPTIONS.length;
-  const fixedWidthClass = isCompact ? 'w-12' : 'w-[54px]';
+  const width = useOptionWidth(options.length);
   return (
     <View role="radiogroup" aria-label={matchLabel} className="flex-row gap-1">
       {options.map((option) => (
@@ -42,7 +41,7 @@ export function SignSelector<Option extends (typeof RESULT_OPTIONS)[number]>({
           selected={option === value}
           disabled={disabled}
           onSelect={() => onChange(option)}
-          className={fullWidth ? 'flex-1' : fixedWidthClass}
+          style={fullWidth ? { flex: 1 } : { width }}
         />
       ))}
     </View>

@@ -62,7 +62,9 @@ export function BottomSheet({
             {children}
           </ContentSizedScrollView>
         )}
-        {footer ? <View className="gap-2.5 px-4 pb-4 pt-1">{footer}</View> : null}
+        {footer ? (
+          <View className="gap-2.5 border-t border-border px-4 py-2.5">{footer}</View>
+        ) : null}
       </SheetPanel>
       <DiscardDialog
         visible={isConfirmingDiscard}

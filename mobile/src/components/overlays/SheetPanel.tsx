@@ -11,7 +11,7 @@ import { Text } from '../Text';
 import { TRANSITION_DURATION_MS } from './transition';
 import { useSheetPosition } from './useSheetPosition';
 
-const TOP_MARGIN = 24;
+const TOP_MARGIN = 8;
 
 interface SheetPanelProps {
   title: string;

@@ -16,18 +16,16 @@ function BestOfDay({ entry }: { entry: ArchiveEntry }): ReactElement {
   const colors = useColors();
   const title = getBestOfDayTitle(entry.status, entry.bestPlayers.length);
   const names = formatPlayerNames(entry.bestPlayers);
+  const points = t('common.points', { count: entry.bestPoints });
   return (
     <View
       collapsable={false}
-      aria-label={`${title}: ${names}, ${t('common.points', { count: entry.bestPoints })}`}
+      aria-label={`${title}: ${names}, ${points}`}
       className="flex-1 flex-row items-center gap-1.5"
     >
       <Icon name="star" size={13} color={colors.gold} />
-      <Text tabular variant="label">
-        {entry.bestPoints}
-      </Text>
       <Text variant="caption" tone="muted" numberOfLines={1} className="shrink">
-        {names}
+        {joinLabels([points, names])}
       </Text>
     </View>
   );
@@ -41,7 +39,7 @@ export function ArchiveRow({ entry }: { entry: ArchiveEntry }): ReactElement {
       caption={joinLabels([formatShortDate(entry.deadline), entry.categoryName])}
     >
       {entry.bestPlayers.length > 0 && (
-        <View className="flex-row items-center gap-4">
+        <View className="flex-row items-center gap-2">
           <BestOfDay entry={entry} />
           {entry.rank !== null && (
             <Text variant="label" tone="accent">

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Text } from '@/components';
+import { Numeral, Text } from '@/components';
 
 import type { SideView } from './roundViews';
 import { SlotAvatar } from './SlotAvatar';
@@ -31,12 +31,9 @@ function Contender({ side, isFinal }: { side: SideView; isFinal: boolean }): Rea
   );
 }
 
-function Points({ side }: { side: SideView }): ReactElement {
-  return (
-    <Text variant="numeral" tone={side.outcome === 'lost' ? 'muted' : 'default'}>
-      {side.points}
-    </Text>
-  );
+function Points({ side }: { side: SideView }): ReactElement | null {
+  if (side.points === null) return null;
+  return <Numeral value={side.points} tone={side.outcome === 'lost' ? 'muted' : 'default'} />;
 }
 
 interface HeadToHeadProps {

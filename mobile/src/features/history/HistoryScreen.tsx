@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -36,6 +37,10 @@ export function HistoryScreen(): ReactElement {
                 icon="time-outline"
                 title={t('history.empty.title')}
                 message={t('history.empty.message')}
+                action={{
+                  label: t('history.empty.action'),
+                  onPress: () => router.dismissTo('/coupon'),
+                }}
               />
             </ScrollBody>
           ) : (

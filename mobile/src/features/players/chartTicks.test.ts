@@ -4,7 +4,9 @@ describe('buildRankTicks', () => {
   it.each([
     { worstRank: 1, expected: [1, 2] },
     { worstRank: 4, expected: [1, 2, 3, 4] },
-    { worstRank: 14, expected: [1, 5, 10, 15] },
+    { worstRank: 14, expected: [1, 5, 10, 14] },
+    { worstRank: 21, expected: [1, 10, 21] },
+    { worstRank: 24, expected: [1, 10, 20, 24] },
     { worstRank: 300, expected: [1, 100, 200, 300] },
     { worstRank: 1000, expected: [1, 250, 500, 750, 1000] },
   ])('returns $expected for rank $worstRank', ({ worstRank, expected }) => {

@@ -43,7 +43,7 @@ export function AccountCard({ account }: { account: User }): ReactElement {
       </View>
       <View className="flex-row items-center gap-3 border-t border-border px-4 py-3">
         <Icon name="mail-outline" size={22} tone="muted" />
-        <Text tone="muted" className="min-w-0 flex-1">
+        <Text tone="muted" numberOfLines={1} ellipsizeMode="middle" className="min-w-0 flex-1">
           {account.email}
         </Text>
       </View>

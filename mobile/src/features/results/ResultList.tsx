@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
-import { ListCard } from '@/components';
+import { ListCard, RESULT_OPTIONS, useIsSelectorStacked } from '@/components';
 
 import type { EditedMatch } from './edits';
-import { fitsBesideSelector } from './layout';
 import { ResultRow, type ResultRowOptions } from './ResultRow';
 
 interface ResultListProps extends ResultRowOptions {
@@ -12,11 +10,9 @@ interface ResultListProps extends ResultRowOptions {
 }
 
 export function ResultList({ editedMatches, ...rowOptions }: ResultListProps): ReactElement {
-  const dimensions = useWindowDimensions();
+  const teams = editedMatches.flatMap(({ match }) => [match.homeTeam, match.awayTeam]);
   // All rows share one layout, so that each sign keeps its column.
-  const isStacked = editedMatches
-    .flatMap(({ match }) => [match.homeTeam, match.awayTeam])
-    .some(({ name }) => !fitsBesideSelector(name, dimensions));
+  const isStacked = useIsSelectorStacked(teams, RESULT_OPTIONS.length);
   return (
     <ListCard>
       {editedMatches.map((editedMatch) => (

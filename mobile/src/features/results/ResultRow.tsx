@@ -55,8 +55,8 @@ export function ResultRow({
     />
   );
   return (
-    <View className={isStacked ? 'gap-2 p-3' : 'gap-1.5 py-[7px] pl-4 pr-2'}>
-      <View className="flex-row items-center gap-2">
+    <View className={isStacked ? 'gap-2 p-3' : 'gap-1.5 py-[7px] pl-3 pr-1.5'}>
+      <View className="flex-row items-center gap-1">
         <MatchTeams home={match.homeTeam} away={match.awayTeam} />
         {!isStacked && selector}
       </View>

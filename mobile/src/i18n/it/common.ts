@@ -47,7 +47,7 @@ export const common = {
   },
   list: {
     pair: '{{head}} e {{last}}',
-    remainder: 'altri {{count}}',
+    remainder: 'altri\u00a0{{count}}',
   },
   pick: {
     correct: '{{sign}}, indovinato',

@@ -6,6 +6,7 @@ export const history = {
     title: 'Ancora nessuna attività',
     message:
       'Qui tutta la lega vede chi pubblica una schedina, sposta una chiusura o corregge un risultato.',
+    action: 'Vai alla schedina',
   },
   // Each follows the name of the member who acted.
   events: {

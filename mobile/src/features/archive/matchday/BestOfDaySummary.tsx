@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, ListRow, Text, useIsNarrowScreen } from '@/components';
+import { Avatar, ListRow, Numeral, Text, useIsNarrowScreen } from '@/components';
 import { countResults } from '@/utils/coupons';
 import { formatPlayerNames } from '@/utils/labels';
 
@@ -30,7 +30,7 @@ export function BestOfDaySummary({ matchday }: { matchday: Matchday }): ReactEle
         </Text>
       </View>
       <View className="items-center">
-        <Text variant="numeral">{bestColumn.points}</Text>
+        <Numeral value={bestColumn.points} />
         <Text variant="footnote" tone="muted" className="-mt-1">
           {t('archive.outOf', { matchCount: coupon.matches.length })}
         </Text>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Schemas, Sign } from '@/api';
-import { Icon, Text, type Tone, useIsNarrowScreen } from '@/components';
+import { Icon, SIGN_OPTIONS, Text, type Tone, useOptionWidth } from '@/components';
 import { i18n } from '@/i18n';
 import { useColors } from '@/theme';
 
@@ -58,7 +58,7 @@ function OutcomeMark({ isCorrect }: { isCorrect: boolean }): ReactElement {
 /** One segment of the 1/X/2 selector after the deadline. */
 export function ClosedSign(props: ClosedSignProps): ReactElement {
   const { sign, outcome, isResult, percentage, fullWidth } = props;
-  const fixedWidthClass = useIsNarrowScreen() ? 'w-12' : 'w-[54px]';
+  const width = useOptionWidth(SIGN_OPTIONS.length);
   const { classes, tone } = appearances[outcome ?? (isResult ? 'missedResult' : 'unpicked')];
   return (
     <View
@@ -67,11 +67,8 @@ export function ClosedSign(props: ClosedSignProps): ReactElement {
       aria-disabled
       aria-checked={outcome !== undefined}
       aria-label={buildAccessibleName(props)}
-      className={clsx(
-        'min-h-12 items-center justify-center rounded-xl border-[1.5px]',
-        fullWidth ? 'flex-1' : fixedWidthClass,
-        classes,
-      )}
+      className={clsx('min-h-12 items-center justify-center rounded-xl border-[1.5px]', classes)}
+      style={fullWidth ? { flex: 1 } : { width }}
     >
       <Text variant="heading" weight="bold" tone={tone} maxFontSizeMultiplier={1.3}>
         {sign}

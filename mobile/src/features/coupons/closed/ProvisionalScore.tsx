@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, Text } from '@/components';
+import { Badge, Numeral, Text } from '@/components';
 import { countResults } from '@/utils/coupons';
 
 import type { PlayerCoupon } from '../queries';
@@ -19,7 +19,7 @@ export function ProvisionalScore({ playerCoupon }: { playerCoupon: PlayerCoupon 
     <View className="gap-2">
       {resultCount > 0 ? (
         <View accessible className="flex-row items-baseline gap-1.5">
-          <Text variant="numeral">{points}</Text>
+          <Numeral value={points} />
           <Text variant="caption" tone="muted" className="flex-1">
             {t('common.pointsUnit', { count: points })}{' '}
             {t('coupons.closed.afterMatches', { count: resultCount })}

@@ -2,7 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Text } from '@/components';
+import { Numeral, Text } from '@/components';
 import { formatRelativeDateTime, getCountdownParts } from '@/utils/dates';
 
 import { useServerClock } from '../useServerClock';
@@ -35,9 +35,7 @@ export function Countdown({ deadline }: { deadline: string }): ReactElement {
       >
         {amounts.map(({ unit, count, unitLabel }) => (
           <Fragment key={unit}>
-            <Text variant="numeral" maxFontSizeMultiplier={1.15}>
-              {count}
-            </Text>
+            <Numeral value={count} />
             <Text variant="caption" tone="muted" className="mr-1.5">
               {unitLabel}
             </Text>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, IconButton, ProgressBar, Text } from '@/components';
+import { Card, IconButton, Numeral, ProgressBar, Text } from '@/components';
 import { getServerTime } from '@/store/serverClock';
 import { formatRelativeDay } from '@/utils/dates';
 import { formatCouponTitle } from '@/utils/labels';
@@ -23,7 +23,7 @@ function ColumnCount({ progress }: { progress: SubmissionProgress }): ReactEleme
   }
   return (
     <View accessible className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
-      <Text variant="numeral">{coupon.columnCount}</Text>
+      <Numeral value={coupon.columnCount} />
       <Text tone="muted">
         {t('organizer.openCoupon.columns', { count: coupon.columnCount, recipientCount })}
       </Text>
