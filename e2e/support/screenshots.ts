@@ -10,6 +10,7 @@ import { restartWithoutCache } from './session';
 
 const OUTPUT_DIRECTORY = path.join(BUILD_DIRECTORY, 'screenshots');
 const NARROW_VIEWPORT = { width: 320, height: 568 };
+const WIDE_VIEWPORT = { width: 430, height: 932 };
 const BUSY_SELECTOR = '[aria-busy="true"]:visible';
 
 type RequestState = 'loading' | 'error' | 'no-access' | 'offline-empty';
@@ -120,8 +121,9 @@ async function captureRequestState(
 }
 
 /**
- * Captures the open screen as it is, 320 pt wide, offline, and in each of `requestStates`, which
- * are forced on the requests whose path starts with `apiPath`. Leaves the page in the last state.
+ * Captures the open screen as it is, 320 and 430 pt wide, offline, and in each of `requestStates`,
+ * which are forced on the requests whose path starts with `apiPath`. Leaves the page in the last
+ * state.
  */
 export async function captureStates(
   page: Page,
@@ -131,6 +133,7 @@ export async function captureStates(
 ): Promise<void> {
   await captureScreen(page, name);
   await captureResizedScreen(page, `${name}-320`);
+  await captureResizedScreen(page, `${name}-430`, WIDE_VIEWPORT);
   await captureOfflineScreen(page, `${name}-offline`);
   for (const state of requestStates) await captureRequestState(page, name, apiPath, state);
 }

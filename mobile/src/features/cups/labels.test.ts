@@ -13,12 +13,12 @@ it.each([
 
 it('outlines a format with several groups', () => {
   expect(formatCupOutline(buildCupFormat())).toBe(
-    '8 ammessi · 2 gironi da 4 · 3 turni, semifinali e finale',
+    '8 ammessi · 2 gironi da 4 · 3\u00a0turni, semifinali e finale',
   );
 });
 
 it('outlines a format with one group and one round', () => {
   const format = buildCupFormat({ admitTopN: 2, groupCount: 1, roundKinds: ['group', 'final'] });
 
-  expect(formatCupOutline(format)).toBe('2 ammessi · girone unico · 1 turno e finale');
+  expect(formatCupOutline(format)).toBe('2 ammessi · girone unico · 1\u00a0turno e finale');
 });

@@ -110,6 +110,14 @@ it('explains an empty history', async () => {
   expect(await screen.findByText('Ancora nessuna attività')).toBeOnTheScreen();
 });
 
+it('opens the coupon from an empty history', async () => {
+  const app = await renderHistoryWith();
+
+  await pressButton('Vai alla schedina');
+
+  expect(app.getPathname()).toBe('/coupon');
+});
+
 describe('paging', () => {
   const firstPage = { events: [{ ...buildEvent('member_readmitted'), id: 2 }], nextCursor: 1 };
   const lastPage = { events: [buildEvent('member_removed')], nextCursor: null };

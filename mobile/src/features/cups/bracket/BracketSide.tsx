@@ -26,7 +26,8 @@ export function BracketSide({ side, slot }: { side: SideView; slot: CupSlot }): 
       <Text
         variant={isMuted ? 'caption' : 'label'}
         tone={isMuted ? 'muted' : 'default'}
-        numberOfLines={1}
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.2}
         className="flex-1"
       >
         {isUndecided ? t('cups.slots.undecided') : side.label}

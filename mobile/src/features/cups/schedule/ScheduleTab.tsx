@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { clsx } from 'clsx';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -34,7 +35,7 @@ export function ScheduleTab({ cup, rounds, onRefresh }: CupTabProps): ReactEleme
   );
   return (
     <>
-      <View className="gap-3 px-4 py-2">
+      <View className={clsx('gap-3 px-4 pt-2', isEntrant && 'border-b border-border pb-2')}>
         <CupNotice cup={cup} />
         {isEntrant && (
           <FilterChips
