@@ -1,4 +1,7 @@
+import { addHours } from 'date-fns/addHours';
+
 import {
+  type ApiDriver,
   captureResizedScreen,
   captureScreen,
   captureStates,
@@ -13,6 +16,11 @@ const LONG_MATCHES: [string, string][] = [
   ['Borussia Mönchengladbach', 'Sampdoria'],
   ['Cremonese', 'Salernitana'],
 ];
+
+/** Returns a deadline that a test can pass without closing the seeded league's open coupon. */
+async function getNearDeadline(api: ApiDriver): Promise<Date> {
+  return addHours(await api.getServerTime(), 1);
+}
 
 test('open coupon', async ({ page, seededLeague }) => {
   await openApp(page, seededLeague.organizer, seededLeague);
@@ -33,9 +41,9 @@ test('closed coupon', async ({ page, seededLeague }) => {
   await captureResizedScreen(page, 'coupon-closed-320');
 });
 
-test('column statuses', async ({ page, league, network }) => {
+test('column statuses', async ({ page, api, league, network }) => {
   const player = await league.addPlayer('Giulia Riva');
-  const coupon = await league.publishCoupon();
+  const coupon = await league.publishCoupon({ deadline: await getNearDeadline(api) });
   await league.submitColumn(player, coupon, ['1', 'X', '2']);
   await openApp(page, player, league);
   await captureScreen(page, 'coupon-received');
@@ -58,7 +66,8 @@ test('column statuses', async ({ page, league, network }) => {
 test('long names and a postponed match', async ({ page, api }) => {
   const organizer = await api.createUser();
   const league = await createLeague(api, organizer, 'Amici del calcetto del giovedì sera 1998');
-  const coupon = await league.publishCoupon({ matchday: 138, matches: LONG_MATCHES });
+  const deadline = await getNearDeadline(api);
+  const coupon = await league.publishCoupon({ matchday: 138, deadline, matches: LONG_MATCHES });
   await league.submitColumn(organizer, coupon, ['1', 'X', '2']);
   await openApp(page, organizer, league);
   await captureResizedScreen(page, 'coupon-long-names-320');

@@ -62,7 +62,7 @@ export function ScheduleTab({ cup, rounds, onRefresh }: CupTabProps): ReactEleme
           const isFirst = item.type === 'round';
           const isLast = index === items.length - 1 || items[index + 1]?.type === 'round';
           return (
-            <View className={isLast ? 'pb-3' : 'pb-0'}>
+            <View className={isFirst && index > 0 ? 'pt-3' : 'pt-0'}>
               <CardSegment isFirst={isFirst} isLast={isLast}>
                 <ScheduleRow cupId={cup.id} item={item} />
               </CardSegment>
