@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import {
   createLeagueFixture,
+  type LeagueFixture,
   pressButton,
   pressRadio,
   renderApp,
@@ -28,6 +29,38 @@ it('opens a cup in setup on the provisional cut', async () => {
   await renderCup({ status: 'setup', candidates });
 
   expect(await screen.findByText('Entrano i primi 2')).toBeOnTheScreen();
+});
+
+describe('when the loaded cup advances to the knockout stage', () => {
+  let fixture: LeagueFixture;
+
+  beforeEach(async () => {
+    fixture = createLeagueFixture();
+    fixture.fakeApi.stub('GET /cups/{id}', buildCup({ status: 'groups' }));
+    await renderApp('/cup/cup', { fakeApi: fixture.fakeApi, signedInAs: fixture.player });
+    await screen.findByRole('tab', { name: 'Gironi', selected: true });
+  });
+
+  async function advanceCup(): Promise<void> {
+    const name = 'Coppa di primavera';
+    fixture.fakeApi.stub('GET /cups/{id}', buildCup({ status: 'knockout', name }));
+    fixture.fakeApi.live.emitChange(fixture.league.id, 'cups');
+    await screen.findByRole('heading', { name });
+  }
+
+  it('shows the bracket', async () => {
+    await advanceCup();
+
+    expect(screen.getByRole('tab', { name: 'Tabellone' })).toBeSelected();
+  });
+
+  it('keeps a tab that the user selected', async () => {
+    await userEvent.press(screen.getByRole('tab', { name: 'Calendario' }));
+
+    await advanceCup();
+
+    expect(screen.getByRole('tab', { name: 'Calendario' })).toBeSelected();
+  });
 });
 
 it('says how many members are missing', async () => {

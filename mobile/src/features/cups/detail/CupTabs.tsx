@@ -15,7 +15,9 @@ import type { CupTabProps } from './tabProps';
 
 const TAB_NAMES = ['entrants', 'groups', 'bracket', 'schedule'] as const;
 
-const INITIAL_TABS: Record<Cup['status'], (typeof TAB_NAMES)[number]> = {
+type TabName = (typeof TAB_NAMES)[number];
+
+const DEFAULT_TABS: Record<Cup['status'], TabName> = {
   setup: 'entrants',
   groups: 'groups',
   knockout: 'bracket',
@@ -24,7 +26,9 @@ const INITIAL_TABS: Record<Cup['status'], (typeof TAB_NAMES)[number]> = {
 
 export function CupTabs({ cup, onRefresh }: Omit<CupTabProps, 'rounds'>): ReactElement {
   const { t } = useTranslation();
-  const [tabName, setTabName] = useState(INITIAL_TABS[cup.status]);
+  const [selectedTabName, setSelectedTabName] = useState<TabName>();
+  // Derived on each render, because the first `cup` can be a cached one of an earlier stage.
+  const tabName = selectedTabName ?? DEFAULT_TABS[cup.status];
   const rounds = useMemo(() => buildRoundViews(cup), [cup]);
   const Tab = {
     entrants: cup.status === 'setup' ? CandidatesTab : EntrantsTab,
@@ -38,7 +42,7 @@ export function CupTabs({ cup, onRefresh }: Omit<CupTabProps, 'rounds'>): ReactE
         label={t('cups.tabs.label')}
         options={TAB_NAMES.map((value) => ({ value, label: t(`cups.tabs.${value}`) }))}
         value={tabName}
-        onChange={setTabName}
+        onChange={setSelectedTabName}
       />
       <View className="flex-1 pt-1">
         <Tab cup={cup} rounds={rounds} onRefresh={onRefresh} />
