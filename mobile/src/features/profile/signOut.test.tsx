@@ -70,6 +70,10 @@ describe('account deletion', () => {
     await pressButton('Elimina account');
   });
 
+  it('says who takes over a league that loses its only organizer', () => {
+    expect(screen.getByText(/passa a chi ne fa parte da più tempo/)).toBeOnTheScreen();
+  });
+
   it('deletes the account and returns to sign-in', async () => {
     await pressButton('Elimina per sempre');
 

@@ -48,7 +48,7 @@ export const profile = {
     action: 'Elimina account',
     title: 'Eliminare l’account?',
     message:
-      'Nome, email e password vengono cancellati per sempre. Esci da tutte le leghe e dalle classifiche; le colonne già giocate restano come «Ex giocatore». Una lega in cui sei l’unica persona attiva viene eliminata.',
+      'Nome, email e password vengono cancellati per sempre. Esci da tutte le leghe e dalle classifiche; le colonne già giocate restano come «Ex giocatore». Una lega che organizzi solo tu passa a chi ne fa parte da più tempo; se non resta nessuno, viene eliminata.',
     confirm: 'Elimina per sempre',
     success: 'Account eliminato',
   },
