@@ -95,14 +95,25 @@ describe('with no open coupon', () => {
     expect(screen.getByRole('button', { name: 'Prepara la schedina' })).toBeOnTheScreen();
   });
 
-  it('leads the organizer of a new league to invite friends', async () => {
+  it('shares the invitation for the organizer of a new league', async () => {
     const league = addLeague(fixture.fakeApi, 'Ufficio');
-    await renderCouponTab(
+    const { device } = await renderCouponTab(
       fixture,
       addPlayer({ ...fixture, league }, 'Rita Costa', { role: 'organizer' }),
     );
 
-    expect(await screen.findByRole('button', { name: 'Invita gli amici' })).toBeOnTheScreen();
+    await pressButton('Invita gli amici');
+
+    expect(device.shareText).toHaveBeenCalledWith(expect.stringContaining(league.inviteCode));
+  });
+
+  it('leads an organizer to a saved draft', async () => {
+    const draft = addCoupon(fixture, { status: 'draft' });
+    const app = await renderCouponTab(fixture, fixture.organizer);
+
+    await pressButton('Riprendi la bozza');
+
+    expect(app.getPathname()).toBe(`/organizer/coupons/${draft.id}`);
   });
 
   it('leads the organizer of a league with players to prepare a coupon', async () => {
