@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, Screen, SkeletonList } from '@/components';
+import { buildCouponShareText } from '@/features/sharing/buildCouponShareText';
 import { useShareText } from '@/features/sharing/useShareText';
 import { LeagueHeader, QueryBoundary, useCurrentLeague } from '@/features/shell';
 import { useUserId } from '@/store/session';
@@ -11,7 +12,6 @@ import { CouponBody } from './CouponBody';
 import { NoCouponBody } from './NoCouponBody';
 import { usePlayerDashboardQuery } from './queries';
 import { RefusalNotice } from './queue/RefusalNotice';
-import { buildCouponShareText } from './shareText';
 
 export function CouponScreen(): ReactElement {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import {
 
 import { buildLeagueQueryKey, type Schemas, unwrap, useApi } from '@/api';
 import { useDevice } from '@/device';
-import { buildCouponShareText } from '@/features/coupons/shareText';
+import { buildCouponShareText } from '@/features/sharing/buildCouponShareText';
 import { useCurrentLeague } from '@/features/shell';
 
 export type CouponSummary = Schemas['CouponSummary'];
