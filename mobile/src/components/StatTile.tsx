@@ -11,11 +11,11 @@ interface StatTileProps {
 /** One figure with its caption. Tiles in a `flex-row` share the width equally. */
 export function StatTile({ value, label }: StatTileProps): ReactElement {
   return (
-    <Card accessible padded={false} className="flex-1 p-3">
-      <Text variant="title" numberOfLines={1}>
+    <Card accessible padded={false} className="flex-1 py-3 pl-3 pr-1">
+      <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </Text>
-      <Text variant="caption" tone="muted">
+      <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.2}>
         {label}
       </Text>
     </Card>

@@ -8,16 +8,20 @@ import { formatOrdinal } from '@/utils/text';
 
 import type { StandingRow } from './queries';
 
+const RELATION_ICONS = { above: 'arrow-up', below: 'arrow-down', tied: 'reorder-two' } as const;
+
 interface AdjacentRowProps {
   side: 'above' | 'below';
   row: StandingRow | null;
+  ownRank: number;
 }
 
-function AdjacentRow({ side, row }: AdjacentRowProps): ReactElement {
+function AdjacentRow({ side, row, ownRank }: AdjacentRowProps): ReactElement {
   const { t } = useTranslation();
+  const relation = row?.rank === ownRank ? 'tied' : side;
   const emptyLabel = t(`standings.position.${side}.none`);
   const label = row
-    ? t(`standings.position.${side}.label`, {
+    ? t(`standings.position.${relation}.label`, {
         name: row.displayName,
         points: t('common.points', { count: row.points }),
       })
@@ -29,7 +33,7 @@ function AdjacentRow({ side, row }: AdjacentRowProps): ReactElement {
       aria-label={label}
       className="min-h-8 flex-row items-center gap-2 rounded-lg bg-inset px-2.5"
     >
-      <Icon name={side === 'above' ? 'arrow-up' : 'arrow-down'} size={14} tone="muted" />
+      <Icon name={RELATION_ICONS[relation]} size={14} tone="muted" />
       <Text variant="caption" tone={row ? 'default' : 'muted'} numberOfLines={1} className="flex-1">
         {row?.displayName ?? emptyLabel}
       </Text>
@@ -79,8 +83,8 @@ export function PositionCard({ position }: { position: Schemas['Position'] }): R
           </Text>
         </View>
         <View className="flex-1 gap-1.5">
-          <AdjacentRow side="above" row={position.above} />
-          <AdjacentRow side="below" row={position.below} />
+          <AdjacentRow side="above" row={position.above} ownRank={rank} />
+          <AdjacentRow side="below" row={position.below} ownRank={rank} />
         </View>
       </View>
     </Card>

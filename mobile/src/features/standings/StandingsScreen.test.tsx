@@ -57,6 +57,13 @@ describe('position', () => {
     expect(await screen.findByLabelText('Subito sopra: Zio Nino, 7 punti')).toBeOnTheScreen();
     expect(screen.getByLabelText('Subito sotto: Sara Conti, 1 punto')).toBeOnTheScreen();
   });
+
+  it('marks an adjacent row with the same rank as tied', async () => {
+    const above = buildStandingRow(4, 'Zio Nino', FOURTH_POSITION.points);
+    await renderStandings({ position: { ...FOURTH_POSITION, above } });
+
+    expect(await screen.findByLabelText(/^A pari merito: Zio Nino/)).toBeOnTheScreen();
+  });
 });
 
 describe('podium', () => {

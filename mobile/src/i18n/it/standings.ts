@@ -13,6 +13,7 @@ export const standings = {
     podiumGap_other: '{{count}} punti al podio',
     above: { label: 'Subito sopra: {{name}}, {{points}}', none: 'Nessuno davanti' },
     below: { label: 'Subito sotto: {{name}}, {{points}}', none: 'Nessuno dietro' },
+    tied: { label: 'A pari merito: {{name}}, {{points}}' },
   },
   podium: {
     gold: 'Oro: {{name}}, {{points}}',
