@@ -77,6 +77,7 @@ test('a cup is played from admission to its champion', async ({ page, league }) 
   await expect(page.getByText('Parte dopo la giornata 1')).toBeVisible();
 
   await test.step('admission', async () => {
+    await page.getByRole('tab', { name: 'Ammessi' }).click();
     await playMatchday();
     await expect(page.getByText('In gara')).toHaveCount(4);
   });
