@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import (
     ColumnElement,
     Executable,
+    Integer,
     SQLColumnExpression,
     Subquery,
     func,
@@ -84,23 +85,34 @@ def select_player_totals(
     return statement.subquery()
 
 
-def select_standing_rows(season_id: UUID, totals: Subquery) -> Executable:
-    """Rank the season's players by `totals`, the result of `select_player_totals`."""
+def select_standing_rows(
+    season_id: UUID, category_id: UUID | None, latest_coupon_id: UUID | None
+) -> Executable:
+    """Rank the season's players. `rank_change` is the effect of the coupon `latest_coupon_id`."""
+    totals = select_player_totals(season_id, category_id=category_id)
     players = select_season_players(season_id)
     points = func.coalesce(totals.c.points, 0)
     on_time_count = func.coalesce(totals.c.on_time_count, 0)
     rank = build_rank_expression(points, on_time_count).label("rank")
+    previous_rank = build_rank_expression(
+        points - func.coalesce(CouponColumn.points, 0), on_time_count - IS_ON_TIME.cast(Integer)
+    )
+    is_latest_column = (CouponColumn.coupon_id == latest_coupon_id) & (
+        CouponColumn.player_id == players.c.player_id
+    )
     min_on_time_count = func.min(on_time_count).over(partition_by=points)
     max_on_time_count = func.max(on_time_count).over(partition_by=points)
     return (
         select(
             players,
             rank,
+            (previous_rank - rank).label("rank_change"),
             points.label("points"),
             on_time_count.label("on_time_count"),
             func.coalesce(totals.c.exact_count, 0).label("exact_count"),
             (min_on_time_count != max_on_time_count).label("decided_by_on_time_count"),
         )
         .outerjoin_from(players, totals, totals.c.player_id == players.c.player_id)
+        .outerjoin(CouponColumn, is_latest_column)
         .order_by(rank, players.c.display_name, players.c.player_id)
     )

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import Result, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -13,7 +13,6 @@ from tredici.leagues.context import LeagueContext, belongs_to_league
 from tredici.standings.position import find_position
 from tredici.standings.queries import (
     is_scored_in_season,
-    select_player_totals,
     select_standing_rows,
 )
 from tredici.standings.schemas import StandingRow, StandingsTable, StandingsView
@@ -49,24 +48,11 @@ async def load_table(db: AsyncSession, season_id: UUID, category_id: UUID | None
     categories = dict.fromkeys(coupon.category for coupon in season_coupons)
     coupons = [coupon for coupon in season_coupons if category_id in (None, coupon.category_id)]
 
-    rows = [
-        StandingRow.model_validate(row._asdict())
-        for row in await load_rows(db, season_id, category_id)
-    ]
-    if len(coupons) > 1:
-        previous_rows = await load_rows(db, season_id, category_id, through=coupons[-2])
-        previous_ranks = {row.player_id: row.rank for row in previous_rows}
-        for row in rows:
-            row.rank_change = previous_ranks.get(row.player_id, row.rank) - row.rank
+    # Nobody has a rank before the first coupon, so that coupon shows no movement.
+    latest_coupon_id = coupons[-1].id if len(coupons) > 1 else None
+    rows = await db.execute(select_standing_rows(season_id, category_id, latest_coupon_id))
     return StandingsTable(
-        rows=rows,
+        rows=[StandingRow.model_validate(row._asdict()) for row in rows],
         scored_coupon_count=len(coupons),
         categories=[CategoryView.model_validate(category) for category in categories],
     )
-
-
-async def load_rows(
-    db: AsyncSession, season_id: UUID, category_id: UUID | None, through: Coupon | None = None
-) -> Result[*tuple[object, ...]]:
-    totals = select_player_totals(season_id, category_id=category_id, through=through)
-    return await db.execute(select_standing_rows(season_id, totals))
