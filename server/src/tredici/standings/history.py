@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import func, select, true
+from sqlalchemy import CTE, Integer, Subquery, false, func, literal, select, true, union_all
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -42,28 +42,10 @@ async def load_rank_history(db: AsyncSession, season_id: UUID) -> RankHistory:
         .where(is_scored_in_season(season_id))
         .cte()
     )
-    players = select_season_players(season_id)
-    player_id, number = players.c.player_id, coupons.c.number
-    points = func.sum(func.coalesce(CouponColumn.points, 0))
-    on_time_count = func.count().filter(IS_ON_TIME)
-    totals = (
-        select(
-            player_id,
-            number,
-            points.over(partition_by=player_id, order_by=number).label("points"),
-            on_time_count.over(partition_by=player_id, order_by=number).label("on_time_count"),
-        )
-        .join_from(players, coupons, true())
-        .outerjoin(
-            CouponColumn,
-            (CouponColumn.coupon_id == coupons.c.id) & (CouponColumn.player_id == player_id),
-        )
-        .subquery()
-        .c
-    )
+    totals = select_running_totals(season_id, coupons).c
     rank = build_rank_expression(totals.points, totals.on_time_count, partition_by=totals.number)
     ranked = select(totals.player_id, totals.number, rank.label("rank")).subquery().c
-    matchdays = select(func.array_agg(aggregate_order_by(coupons.c.matchday, number)))
+    matchdays = select(func.array_agg(aggregate_order_by(coupons.c.matchday, coupons.c.number)))
     statement = select(
         ranked.player_id,
         func.array_agg(aggregate_order_by(ranked.rank, ranked.number)).label("ranks"),
@@ -73,4 +55,36 @@ async def load_rank_history(db: AsyncSession, season_id: UUID) -> RankHistory:
     return RankHistory(
         matchdays=rows[0].matchdays if rows else [],
         ranks_by_player={row.player_id: row.ranks for row in rows},
+    )
+
+
+def select_running_totals(season_id: UUID, coupons: CTE) -> Subquery:
+    """Select each player's points and on_time_count through each of the numbered `coupons`."""
+    player_id = select_season_players(season_id).c.player_id
+    columns = select(
+        CouponColumn.player_id,
+        coupons.c.number,
+        CouponColumn.points,
+        IS_ON_TIME.cast(Integer).label("on_time"),
+        false().label("is_listed"),
+    ).join(coupons, coupons.c.id == CouponColumn.coupon_id)
+    zero_rows = select(player_id, coupons.c.number, literal(0), literal(0), true()).join(
+        coupons, true()
+    )
+    # A union, because PostgreSQL plans the equivalent outer join as one index scan for each row.
+    rows = union_all(columns, zero_rows).subquery().c
+    points = func.sum(func.sum(rows.points))
+    on_time_count = func.sum(func.sum(rows.on_time))
+    return (
+        select(
+            rows.player_id,
+            rows.number,
+            points.over(partition_by=rows.player_id, order_by=rows.number).label("points"),
+            on_time_count.over(partition_by=rows.player_id, order_by=rows.number).label(
+                "on_time_count"
+            ),
+        )
+        .group_by(rows.player_id, rows.number)
+        .having(func.bool_or(rows.is_listed))
+        .subquery()
     )
