@@ -35,6 +35,8 @@ def main() -> None:
         host=os.environ.get("HOST", "127.0.0.1"),
         port=int(os.environ.get("PORT", "8000")),
         log_level="warning",
+        # At the default of 5 seconds, a test client can reuse a connection as the server closes it.
+        timeout_keep_alive=300,
     )
 
 
