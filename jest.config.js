@@ -26,5 +26,5 @@ const devProject = {
 module.exports = {
   projects: [createAppProject('ios'), createAppProject('android'), devProject],
   // With a cold cache, a file's first render also compiles React Native's lazily loaded modules.
-  testTimeout: 60_000,
+  testTimeout: 180_000,
 };

@@ -28,7 +28,7 @@ export interface RenderedApp {
   restart: () => Promise<RenderedApp>;
 }
 
-configure({ asyncUtilTimeout: 10_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
 beforeEach(() => AsyncStorage.clear());
 
