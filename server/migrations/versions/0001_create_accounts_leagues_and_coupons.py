@@ -324,7 +324,10 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("coupon_id", "player_id", name=op.f("pk_coupon_columns")),
     )
     op.create_index(
-        op.f("ix_coupon_columns_player_id"), "coupon_columns", ["player_id"], unique=False
+        op.f("ix_coupon_columns_player_id_coupon_id"),
+        "coupon_columns",
+        ["player_id", "coupon_id"],
+        unique=False,
     )
     op.create_table(
         "matches",

@@ -91,13 +91,14 @@ class CouponColumn(Model):
     __table_args__ = (
         CheckConstraint("signs ~ '^[1X2]+$'", "valid_signs"),
         CheckConstraint("carried_over = (submitted_at IS NULL)", "submission_time"),
+        Index(None, "player_id", "coupon_id"),
     )
 
     coupon_id: Mapped[UUID] = mapped_column(
         ForeignKey(Coupon.id, ondelete="CASCADE"), primary_key=True
     )
     player_id: Mapped[UUID] = mapped_column(
-        ForeignKey(Player.id, ondelete="CASCADE"), primary_key=True, index=True
+        ForeignKey(Player.id, ondelete="CASCADE"), primary_key=True
     )
     signs: Mapped[str]
     carried_over: Mapped[bool] = mapped_column(server_default="false")
