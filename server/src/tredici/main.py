@@ -1,5 +1,6 @@
 """Production entry point: `uvicorn --factory tredici.main:create_production_app`."""
 
+import gc
 import sys
 
 from fastapi import FastAPI
@@ -25,4 +26,7 @@ def load_settings() -> ProductionSettings:
 
 def create_production_app() -> FastAPI:
     settings = load_settings()
-    return create_app(settings, SmtpMailer(settings), SystemClock(), fixture_source=None)
+    app = create_app(settings, SmtpMailer(settings), SystemClock(), fixture_source=None)
+    # Each full garbage collection would otherwise pause requests to scan all imported modules.
+    gc.freeze()
+    return app

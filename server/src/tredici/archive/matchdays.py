@@ -1,14 +1,13 @@
 """One player's columns across a season."""
 
-from collections import defaultdict
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import Executable, bindparam, func, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
+from tredici.archive.best_of_day import BestOfDay, get_best_of_day_by_coupon
 from tredici.archive.schemas import ArchiveEntry, PlayerMatchday, ScoredSign
-from tredici.auth.models import User
 from tredici.categories.models import Category
 from tredici.coupons.models import (
     REVERSE_COUPON_ORDER,
@@ -18,14 +17,9 @@ from tredici.coupons.models import (
     CouponStatus,
     Match,
 )
-from tredici.coupons.scoring import IS_BEST_OF_DAY
-from tredici.coupons.service import is_received
+from tredici.coupons.service import IS_IN_SEASON, IS_RECEIVED
 from tredici.coupons.signs import MatchResult, Sign, get_outcome
 from tredici.leagues.context import LeagueContext
-from tredici.leagues.models import Player
-from tredici.leagues.schemas import PlayerReference
-
-IS_PAST_DEADLINE = Coupon.status.in_(STATUSES_AFTER_DEADLINE)
 
 
 @cache
@@ -33,18 +27,21 @@ def get_scored_sign(sign: str, result: MatchResult | None) -> ScoredSign:
     return ScoredSign(sign=Sign(sign), outcome=get_outcome(sign, result))
 
 
-async def list_player_matchdays(
-    context: LeagueContext, player_id: UUID, season_id: UUID, *conditions: ColumnElement[bool]
-) -> list[PlayerMatchday]:
-    """Return the column of `player_id` on each coupon that the caller received, latest first."""
-    is_caller = player_id == context.player_id
-    is_readable = (CouponColumn.coupon_id == Coupon.id) & (CouponColumn.player_id == player_id)
-    if not is_caller:
-        is_readable &= IS_PAST_DEADLINE
+@cache
+def build_matchdays_statement() -> Executable:
+    """Before the deadline, the column of `player_id` is selected only if that is `caller_id`."""
+    is_readable = (
+        (CouponColumn.coupon_id == Coupon.id)
+        & (CouponColumn.player_id == bindparam("player_id"))
+        & (
+            Coupon.status.in_(STATUSES_AFTER_DEADLINE)
+            | (CouponColumn.player_id == bindparam("caller_id"))
+        )
+    )
     results = select(func.array_agg(aggregate_order_by(Match.result, Match.order))).where(
         Match.coupon_id == Coupon.id
     )
-    rows = await context.db.execute(
+    return (
         select(
             Coupon.id.label("coupon_id"),
             Category.name.label("category_name"),
@@ -59,14 +56,27 @@ async def list_player_matchdays(
         )
         .join(Coupon.category)
         .outerjoin(CouponColumn, is_readable)
-        .where(Coupon.season_id == season_id, is_received(context), *conditions)
+        .where(IS_IN_SEASON, IS_RECEIVED)
         .order_by(*REVERSE_COUPON_ORDER)
     )
+
+
+async def list_player_matchdays(
+    context: LeagueContext, player_id: UUID, season_id: UUID
+) -> list[PlayerMatchday]:
+    """Return the column of `player_id` on each coupon that the caller received, latest first."""
+    parameters = {
+        "season_id": season_id,
+        "player_id": player_id,
+        "caller_id": context.player_id,
+        "joined_at": context.joined_at,
+    }
+    rows = await context.db.execute(build_matchdays_statement(), parameters)
     return [
         PlayerMatchday(
             **row._asdict(),
             match_count=len(row.results),
-            hidden=row.status is CouponStatus.OPEN and not is_caller,
+            hidden=row.status is CouponStatus.OPEN and player_id != context.player_id,
             picks=list(map(get_scored_sign, row.signs, row.results)),
         )
         for row in rows
@@ -74,25 +84,9 @@ async def list_player_matchdays(
 
 
 async def list_archive(context: LeagueContext, season_id: UUID) -> list[ArchiveEntry]:
-    matchdays = await list_player_matchdays(context, context.player_id, season_id, IS_PAST_DEADLINE)
-    best_columns = await context.db.execute(
-        select(CouponColumn.coupon_id, CouponColumn.points, Player.id, User.display_name)
-        .join_from(CouponColumn, Coupon)
-        .join_from(CouponColumn, Player)
-        .outerjoin(User)
-        .where(Coupon.season_id == season_id, IS_BEST_OF_DAY)
-        .order_by(User.display_name)
-    )
-    best_points: dict[UUID, int] = defaultdict(int)
-    best_players: dict[UUID, list[PlayerReference]] = defaultdict(list)
-    for coupon_id, points, player_id, name in best_columns:
-        best_points[coupon_id] = points
-        best_players[coupon_id].append(PlayerReference(player_id=player_id, display_name=name))
+    best_by_coupon = await get_best_of_day_by_coupon(context, season_id)
     return [
-        ArchiveEntry(
-            **dict(matchday),
-            best_points=best_points[matchday.coupon_id],
-            best_players=best_players[matchday.coupon_id],
-        )
-        for matchday in matchdays
+        ArchiveEntry(**vars(matchday), **vars(best_by_coupon.get(matchday.coupon_id, BestOfDay())))
+        for matchday in await list_player_matchdays(context, context.player_id, season_id)
+        if matchday.status in STATUSES_AFTER_DEADLINE
     ]

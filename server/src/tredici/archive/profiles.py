@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tredici.archive.matchdays import list_player_matchdays
@@ -15,16 +15,35 @@ from tredici.leagues.context import LeagueContext
 from tredici.leagues.models import Player
 from tredici.standings.history import get_rank_history
 from tredici.standings.position import find_position
-from tredici.standings.queries import is_scored_in_season
+from tredici.standings.queries import IS_SCORED_IN_SEASON
 from tredici.standings.service import get_table
+
+SELECT_PLAYER = (
+    select(Player.active, User.display_name)
+    .outerjoin(User)
+    .where(Player.id == bindparam("player_id"))
+)
+DECIDED_PICK_COUNT = select(func.count()).where(
+    Match.coupon_id == CouponColumn.coupon_id,
+    Match.order <= func.length(CouponColumn.signs),
+    Match.result != MatchResult.VOID,
+)
+SELECT_STATISTICS = (
+    select(
+        func.sum(CouponColumn.points),
+        func.sum(DECIDED_PICK_COUNT.scalar_subquery()),
+        func.max(CouponColumn.points),
+        func.count().filter(IS_BEST_OF_DAY),
+    )
+    .join_from(CouponColumn, Coupon)
+    .where(CouponColumn.player_id == bindparam("player_id"), IS_SCORED_IN_SEASON)
+)
 
 
 async def get_player_profile(
     context: LeagueContext, player_id: UUID, season_id: UUID
 ) -> PlayerProfile:
-    players = await context.db.execute(
-        select(Player.active, User.display_name).outerjoin(User).where(Player.id == player_id)
-    )
+    players = await context.db.execute(SELECT_PLAYER, {"player_id": player_id})
     active, display_name = players.one()
     position = find_position(await get_table(context.db, context.revision, season_id), player_id)
     return PlayerProfile(
@@ -42,21 +61,7 @@ async def get_player_profile(
 async def compute_statistics(
     db: AsyncSession, player_id: UUID, season_id: UUID
 ) -> PlayerStatistics:
-    decided_pick_count = select(func.count()).where(
-        Match.coupon_id == CouponColumn.coupon_id,
-        Match.order <= func.length(CouponColumn.signs),
-        Match.result != MatchResult.VOID,
-    )
-    totals = await db.execute(
-        select(
-            func.sum(CouponColumn.points),
-            func.sum(decided_pick_count.scalar_subquery()),
-            func.max(CouponColumn.points),
-            func.count().filter(IS_BEST_OF_DAY),
-        )
-        .join_from(CouponColumn, Coupon)
-        .where(CouponColumn.player_id == player_id, is_scored_in_season(season_id))
-    )
+    totals = await db.execute(SELECT_STATISTICS, {"player_id": player_id, "season_id": season_id})
     points, pick_count, best_points, matchdays_won = totals.one()
     return PlayerStatistics(
         hit_rate=round(100 * points / pick_count) if pick_count else None,

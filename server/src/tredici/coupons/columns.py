@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, RowMapping, literal_column, select
+from sqlalchemy import ColumnElement, RowMapping, bindparam, literal_column, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tredici.auth.models import User
@@ -26,6 +26,10 @@ COLUMN_VIEW_FIELDS = (
     *CouponColumn.__table__.columns,
     DISPLAY_NAME,
     IS_BEST_OF_DAY.label("is_best"),
+)
+SELECT_PLAYER_COLUMNS = select(*COLUMN_VIEW_FIELDS).where(
+    CouponColumn.player_id == bindparam("player_id"),
+    CouponColumn.coupon_id.in_(bindparam("coupon_ids")),
 )
 
 
@@ -58,9 +62,7 @@ async def get_own_columns(
     """Return the caller's columns on `coupons` by coupon id."""
     coupons_by_id = {coupon.id: coupon for coupon in coupons}
     rows = await context.db.execute(
-        select(*COLUMN_VIEW_FIELDS).where(
-            CouponColumn.player_id == context.player_id, CouponColumn.coupon_id.in_(coupons_by_id)
-        )
+        SELECT_PLAYER_COLUMNS, {"player_id": context.player_id, "coupon_ids": list(coupons_by_id)}
     )
     return {
         row["coupon_id"]: build_column_view(coupons_by_id[row["coupon_id"]], row)

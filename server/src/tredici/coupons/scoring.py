@@ -41,7 +41,7 @@ async def score_columns(db: AsyncSession, coupon: Coupon) -> None:
 
 
 def build_points_expression(
-    known_at: datetime | SQLColumnExpression[datetime | None],
+    known_at: datetime | SQLColumnExpression[datetime | None] | None,
 ) -> ColumnElement[int]:
     """Return a column's points without the late results that were entered after `known_at`."""
     late_points = select(func.count()).where(

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, select
+from sqlalchemy import ColumnElement, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -15,9 +15,19 @@ from tredici.leagues.context import LeagueContext
 
 COUPON_CACHE = RevisionCache[CouponView](max_entries=512)
 
-SELECT_COUPONS_WITH_MATCHES: Select[Coupon] = select(Coupon).options(
-    joinedload(Coupon.category),
-    joinedload(Coupon.matches).options(joinedload(Match.home_team), joinedload(Match.away_team)),
+IS_IN_SEASON = Coupon.season_id == bindparam("season_id")
+# The SQL form of `has_received`.
+IS_RECEIVED = Coupon.published_at >= bindparam("joined_at")
+
+SELECT_COUPON_WITH_MATCHES = (
+    select(Coupon)
+    .options(
+        joinedload(Coupon.category),
+        joinedload(Coupon.matches).options(
+            joinedload(Match.home_team), joinedload(Match.away_team)
+        ),
+    )
+    .where(Coupon.id == bindparam("coupon_id"))
 )
 
 
@@ -34,14 +44,9 @@ def has_received(context: LeagueContext, coupon: CouponView) -> bool:
     return coupon.published_at is not None and coupon.published_at >= context.joined_at
 
 
-def is_received(context: LeagueContext) -> ColumnElement[bool]:
-    """The SQL form of `has_received`."""
-    return Coupon.published_at >= context.joined_at
-
-
 async def load_coupon(db: AsyncSession, coupon_id: UUID) -> Coupon:
     """Load a coupon with its category, matches and teams."""
-    coupons = await db.scalars(SELECT_COUPONS_WITH_MATCHES.where(Coupon.id == coupon_id))
+    coupons = await db.scalars(SELECT_COUPON_WITH_MATCHES, {"coupon_id": coupon_id})
     coupon = coupons.unique().one_or_none()
     if coupon is None:
         raise NotFoundError(ErrorCode.NOT_FOUND, f"No Coupon with id {coupon_id}")

@@ -17,7 +17,7 @@ from tredici.cups.schemas import (
 )
 from tredici.cups.snapshots import load_snapshots
 from tredici.cups.state import CupStatus
-from tredici.cups.views import build_cup_view
+from tredici.cups.views import build_cup_view, build_draw
 from tredici.database import count_rows
 from tredici.errors import ConflictError, ErrorCode, InvalidInputError
 from tredici.leagues.changes import publish_change
@@ -74,5 +74,5 @@ async def save_cup(context: LeagueContext, cup: Cup) -> CupView:
     season_coupons = await load_published_coupons(context.db, cup.season_id)
     await replay_cup(context.db, cup, season_coupons, context.now)
     await publish_change(context.db, context.league_id, Topic.CUPS)
-    snapshots = await load_snapshots(context, cup.season_id)
-    return await build_cup_view(context, snapshots[cup.id])
+    snapshot = (await load_snapshots(context, cup.season_id))[cup.id]
+    return await build_cup_view(context, snapshot, build_draw(snapshot))

@@ -48,7 +48,7 @@ async def preview_cup(body: CupPreviewInput, access: Access) -> CupPreview:
 
 @router.get("/{id}")
 async def get_cup(cup_id: IdPath, access: Access) -> CupView:
-    return await service.get_cup(await access.require_member(cup_id, Cup), cup_id)
+    return await views.get_cup_view(await access.require_member(cup_id, Cup), cup_id)
 
 
 @router.get("/{id}/options")

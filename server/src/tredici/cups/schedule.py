@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 from dataclasses import dataclass
 from enum import StrEnum
+from functools import lru_cache
 from itertools import count
 
 from tredici.cups.bracket import GroupSlot, build_opening_round, count_knockout_rounds
@@ -64,10 +65,11 @@ def list_round_kinds(rules: CupRules) -> list[CupRoundKind]:
     return group_rounds + KNOCKOUT_ROUND_KINDS[-count_knockout_rounds(rules.qualifier_count) :]
 
 
-def build_schedule(rules: CupRules) -> list[ScheduledTie]:
+@lru_cache(maxsize=32)
+def build_schedule(rules: CupRules) -> tuple[ScheduledTie, ...]:
     """Return all ties in playing order; the final is the last."""
     tie_numbers = count(1)
-    return [*_schedule_groups(rules, tie_numbers), *_schedule_knockout(rules, tie_numbers)]
+    return (*_schedule_groups(rules, tie_numbers), *_schedule_knockout(rules, tie_numbers))
 
 
 def _schedule_groups(rules: CupRules, tie_numbers: Iterator[int]) -> Iterator[ScheduledTie]:

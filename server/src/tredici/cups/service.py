@@ -4,11 +4,10 @@ from collections import defaultdict
 from uuid import UUID
 
 from tredici.coupons.models import Coupon
-from tredici.cups.schemas import CupSummary, CupView, CupWinner, OwnCupTie
-from tredici.cups.snapshots import get_snapshot, get_snapshots
+from tredici.cups.schemas import CupSummary, CupWinner, OwnCupTie
+from tredici.cups.snapshots import get_snapshots
 from tredici.cups.state import CupStatus
 from tredici.cups.summaries import build_own_tie, build_summary
-from tredici.cups.views import build_cup_view
 from tredici.leagues.context import LeagueContext
 
 LIST_ORDER = (CupStatus.KNOCKOUT, CupStatus.GROUPS, CupStatus.SETUP, CupStatus.FINISHED)
@@ -18,10 +17,6 @@ async def list_cups(context: LeagueContext, season_id: UUID) -> list[CupSummary]
     snapshots = await get_snapshots(context, season_id)
     cups = sorted(snapshots.values(), key=lambda cup: LIST_ORDER.index(cup.state.status))
     return [await build_summary(context, cup) for cup in cups]
-
-
-async def get_cup(context: LeagueContext, cup_id: UUID) -> CupView:
-    return await build_cup_view(context, await get_snapshot(context, cup_id))
 
 
 async def get_own_ties(context: LeagueContext) -> defaultdict[UUID, list[OwnCupTie]]:

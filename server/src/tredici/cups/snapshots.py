@@ -6,7 +6,7 @@ from dataclasses import dataclass, fields
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -41,6 +41,14 @@ class CupSnapshot:
 
 SNAPSHOT_CACHE = RevisionCache[dict[UUID, CupSnapshot]](max_entries=256)
 
+IS_CUP_OF_SEASON = Cup.season_id == bindparam("season_id")
+SELECT_SEASON_CUPS = (
+    select(Cup)
+    .options(joinedload(Cup.category))
+    .where(IS_CUP_OF_SEASON)
+    .order_by(Cup.created_at.desc())
+)
+
 
 async def get_snapshots(context: LeagueContext, season_id: UUID) -> dict[UUID, CupSnapshot]:
     """Return the cups of `season_id` by id, newest first."""
@@ -61,13 +69,7 @@ async def load_snapshots(context: LeagueContext, season_id: UUID) -> dict[UUID, 
     db = context.db
     # Without the lock, a replay could commit between the statements that read entrants and ties.
     await lock_league(db, context.league_id, mode=LockMode.SHARED)
-    statement = (
-        select(Cup)
-        .options(joinedload(Cup.category))
-        .where(Cup.season_id == season_id)
-        .order_by(Cup.created_at.desc())
-    )
-    cups = (await db.scalars(statement)).all()
+    cups = (await db.scalars(SELECT_SEASON_CUPS, {"season_id": season_id})).all()
     if not cups:
         return {}
     coupons = await load_published_coupons(db, season_id)
@@ -96,9 +98,8 @@ async def load_records(
 ) -> defaultdict[UUID, list[Record]]:
     """Return the season's `model` rows as instances of the dataclass `record_type`, by cup id."""
     columns = [model.__table__.columns[field.name] for field in fields(record_type)]
-    rows = await db.execute(
-        select(model.cup_id, *columns).join(Cup).where(Cup.season_id == season_id)
-    )
+    statement = select(model.cup_id, *columns).join(Cup).where(IS_CUP_OF_SEASON)
+    rows = await db.execute(statement, {"season_id": season_id})
     records = defaultdict(list)
     for cup_id, *values in rows:
         records[cup_id].append(record_type(*values))

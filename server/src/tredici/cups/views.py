@@ -1,7 +1,9 @@
 """A cup in full, and the columns of one of its ties."""
 
+from dataclasses import dataclass
 from uuid import UUID
 
+from tredici.cache import RevisionCache
 from tredici.coupons.columns import list_columns
 from tredici.coupons.models import CouponColumn
 from tredici.coupons.service import get_visible_coupon
@@ -27,7 +29,29 @@ from tredici.leagues.context import LeagueContext
 from tredici.standings.service import get_table
 
 
-async def build_cup_view(context: LeagueContext, cup: CupSnapshot) -> CupView:
+@dataclass(frozen=True)
+class CupDraw:
+    """The part of a CupView that is the same for every caller."""
+
+    entrants: list[CupEntrantView]
+    groups: list[CupGroup]
+    ties: list[CupTieView]
+
+
+DRAW_CACHE = RevisionCache[CupDraw](max_entries=128)
+
+
+async def get_cup_view(context: LeagueContext, cup_id: UUID) -> CupView:
+    cup = await get_snapshot(context, cup_id)
+
+    async def load_draw() -> CupDraw:
+        return build_draw(cup)
+
+    draw = await DRAW_CACHE.get_or_load(context.revision, cup_id, load_draw)
+    return await build_cup_view(context, cup, draw)
+
+
+async def build_cup_view(context: LeagueContext, cup: CupSnapshot, draw: CupDraw) -> CupView:
     summary = await build_summary(context, cup)
     candidates = []
     if cup.state.status is CupStatus.SETUP:
@@ -35,10 +59,16 @@ async def build_cup_view(context: LeagueContext, cup: CupSnapshot) -> CupView:
         candidates = list_candidates(table)
     return CupView(
         **dict(summary),
+        **vars(draw),
         candidates=candidates,
+        rounds=[build_round(context, cup, index + 1) for index in range(len(summary.round_kinds))],
+    )
+
+
+def build_draw(cup: CupSnapshot) -> CupDraw:
+    return CupDraw(
         entrants=[build_entrant_view(cup, entrant) for entrant in cup.state.entrants],
         groups=[build_group(cup, group_no) for group_no in cup.rules.group_numbers],
-        rounds=[build_round(context, cup, index + 1) for index in range(len(summary.round_kinds))],
         ties=[
             build_tie_view(cup, tie, scheduled)
             for tie, scheduled in zip(cup.state.ties, build_schedule(cup.rules), strict=True)

@@ -4,20 +4,22 @@ from sqlalchemy import select
 
 from tredici.coupons.columns import get_own_columns
 from tredici.coupons.models import COUPON_ORDER, Coupon, CouponStatus
-from tredici.coupons.service import get_visible_coupon, is_received
+from tredici.coupons.service import IS_IN_SEASON, IS_RECEIVED, get_visible_coupon
 from tredici.coupons.splits import get_sign_splits
 from tredici.cups.service import get_own_ties
 from tredici.dashboards.schemas import PlayerCoupon, PlayerDashboard
 from tredici.leagues.context import LeagueContext
 
+SELECT_PUBLISHED_COUPONS = (
+    select(Coupon.id, Coupon.status, IS_RECEIVED.label("is_received"))
+    .where(IS_IN_SEASON, Coupon.status != CouponStatus.DRAFT)
+    .order_by(*COUPON_ORDER)
+)
+
 
 async def get_player_dashboard(context: LeagueContext) -> PlayerDashboard:
-    statement = (
-        select(Coupon.id, Coupon.status, is_received(context).label("is_received"))
-        .where(Coupon.season_id == context.season_id, Coupon.status != CouponStatus.DRAFT)
-        .order_by(*COUPON_ORDER)
-    )
-    published = (await context.db.execute(statement)).all()
+    parameters = {"season_id": context.season_id, "joined_at": context.joined_at}
+    published = (await context.db.execute(SELECT_PUBLISHED_COUPONS, parameters)).all()
     received = [coupon for coupon in published if coupon.is_received]
     open_ids = [coupon.id for coupon in received if coupon.status is CouponStatus.OPEN]
     closed_ids = [coupon.id for coupon in received if coupon.status is CouponStatus.CLOSED]

@@ -1,3 +1,4 @@
+import asyncio
 from dataclasses import dataclass
 from enum import StrEnum, auto
 from uuid import UUID
@@ -38,4 +39,6 @@ async def build_export(context: LeagueContext, kind: ExportKind, season_id: UUID
     league_name, season_name = names.one()
     suffix = "" if season_id == context.season_id else season_name
     file_stem = slugify(f"{title} {league_name} {suffix}", max_length=100)
-    return ExportFile(f"{file_stem}.csv", encode_csv(await build_rows(context, season_id)))
+    # Encoding the scores of a large league would block the event loop for half a second.
+    content = await asyncio.to_thread(encode_csv, await build_rows(context, season_id))
+    return ExportFile(f"{file_stem}.csv", content)

@@ -7,11 +7,12 @@ from sqlalchemy import SQLColumnExpression, case, select
 from tredici.auth.models import User
 from tredici.categories.models import Category
 from tredici.coupons.models import COUPON_ORDER, Coupon, CouponColumn, CouponStatus, Match
+from tredici.coupons.service import IS_IN_SEASON
 from tredici.coupons.signs import MatchResult
 from tredici.exports.csv_format import Cell, Row
 from tredici.leagues.context import LeagueContext
 from tredici.leagues.models import Player
-from tredici.standings.queries import is_scored_in_season
+from tredici.standings.queries import IS_SCORED_IN_SEASON
 from tredici.standings.service import get_table
 from tredici.teams.models import Team
 
@@ -35,6 +36,30 @@ COUPON_CELLS_BY_HEADER: dict[str, SQLColumnExpression[Cell]] = {
         else_=Match.result,
     ),
 }
+SELECT_COUPON_ROWS = (
+    select(*COUPON_CELLS_BY_HEADER.values())
+    .join_from(Coupon, Category)
+    .join(Coupon.matches)
+    .where(IS_IN_SEASON)
+    .order_by(*COUPON_ORDER, Match.order)
+)
+SELECT_SCORED_COLUMNS = (
+    select(
+        Category.name,
+        Coupon.matchday,
+        User.display_name,
+        CouponColumn.points,
+        CouponColumn.carried_over,
+        CouponColumn.submitted_at,
+        CouponColumn.signs,
+    )
+    .join_from(CouponColumn, Coupon)
+    .join(Coupon.category)
+    .join_from(CouponColumn, Player)
+    .outerjoin(User)
+    .where(IS_SCORED_IN_SEASON)
+    .order_by(*COUPON_ORDER, CouponColumn.points.desc(), User.display_name)
+)
 
 
 async def build_standings_rows(context: LeagueContext, season_id: UUID) -> list[Row]:
@@ -51,36 +76,13 @@ async def build_standings_rows(context: LeagueContext, season_id: UUID) -> list[
 
 
 async def build_coupon_rows(context: LeagueContext, season_id: UUID) -> list[Row]:
-    matches = await context.db.execute(
-        select(*COUPON_CELLS_BY_HEADER.values())
-        .join_from(Coupon, Category)
-        .join(Coupon.matches)
-        .where(Coupon.season_id == season_id)
-        .order_by(*COUPON_ORDER, Match.order)
-    )
+    matches = await context.db.execute(SELECT_COUPON_ROWS, {"season_id": season_id})
     return [list(COUPON_CELLS_BY_HEADER), *matches]
 
 
 async def build_score_rows(context: LeagueContext, season_id: UUID) -> list[Row]:
     """One row for each column of a scored coupon, with one cell for each pick."""
-    statement = (
-        select(
-            Category.name,
-            Coupon.matchday,
-            User.display_name,
-            CouponColumn.points,
-            CouponColumn.carried_over,
-            CouponColumn.submitted_at,
-            CouponColumn.signs,
-        )
-        .join_from(CouponColumn, Coupon)
-        .join(Coupon.category)
-        .join_from(CouponColumn, Player)
-        .outerjoin(User)
-        .where(is_scored_in_season(season_id))
-        .order_by(*COUPON_ORDER, CouponColumn.points.desc(), User.display_name)
-    )
-    columns = (await context.db.execute(statement)).all()
+    columns = (await context.db.execute(SELECT_SCORED_COLUMNS, {"season_id": season_id})).all()
     pick_count = max((len(column.signs) for column in columns), default=0)
     pick_headers = [f"Partita {index + 1}" for index in range(pick_count)]
     rows: list[Row] = [

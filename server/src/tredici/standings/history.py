@@ -1,9 +1,21 @@
 """Every player's rank after each scored coupon of a season."""
 
 from dataclasses import dataclass
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import CTE, Integer, Subquery, false, func, literal, select, true, union_all
+from sqlalchemy import (
+    CTE,
+    Executable,
+    Integer,
+    Subquery,
+    false,
+    func,
+    literal,
+    select,
+    true,
+    union_all,
+)
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -12,9 +24,9 @@ from tredici.coupons.models import COUPON_ORDER, Coupon, CouponColumn
 from tredici.leagues.context import LeagueContext
 from tredici.standings.queries import (
     IS_ON_TIME,
+    IS_SCORED_IN_SEASON,
+    SEASON_PLAYERS,
     build_rank_expression,
-    is_scored_in_season,
-    select_season_players,
 )
 
 
@@ -36,31 +48,31 @@ async def get_rank_history(context: LeagueContext, season_id: UUID) -> RankHisto
 
 
 async def load_rank_history(db: AsyncSession, season_id: UUID) -> RankHistory:
-    coupon_number = func.row_number().over(order_by=COUPON_ORDER).label("number")
-    coupons = (
-        select(Coupon.id, Coupon.matchday, coupon_number)
-        .where(is_scored_in_season(season_id))
-        .cte()
-    )
-    totals = select_running_totals(season_id, coupons).c
-    rank = build_rank_expression(totals.points, totals.on_time_count, partition_by=totals.number)
-    ranked = select(totals.player_id, totals.number, rank.label("rank")).subquery().c
-    matchdays = select(func.array_agg(aggregate_order_by(coupons.c.matchday, coupons.c.number)))
-    statement = select(
-        ranked.player_id,
-        func.array_agg(aggregate_order_by(ranked.rank, ranked.number)).label("ranks"),
-        matchdays.label("matchdays"),
-    ).group_by(ranked.player_id)
-    rows = (await db.execute(statement)).all()
+    rows = (await db.execute(build_history_statement(), {"season_id": season_id})).all()
     return RankHistory(
         matchdays=rows[0].matchdays if rows else [],
         ranks_by_player={row.player_id: row.ranks for row in rows},
     )
 
 
-def select_running_totals(season_id: UUID, coupons: CTE) -> Subquery:
+@cache
+def build_history_statement() -> Executable:
+    coupon_number = func.row_number().over(order_by=COUPON_ORDER).label("number")
+    coupons = select(Coupon.id, Coupon.matchday, coupon_number).where(IS_SCORED_IN_SEASON).cte()
+    totals = select_running_totals(coupons).c
+    rank = build_rank_expression(totals.points, totals.on_time_count, partition_by=totals.number)
+    ranked = select(totals.player_id, totals.number, rank.label("rank")).subquery().c
+    matchdays = select(func.array_agg(aggregate_order_by(coupons.c.matchday, coupons.c.number)))
+    return select(
+        ranked.player_id,
+        func.array_agg(aggregate_order_by(ranked.rank, ranked.number)).label("ranks"),
+        matchdays.label("matchdays"),
+    ).group_by(ranked.player_id)
+
+
+def select_running_totals(coupons: CTE) -> Subquery:
     """Select each player's points and on_time_count through each of the numbered `coupons`."""
-    player_id = select_season_players(season_id).c.player_id
+    player_id = SEASON_PLAYERS.c.player_id
     columns = select(
         CouponColumn.player_id,
         coupons.c.number,

@@ -2,7 +2,6 @@ from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
 
 from tredici.cache import RevisionCache
 from tredici.categories.models import Category
@@ -11,13 +10,17 @@ from tredici.coupons.models import COUPON_ORDER, Coupon
 from tredici.errors import ErrorCode, NotFoundError
 from tredici.leagues.context import LeagueContext, belongs_to_league
 from tredici.standings.position import find_position
-from tredici.standings.queries import (
-    is_scored_in_season,
-    select_standing_rows,
-)
+from tredici.standings.queries import IS_SCORED_IN_SEASON, build_standings_statement
 from tredici.standings.schemas import StandingRow, StandingsTable, StandingsView
 
 TABLE_CACHE = RevisionCache[StandingsTable](max_entries=256)
+
+SELECT_SCORED_COUPONS = (
+    select(Coupon.id, Coupon.category_id, Category.name.label("category_name"))
+    .join(Coupon.category)
+    .where(IS_SCORED_IN_SEASON)
+    .order_by(*COUPON_ORDER)
+)
 
 
 async def get_standings(
@@ -38,21 +41,18 @@ async def get_table(
 
 
 async def load_table(db: AsyncSession, season_id: UUID, category_id: UUID | None) -> StandingsTable:
-    statement = (
-        select(Coupon)
-        .options(joinedload(Coupon.category))
-        .where(is_scored_in_season(season_id))
-        .order_by(*COUPON_ORDER)
-    )
-    season_coupons = (await db.scalars(statement)).all()
-    categories = dict.fromkeys(coupon.category for coupon in season_coupons)
+    season_coupons = (await db.execute(SELECT_SCORED_COUPONS, {"season_id": season_id})).all()
+    category_names = {coupon.category_id: coupon.category_name for coupon in season_coupons}
     coupons = [coupon for coupon in season_coupons if category_id in (None, coupon.category_id)]
 
     # Nobody has a rank before the first coupon, so that coupon shows no movement.
     latest_coupon_id = coupons[-1].id if len(coupons) > 1 else None
-    rows = await db.execute(select_standing_rows(season_id, category_id, latest_coupon_id))
+    rows = await db.execute(
+        build_standings_statement(),
+        {"season_id": season_id, "category_id": category_id, "latest_coupon_id": latest_coupon_id},
+    )
     return StandingsTable(
         rows=[StandingRow.model_validate(row._asdict()) for row in rows],
         scored_coupon_count=len(coupons),
-        categories=[CategoryView.model_validate(category) for category in categories],
+        categories=[CategoryView(id=key, name=name) for key, name in category_names.items()],
     )
