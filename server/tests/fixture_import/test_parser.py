@@ -38,6 +38,7 @@ def parse_pairs(text: str, team_names: list[str] = LEAGUE_TEAMS) -> list[str]:
         "Ecco le partite: Inter-Milan e Roma-Lazio",
         "Inter - Milan 1 X 2\nRoma - Lazio 1X2",
         "Inter - Milan 2\nRoma - Lazio X",
+        "Inter - Milan 1X\nRoma - Lazio X2",
         "\ufeffInter\u00a0-\u00a0Milan\n\u200eRoma\u202f\u2011\u202fLazio\u200b",
     ],
 )
@@ -173,6 +174,8 @@ def test_accents_and_apostrophes_are_ignored() -> None:
         "Bodø/Glimt",
         "Atletico Ma Non Troppo",
         "Sky Bar",
+        "Bar Sky",
+        "Circolo 25 Aprile",
         "Finale Ligure",
         "Bosnia ed Erzegovina",
     ],
@@ -181,6 +184,15 @@ def test_different_team_keeps_its_own_name(name: str, separator: str) -> None:
     text = f"{name}{separator}Lazio\nComo{separator}{name}"
 
     assert parse_pairs(text) == [f"{name}|Lazio", f"Como|{name}"]
+
+
+def test_date_in_a_new_home_name_is_kept() -> None:
+    assert parse_pairs("Atletico 25 Aprile - Como") == ["Atletico 25 Aprile|Como"]
+
+
+@pytest.mark.parametrize("details", ["25 Aprile", "Sky", "Sabato - DAZN"])
+def test_details_after_a_one_word_away_name_are_removed(details: str) -> None:
+    assert parse_pairs(f"Inter - Atletico {details}") == ["Inter|Atletico"]
 
 
 @pytest.mark.parametrize("name", ["Inter (U23)", "Inter U-23", "INTER U23"])

@@ -8,7 +8,7 @@ import unicodedata
 from dataclasses import dataclass
 
 from tredici.fixture_import.columns import select_team_columns
-from tredici.fixture_import.team_index import TeamIndex
+from tredici.fixture_import.team_index import MAX_NAME_LENGTH, TeamIndex
 from tredici.teams.clubs import find_club
 
 _MONTH = (
@@ -32,7 +32,7 @@ _DETAIL_PATTERNS = (
     r"\d{1,2}[:.h]\d\d(?::\d\d)?(?: ?[ap]m)?|(?<= )[12]\d,(?:00|15|30|45)",
     r"(?:(?:in )?(?:diretta|esclusiva) (?:tv )?)?(?:su |e )?"
     r"(?:dazn|sky|now|rai|tv8|mediaset|canale 5|italia 1|(?:amazon )?prime video)"
-    r"(?: ?(?:sport|calcio|uno|go|tv|\d{1,3}(?![/.:]\d))){0,3}",
+    r"(?: ?(?:sport|calcio|uno|go|tv|\d{1,3}(?![/.:-]\d))){0,3}",
     r"serie [abc]|anticipo|posticipo|recupero|rinv(?:iata)?|sospesa|da definire",
     r"finale|terminata|fine|live|ft|\d{1,2}'",
 )
@@ -43,6 +43,12 @@ _POSSIBLE_NAME_PREFIX = re.compile(
     r"(?:(?<![^\W\d] )|(?<= vs )|(?<= contro ))"
     r"(?:finale|live|now|sky)(?= ([^\W\d][\w .']{1,40}+))",
     re.IGNORECASE,
+)
+# "Bar" is never a whole name. "Atletico" can be, so only a home name keeps a date.
+_POSSIBLE_NAME_SUFFIX = re.compile(
+    r"\b(?i:amatori|asd|bar|circolo|oratorio|polisportiva) ((?:\d\d? )?[A-Z]\w++)"
+    r"|(?<!-)(?<!- )(?<!vs )\b(?i:atletico|dinamo|real|sporting|virtus) "
+    r"(\d\d? [A-Z]\w++)(?= ?-| vs)"
 )
 _SCORE = re.compile(r"(?<!\w)1?\d ?[-:] ?1?\d(?!\w)")
 _GOAL_COUNT = re.compile(r" \d\b")
@@ -55,7 +61,7 @@ _SQUAD_QUALIFIER = re.compile(
     r"\((u\d\d|under \d\d|[bdfw]|ii|femminile|primavera|women|futuro|next gen)\)", re.IGNORECASE
 )
 _AGE_GROUP_HYPHEN = re.compile(r"(?<=\bu)-(?=[12]\d\b)", re.IGNORECASE)
-_SIGN_BOXES = re.compile(r"\b1[ /-]?x[ /-]?2$", re.IGNORECASE)
+_SIGN_BOXES = re.compile(r"\b(?:1[ /-]?x[ /-]?2|1x|x2)$", re.IGNORECASE)
 _TRAILING_PICK = re.compile(r" [1x2]$", re.IGNORECASE)
 _VERSUS_WORD = re.compile(r"(?<!\S)(?:(?i:vs\.?|contro)|v|x)(?!\S)")
 _SPACED_DASH = re.compile(r"(?: -|- |--)[ -]*+")
@@ -159,7 +165,11 @@ def _replace_outside_names(
 
     def replace_match(match: re.Match[str]) -> str:
         offsets = {offset for offset in range(*match.span()) if line[offset].isalnum()}
-        is_in_name = offsets <= name_offsets or _is_new_name_prefix(match, teams)
+        is_in_name = (
+            offsets <= name_offsets
+            or _is_new_name_prefix(match, teams)
+            or _is_new_name_suffix(match)
+        )
         return match.group() if is_in_name else replacement
 
     return pattern.sub(replace_match, line)
@@ -172,6 +182,13 @@ def _is_new_name_prefix(match: re.Match[str], teams: TeamIndex) -> bool:
         return False
     following_text = prefix[1]
     return not (_DETAIL.match(following_text) or teams.count_name_words(following_text.split()))
+
+
+def _is_new_name_suffix(match: re.Match[str]) -> bool:
+    """Return True for "Sky" in "Bar Sky", and for the date in "Atletico 25 Aprile - Como"."""
+    start, end = max(0, match.start() - MAX_NAME_LENGTH), match.end() + MAX_NAME_LENGTH
+    names = _POSSIBLE_NAME_SUFFIX.finditer(match.string, start, end)
+    return any(match.span() in (name.span(1), name.span(2)) for name in names)
 
 
 def _split_cells(line: str) -> list[str]:
