@@ -17,7 +17,7 @@ LOOPBACK = "127.0.0.1"
 STARTUP_TIMEOUT_SECONDS = 120
 UVICORN_COMMAND = (
     *(sys.executable, "-m", "uvicorn", "--factory", "tredici.main:create_production_app"),
-    *("--app-dir", str(PYPROJECT_PATH.parent / "src"), "--log-level", "warning"),
+    *("--app-dir", str(PYPROJECT_PATH.parent / "src")),
     *("--ws-per-message-deflate", "false", "--timeout-keep-alive", "300"),
 )
 
@@ -33,7 +33,7 @@ class Worker:
 
 
 @contextmanager
-def run_worker(settings: Settings) -> Iterator[Worker]:
+def run_worker(settings: Settings, log_level: str = "warning") -> Iterator[Worker]:
     """Start a worker on the real clock. Its SMTP port refuses connections, so no mail leaves."""
     with socket.create_server((LOOPBACK, 0)) as http_socket, socket.socket() as smtp_socket:
         http_socket.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
@@ -42,11 +42,12 @@ def run_worker(settings: Settings) -> Iterator[Worker]:
             **os.environ,
             "DATABASE_URL": settings.database_url,
             "SECRET_KEY": settings.secret_key.get_secret_value(),
+            "IP_ATTEMPT_LIMIT": str(settings.ip_attempt_limit),
             "SMTP_HOST": LOOPBACK,
             "SMTP_PORT": str(smtp_socket.getsockname()[1]),
             "SMTP_SENDER": "tredici@example.com",
         }
-        command = [*UVICORN_COMMAND, "--fd", str(http_socket.fileno())]
+        command = [*UVICORN_COMMAND, "--log-level", log_level, "--fd", str(http_socket.fileno())]
         with subprocess.Popen(command, env=environment, pass_fds=[http_socket.fileno()]) as process:
             worker = Worker(process, http_socket.getsockname()[1])
             http_socket.close()
