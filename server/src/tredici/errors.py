@@ -23,6 +23,7 @@ class ErrorCode(StrEnum):
     # Leagues and members
     INVALID_INVITE_CODE = auto()
     LAST_ORGANIZER = auto()
+    LEAGUE_HAS_MEMBERS = auto()
     LEAGUE_LIMIT_REACHED = auto()
     MEMBER_INACTIVE = auto()
     MEMBER_LEFT = auto()

@@ -70,3 +70,25 @@ async def test_rejoining_before_the_closing_job_gives_no_carried_over_column(lea
     await league.join_league(player)
 
     assert await close_and_get_signs(league, coupon) == {}
+
+
+async def test_invite_preview_names_the_league(league, player, user):
+    response = await user.post("/leagues/join/preview", code=league.invite_code)
+
+    [expected_name] = list_values(await player.get_json("/leagues"), "name")
+    assert response.json() == {"leagueName": expected_name, "memberCount": 2}
+
+
+async def test_invite_preview_does_not_join(league, user):
+    await user.post("/leagues/join/preview", code=league.invite_code)
+
+    assert await user.get_json("/leagues") == []
+
+
+async def test_failed_invite_previews_count_as_failed_invite_codes(league, user):
+    for _ in range(10):
+        await user.post("/leagues/join/preview", code="000000")
+
+    response = await user.post("/leagues/join", code=league.invite_code)
+
+    assert get_error(response) == (429, "too_many_attempts")

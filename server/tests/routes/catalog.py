@@ -61,6 +61,7 @@ USER_REQUESTS = {
     "DELETE /me": NO_INPUT,
     "GET /leagues": NO_INPUT,
     "POST /leagues": build_body_request(**NAME),
+    "POST /leagues/join/preview": build_body_request(code="$outsider_invite_code"),
     "POST /leagues/join": build_body_request(code="$outsider_invite_code"),
 }
 
@@ -127,7 +128,10 @@ ORGANIZER_REQUESTS = {
     "DELETE /cups/{id}": build_id_request("$running_cup_id"),
 }
 
-LEAGUE_REQUESTS = MEMBER_REQUESTS | ORGANIZER_REQUESTS
+# The scenario's league has several members, so these fail for its organizer too.
+LAST_MEMBER_REQUESTS = {"DELETE /leagues/{id}": build_id_request("$league_id")}
+
+LEAGUE_REQUESTS = MEMBER_REQUESTS | ORGANIZER_REQUESTS | LAST_MEMBER_REQUESTS
 AUTHENTICATED_REQUESTS = USER_REQUESTS | LEAGUE_REQUESTS
 REQUESTS = PUBLIC_REQUESTS | AUTHENTICATED_REQUESTS
 READ_ROUTES = [route for route in REQUESTS if route.startswith("GET ")]

@@ -11,7 +11,8 @@ from tredici.auth.sessions import revoke_sessions
 from tredici.clock import Clock
 from tredici.coupons.closing import close_overdue_coupons
 from tredici.leagues.changes import publish_change
-from tredici.leagues.models import League, Player, Role, Season
+from tredici.leagues.models import Player, Role
+from tredici.leagues.service import delete_league_rows
 from tredici.members.service import deactivate_player, has_active_organizer
 from tredici.realtime.events import AccessEvent, Topic, emit_event
 
@@ -44,9 +45,7 @@ async def replace_last_organizer(db: AsyncSession, organizer: Player, now: datet
         .limit(1)
     )
     if successor is None or successor.user_id is None:
-        # Seasons go first: their coupons and cups reference the league's teams and categories.
-        await db.execute(delete(Season).where(Season.league_id == league_id))
-        await db.execute(delete(League).where(League.id == league_id))
+        await delete_league_rows(db, league_id)
         return
     successor.role = Role.ORGANIZER
     db.add(

@@ -24,6 +24,12 @@ async def rename_league(league_id: IdPath, body: LeagueInput, access: Access) ->
     return ManagedLeagueView.model_validate(await service.rename_league(context, body.name))
 
 
+@router.delete("/{id}", status_code=204)
+async def delete_league(league_id: IdPath, access: Access) -> None:
+    """Delete a league whose only active member is the caller."""
+    await service.delete_league(await access.lock_as_organizer(league_id))
+
+
 @router.post("/{id}/invite-code")
 async def regenerate_invite_code(league_id: IdPath, access: Access) -> ManagedLeagueView:
     context = await access.lock_as_organizer(league_id)

@@ -24,6 +24,11 @@ class LeagueView(Schema):
     name: str
 
 
+class InviteView(Schema):
+    league_name: str
+    member_count: int
+
+
 class ManagedLeagueView(LeagueView):
     invite_code: str
 

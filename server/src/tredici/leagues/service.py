@@ -2,12 +2,14 @@ import secrets
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tredici.database import count_rows
+from tredici.errors import ConflictError, ErrorCode
 from tredici.leagues.changes import publish_change
 from tredici.leagues.context import LeagueContext
-from tredici.leagues.limits import check_league_limit
+from tredici.leagues.limits import check_league_limit, count_active_members
 from tredici.leagues.models import League, Player, Role, Season
 from tredici.leagues.season_names import build_season_name
 from tredici.realtime.events import AccessEvent, Topic, emit_event
@@ -48,3 +50,17 @@ async def regenerate_invite_code(context: LeagueContext) -> League:
     league.invite_code = await generate_invite_code(context.db)
     await publish_change(context.db, league.id, Topic.LEAGUE)
     return league
+
+
+async def delete_league(context: LeagueContext) -> None:
+    """Only the last active member may, so no one loses a league that they still play in."""
+    if await count_active_members(context.db, context.league_id) > 1:
+        raise ConflictError(ErrorCode.LEAGUE_HAS_MEMBERS, "The league has other active members")
+    await publish_change(context.db, context.league_id, Topic.LEAGUE)
+    await delete_league_rows(context.db, context.league_id)
+
+
+async def delete_league_rows(db: AsyncSession, league_id: UUID) -> None:
+    # Seasons go first: their coupons and cups reference the league's teams and categories.
+    await db.execute(delete(Season).where(Season.league_id == league_id))
+    await db.execute(delete(League).where(League.id == league_id))

@@ -9,7 +9,9 @@ from tredici.clock import Clock
 from tredici.coupons.closing import close_overdue_coupons
 from tredici.errors import ErrorCode, ForbiddenError, NotFoundError
 from tredici.leagues.changes import lock_league, publish_change
+from tredici.leagues.limits import count_active_members
 from tredici.leagues.models import League, Player, Role
+from tredici.leagues.schemas import InviteView
 from tredici.members.service import activate_player
 from tredici.realtime.events import Topic
 
@@ -19,6 +21,13 @@ async def get_league_by_invite_code(db: AsyncSession, code: str) -> League:
     if league is None:
         raise NotFoundError(ErrorCode.INVALID_INVITE_CODE, "No league has this invite code", "code")
     return league
+
+
+async def get_invite(db: AsyncSession, code: str) -> InviteView:
+    league = await get_league_by_invite_code(db, code)
+    return InviteView(
+        league_name=league.name, member_count=await count_active_members(db, league.id)
+    )
 
 
 async def join_league(db: AsyncSession, clock: Clock, user_id: UUID, code: str) -> League:

@@ -4,7 +4,7 @@ from tredici.access import Access
 from tredici.auth.dependencies import CurrentUser, Limiter
 from tredici.auth.rate_limits import FAILED_INVITE_CODES
 from tredici.leagues.models import Player
-from tredici.leagues.schemas import JoinInput, LeagueView
+from tredici.leagues.schemas import InviteView, JoinInput, LeagueView
 from tredici.members import joining, register, service
 from tredici.members.schemas import MemberUpdate, MemberView
 from tredici.runtime import AppRuntime, Database
@@ -22,6 +22,15 @@ async def list_members(league_id: LeagueIdQuery, access: Access) -> list[MemberV
 async def update_member(player_id: PlayerIdPath, body: MemberUpdate, access: Access) -> MemberView:
     context = await access.lock_as_organizer(player_id, Player)
     return await service.update_member(context, player_id, body)
+
+
+@router.post("/leagues/join/preview")
+async def preview_invite(
+    body: JoinInput, user: CurrentUser, db: Database, limiter: Limiter
+) -> InviteView:
+    """Name the league of an invite code without joining. A POST keeps the code out of logs."""
+    async with limiter.limit_failures(FAILED_INVITE_CODES, str(user.id)):
+        return await joining.get_invite(db, body.code)
 
 
 @router.post("/leagues/join")
