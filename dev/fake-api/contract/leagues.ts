@@ -37,6 +37,31 @@ export function defineLeagueTests(getBackend: () => Backend): void {
     expect(describeOutcome(result)).toBe('404 invalid_invite_code code');
   });
 
+  it('names the league of an invite code', async () => {
+    const body = { code: league.inviteCode };
+
+    const { data } = await league.player.POST('/leagues/join/preview', { body });
+
+    expect(data).toEqual({ leagueName: 'Bar dello Sport', memberCount: 2 });
+  });
+
+  it('keeps a league with other members from being deleted', async () => {
+    const result = await league.organizer.DELETE('/leagues/{id}', {
+      params: { path: { id: league.leagueId } },
+    });
+
+    expect(describeOutcome(result)).toBe('409 league_has_members');
+  });
+
+  it('lets the only member delete a league', async () => {
+    const options = { params: { path: { id: league.leagueId } } };
+    await league.player.POST('/leagues/{id}/leave', options);
+
+    await league.organizer.DELETE('/leagues/{id}', options);
+
+    expect((await league.organizer.GET('/leagues')).data).toEqual([]);
+  });
+
   it('forbids a league to a non-member', async () => {
     const nonMember = await signUp(getBackend());
 

@@ -51,6 +51,13 @@ export function listActivePlayers(state: FakeState, leagueId: string): FakePlaye
   return state.players.filter((player) => player.leagueId === leagueId && player.active);
 }
 
+function getLeagueByInviteCode(state: FakeState, typedCode: string): FakeLeague {
+  const code = typedCode.toUpperCase().replace(/[^A-Z0-9]/g, '');
+  const league = state.leagues.find(({ inviteCode }) => inviteCode === code);
+  if (!league) throw new HttpError(404, 'invalid_invite_code', 'code');
+  return league;
+}
+
 export const leagueHandlers: Handlers = {
   'POST /leagues': (request) => {
     const user = requireUser(request);
@@ -59,13 +66,16 @@ export const leagueHandlers: Handlers = {
     return buildManagedView(league);
   },
 
+  'POST /leagues/join/preview': (request) => {
+    requireUser(request);
+    const { id, name } = getLeagueByInviteCode(request.state, request.body.code);
+    return { leagueName: name, memberCount: listActivePlayers(request.state, id).length };
+  },
+
   'POST /leagues/join': (request) => {
     const { state, body } = request;
     const user = requireUser(request);
-    const code = body.code.toUpperCase().replace(/[^A-Z0-9]/g, '');
-    const league = state.leagues.find(({ inviteCode }) => inviteCode === code);
-    if (!league) throw new HttpError(404, 'invalid_invite_code', 'code');
-
+    const league = getLeagueByInviteCode(state, body.code);
     const player = state.players.find(
       ({ leagueId, userId }) => leagueId === league.id && userId === user.id,
     );
@@ -79,6 +89,15 @@ export const leagueHandlers: Handlers = {
     const { league } = requireOrganizer(request, request.params.id);
     league.name = request.body.name.trim();
     return buildManagedView(league);
+  },
+
+  'DELETE /leagues/{id}': (request) => {
+    const { state, params } = request;
+    const { league } = requireOrganizer(request, params.id);
+    const players = listActivePlayers(state, league.id);
+    if (players.length > 1) throw new HttpError(409, 'league_has_members');
+    for (const player of players) player.active = false;
+    state.leagues.splice(state.leagues.indexOf(league), 1);
   },
 
   'POST /leagues/{id}/invite-code': (request) => {

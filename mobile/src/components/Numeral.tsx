@@ -11,12 +11,7 @@ interface NumeralProps {
 /** A large score or count. 0 is set in Inter, because Orbitron's looks like a missing glyph. */
 export function Numeral({ value, tone }: NumeralProps): ReactElement {
   return (
-    <Text
-      variant="numeral"
-      weight={value === 0 ? 'bold' : undefined}
-      tone={tone}
-      maxFontSizeMultiplier={1.15}
-    >
+    <Text variant="numeral" weight={value === 0 ? 'bold' : undefined} tone={tone} dense>
       {value}
     </Text>
   );

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
@@ -41,6 +41,36 @@ export function Skeleton({
   );
 }
 
+function LoadingRegion({ children }: { children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <View
+      accessible
+      aria-busy
+      role="progressbar"
+      aria-label={t('common.loading')}
+      className="gap-3"
+    >
+      {children}
+    </View>
+  );
+}
+
+/** The first-load placeholder of a form screen. It has no outer padding. */
+export function SkeletonForm(): ReactElement {
+  return (
+    <LoadingRegion>
+      {['h-12', 'h-12', 'h-44'].map((heightClass, index) => (
+        <View key={index} className="gap-2.5 py-1">
+          <Skeleton className="h-3 w-24" />
+          <Skeleton className={heightClass} />
+        </View>
+      ))}
+    </LoadingRegion>
+  );
+}
+
 interface SkeletonListProps {
   rowCount?: number;
   /** Adds the placeholder of a summary card above the rows. */
@@ -52,15 +82,8 @@ export function SkeletonList({
   rowCount = 6,
   withBanner = false,
 }: SkeletonListProps): ReactElement {
-  const { t } = useTranslation();
   return (
-    <View
-      accessible
-      aria-busy
-      role="progressbar"
-      aria-label={t('common.loading')}
-      className="gap-3"
-    >
+    <LoadingRegion>
       {withBanner && (
         <Card className="gap-3">
           <Skeleton className="h-3 w-20" />
@@ -80,6 +103,6 @@ export function SkeletonList({
           </View>
         ))}
       </ListCard>
-    </View>
+    </LoadingRegion>
   );
 }

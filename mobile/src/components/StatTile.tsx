@@ -15,7 +15,7 @@ export function StatTile({ value, label }: StatTileProps): ReactElement {
       <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </Text>
-      <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.2}>
+      <Text variant="caption" tone="muted" dense>
         {label}
       </Text>
     </Card>

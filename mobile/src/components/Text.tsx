@@ -6,6 +6,7 @@ import {
   type TextStyle,
 } from 'react-native';
 
+import { MAX_DENSE_FONT_SCALE, MAX_FONT_SCALE } from './fontScale';
 import { type Tone, useToneColor } from './tones';
 
 const weightClasses = {
@@ -37,7 +38,6 @@ const variantClasses = {
   overline: { font: 'font-semibold', size: 'text-[11px] uppercase leading-[16px] tracking-[1px]' },
 };
 
-const MAX_FONT_SCALE = 1.5;
 const tabularStyle: TextStyle = { fontVariant: ['tabular-nums'] };
 
 interface TextProps extends NativeTextProps {
@@ -47,6 +47,8 @@ interface TextProps extends NativeTextProps {
   weight?: keyof typeof weightClasses;
   /** Gives all digits the same width, for table columns and countdowns. */
   tabular?: boolean;
+  /** Limits growth to MAX_DENSE_FONT_SCALE, for text in a table cell, a tile or a bar. */
+  dense?: boolean;
 }
 
 export function Text({
@@ -54,6 +56,7 @@ export function Text({
   tone = variant === 'overline' ? 'muted' : 'default',
   weight,
   tabular = false,
+  dense = false,
   className,
   style,
   ...textProps
@@ -62,7 +65,7 @@ export function Text({
   const { font, size } = variantClasses[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={dense ? MAX_DENSE_FONT_SCALE : MAX_FONT_SCALE}
       className={clsx(weight ? weightClasses[weight] : font, size, className)}
       style={[{ color }, tabular && tabularStyle, style]}
       {...textProps}

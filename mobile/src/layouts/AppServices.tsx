@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useConnectivityMonitor, useIsOnline } from '@/api/connectivity';
 import { useLiveUpdates } from '@/api/useLiveUpdates';
+import { usePendingLogoutSender } from '@/api/usePendingLogoutSender';
 import { useAnnouncement } from '@/components';
 import { ColumnQueueSender } from '@/features/coupons/queue/ColumnQueueSender';
 import { useReminderNavigation } from '@/features/reminders/useReminderNavigation';
@@ -15,6 +16,7 @@ export function AppServices(): ReactElement {
   useAnnouncement(useIsOnline() ? undefined : t('offline.banner'));
   useConnectivityMonitor();
   useLiveUpdates();
+  usePendingLogoutSender();
   useReminderScheduler();
   useReminderNavigation();
   return <ColumnQueueSender />;

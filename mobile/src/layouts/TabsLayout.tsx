@@ -55,7 +55,8 @@ export function TabsLayout(): ReactElement {
                 weight="semibold"
                 tone={focused ? 'primary' : 'muted'}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.1}
+                adjustsFontSizeToFit
+                dense
                 className="-mx-1"
               >
                 {t(`common.tabs.${name}`)}

@@ -1,6 +1,7 @@
 import { useColumnQueueStore } from './columnQueue';
 import { useDraftsStore } from './drafts';
 import { usePendingInviteStore } from './pendingInvite';
+import { usePendingLogoutsStore } from './pendingLogouts';
 import { usePreferencesStore } from './preferences';
 import { useServerClockStore } from './serverClock';
 import { useSessionStore } from './session';
@@ -9,6 +10,7 @@ const PERSISTED_STORES = [
   useColumnQueueStore,
   useDraftsStore,
   usePendingInviteStore,
+  usePendingLogoutsStore,
   usePreferencesStore,
   useServerClockStore,
   useSessionStore,

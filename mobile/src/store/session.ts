@@ -1,6 +1,7 @@
 import { clearColumnQueue, useQueuedColumns } from './columnQueue';
 import { createPersistedStore } from './createPersistedStore';
 import { clearDrafts } from './drafts';
+import { addPendingLogout } from './pendingLogouts';
 
 interface Session {
   token: string;
@@ -25,15 +26,19 @@ export function endSession(): void {
   useSessionStore.setState(SIGNED_OUT_STATE);
 }
 
-/**
- * Ends the session and deletes the user's drafts and queued columns. Pass `userId` if the server may
- * have ended the session already.
- */
-export function signOut(userId = useSessionStore.getState().session?.userId): void {
-  if (userId === undefined) return;
+/** Ends the session, if the server has not, and deletes the drafts and queue of `userId`. */
+export function clearUserData(userId: string): void {
   endSession();
   clearDrafts(userId);
   clearColumnQueue(userId);
+}
+
+/** Works offline too: the server is asked to revoke the session once it is reachable. */
+export function signOut(): void {
+  const { session } = useSessionStore.getState();
+  if (session === null) return;
+  clearUserData(session.userId);
+  addPendingLogout(session.token);
 }
 
 export function selectLeague(leagueId: string | null): void {

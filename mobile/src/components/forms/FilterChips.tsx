@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '../Icon';
 import { ContentSizedScrollView } from '../layout/ContentSizedScrollView';
 import { Text } from '../Text';
-import type { ChoiceProps } from './choice';
+import { type ChoiceProps, getRadioProps } from './choice';
 
 /** A line of chips inside padded content. It scrolls to the edges of the screen. */
 export function FilterChips<Value>({
@@ -24,10 +24,7 @@ export function FilterChips<Value>({
             return (
               <Pressable
                 key={String(option.value)}
-                role="radio"
-                aria-label={option.label}
-                aria-checked={isSelected}
-                onPress={() => onChange(option.value)}
+                {...getRadioProps(option, isSelected, onChange)}
                 className="py-1 active:opacity-70"
               >
                 <View

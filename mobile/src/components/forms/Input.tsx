@@ -4,6 +4,8 @@ import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { useColors } from '@/theme';
 
+import { MAX_FONT_SCALE } from '../fontScale';
+
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
@@ -28,7 +30,7 @@ export function Input({ value, onChangeText, className, ...inputProps }: InputPr
       cursorColor={colors.accent}
       // iOS ignores `cursorColor`. On Android this would be an opaque highlight.
       selectionColor={Platform.select({ ios: colors.accent })}
-      maxFontSizeMultiplier={1.5}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={clsx('min-w-0 font-regular text-[16px] text-foreground', className)}
       // The surrounding field draws the focus indicator.
       style={{ outlineWidth: 0, outlineStyle: 'solid' }}

@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon } from '../Icon';
 import { Text } from '../Text';
-import type { ChoiceProps } from './choice';
+import { type ChoiceProps, getRadioProps } from './choice';
 
 export function SegmentedControl<Value>({
   label,
@@ -20,10 +20,7 @@ export function SegmentedControl<Value>({
         return (
           <Pressable
             key={String(option.value)}
-            role="radio"
-            aria-label={option.label}
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
+            {...getRadioProps(option, isSelected, onChange)}
             className={clsx(
               'min-h-11 flex-1 flex-row items-center justify-center gap-1.5 rounded-xl border px-1 active:opacity-70',
               isSelected ? 'border-border-strong bg-raised' : 'border-inset bg-inset',

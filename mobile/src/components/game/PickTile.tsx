@@ -1,7 +1,8 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
+import { i18n } from '@/i18n';
 
 import { Text } from '../Text';
 import type { Tone } from '../tones';
@@ -25,23 +26,30 @@ interface PickTileProps {
   className?: string;
 }
 
+const labelsByPick = new Map<string, string>();
+
+/** Memoized, because a screen holds hundreds of tiles with only 13 different labels. */
+function getPickLabel(pick: TilePick): string {
+  const { sign, outcome } = pick ?? { sign: '', outcome: 'empty' };
+  const label = labelsByPick.get(outcome + sign) ?? i18n.t(`common.pick.${outcome}`, { sign });
+  labelsByPick.set(outcome + sign, label);
+  return label;
+}
+
 export function PickTile({ pick, className = 'w-[30px]' }: PickTileProps): ReactElement {
-  const { t } = useTranslation();
   const { classes, tone } = appearances[pick?.outcome ?? 'empty'];
   return (
     <View
       accessible
       role="img"
-      aria-label={
-        pick ? t(`common.pick.${pick.outcome}`, { sign: pick.sign }) : t('common.pick.empty')
-      }
+      aria-label={getPickLabel(pick)}
       className={clsx(
-        'h-[30px] items-center justify-center rounded-lg border-[1.5px]',
+        'min-h-[30px] items-center justify-center rounded-lg border-[1.5px]',
         classes,
         className,
       )}
     >
-      <Text variant="bodyStrong" weight="bold" tone={tone} maxFontSizeMultiplier={1.2}>
+      <Text variant="bodyStrong" weight="bold" tone={tone} dense>
         {pick?.sign ?? '–'}
       </Text>
     </View>

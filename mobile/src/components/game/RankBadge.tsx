@@ -25,7 +25,7 @@ export function RankBadge({ rank }: { rank: number | null }): ReactElement {
         variant="label"
         weight={medal ? 'bold' : 'semibold'}
         tone={medal ? 'onMedal' : 'muted'}
-        maxFontSizeMultiplier={1.3}
+        dense
       >
         {rank ?? '–'}
       </Text>

@@ -67,7 +67,7 @@ export function SignOption({
             variant={text.length === 1 ? 'heading' : 'micro'}
             weight="bold"
             tone={selected ? 'onAccent' : 'muted'}
-            maxFontSizeMultiplier={1.3}
+            dense
           >
             {text}
           </Text>

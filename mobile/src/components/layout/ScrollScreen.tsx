@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Screen, type ScreenProps } from './Screen';
-import { type RefreshHandler, useScrollProps } from './useScrollProps';
+import type { RefreshHandler } from './useRefreshControl';
+import { useScrollProps } from './useScrollProps';
 
 interface ScrollBodyProps {
   onRefresh?: RefreshHandler;

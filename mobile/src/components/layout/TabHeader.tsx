@@ -25,7 +25,7 @@ export function TabHeader({
     <View className="min-h-[60px] flex-row items-center gap-2 px-4 py-2">
       {/* Reversed, so that the league button is drawn last and its touch target covers the title. */}
       <View className="flex-1 flex-col-reverse items-start">
-        <Text role="heading" variant="screenTitle" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        <Text role="heading" variant="screenTitle" numberOfLines={1} adjustsFontSizeToFit dense>
           {title}
         </Text>
         {leagueName !== undefined && (

@@ -3,7 +3,8 @@ import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { type RefreshHandler, useScrollProps } from '../layout/useScrollProps';
+import type { RefreshHandler } from '../layout/useRefreshControl';
+import { useScrollProps } from '../layout/useScrollProps';
 
 interface CardSegmentProps {
   isFirst: boolean;

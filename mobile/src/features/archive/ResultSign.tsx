@@ -19,11 +19,13 @@ export function ResultSign({ match }: { match: Match }): ReactElement {
       className="min-h-6 items-center justify-center"
     >
       {result === 'pending' || result === 'void' || result === 'postponed' ? (
-        <Text variant="micro" weight="semibold" tone="muted" allowFontScaling={false}>
+        <Text variant="micro" weight="semibold" tone="muted" dense>
           {t(`archive.result.short.${result}`)}
         </Text>
       ) : (
-        <Text weight="bold">{result}</Text>
+        <Text dense weight="bold">
+          {result}
+        </Text>
       )}
     </View>
   );

@@ -13,6 +13,7 @@ import {
   currentPasswordSchema,
   emailFieldProps,
   emailSchema,
+  getNextFieldProps,
 } from './fields';
 import { useLoginMutation } from './queries';
 
@@ -42,9 +43,7 @@ export function SignInForm(): ReactElement {
         {...emailFieldProps}
         control={form.control}
         name="email"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
+        {...getNextFieldProps(() => form.setFocus('password'))}
       />
       <FormTextField
         {...currentPasswordFieldProps}

@@ -20,6 +20,7 @@ import {
   displayNameSchema,
   emailFieldProps,
   emailSchema,
+  getNextFieldProps,
   newPasswordFieldProps,
   newPasswordSchema,
 } from './fields';
@@ -55,17 +56,13 @@ export function SignUpScreen(): ReactElement {
         {...displayNameFieldProps}
         control={form.control}
         name="displayName"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('email')}
+        {...getNextFieldProps(() => form.setFocus('email'))}
       />
       <FormTextField
         {...emailFieldProps}
         control={form.control}
         name="email"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
+        {...getNextFieldProps(() => form.setFocus('password'))}
       />
       <FormTextField
         {...newPasswordFieldProps}

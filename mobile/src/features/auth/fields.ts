@@ -73,3 +73,8 @@ export const newPasswordFieldProps = {
 export const codeSchema = z
   .string()
   .length(CODE_LENGTH, i18n.t('auth.validation.codeLength', { length: CODE_LENGTH }));
+
+/** The props of a field whose return key calls `focusNextField` and keeps the keyboard open. */
+export function getNextFieldProps(focusNextField: () => void): Partial<FieldProps> {
+  return { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: focusNextField };
+}

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/api';
-import { ActionSheet, ConfirmDialog, ListRow, showToast } from '@/components';
+import { ActionSheet, ListRow, showToast } from '@/components';
+import { MutationDialog } from '@/features/shell';
 
 import { CategoryNameSheet } from './CategoryNameSheet';
 import {
@@ -17,11 +17,7 @@ export function CategoryRow({ id, name, couponCount }: CategoryListItem): ReactE
   const renameCategoryMutation = useRenameCategoryMutation(id);
   const deleteCategoryMutation = useDeleteCategoryMutation();
   const usage = t('categories.couponCount', { count: couponCount });
-
-  function closeOverlay(): void {
-    setOverlay(null);
-    deleteCategoryMutation.reset();
-  }
+  const closeOverlay = (): void => setOverlay(null);
 
   function handleDeleted(): void {
     closeOverlay();
@@ -64,16 +60,13 @@ export function CategoryRow({ id, name, couponCount }: CategoryListItem): ReactE
         onSubmit={renameCategoryMutation.mutateAsync}
         onClose={closeOverlay}
       />
-      <ConfirmDialog
+      <MutationDialog
         destructive
         visible={overlay === 'delete'}
         title={t('categories.deleteTitle', { name })}
         message={t('categories.deleteMessage')}
         confirmLabel={t('common.actions.delete')}
-        loading={deleteCategoryMutation.isPending}
-        error={
-          deleteCategoryMutation.error ? getErrorMessage(deleteCategoryMutation.error) : undefined
-        }
+        mutation={deleteCategoryMutation}
         onConfirm={() => deleteCategoryMutation.mutate(id, { onSuccess: handleDeleted })}
         onCancel={closeOverlay}
       />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Coupon } from '@/api';
-import { DestructiveButton } from '@/components';
+import { DestructiveButton } from '@/features/shell';
 
 import { useDeleteDraftMutation } from './queries';
 
@@ -24,11 +24,9 @@ export function DeleteDraftButton({ coupon, onDeleted }: DeleteDraftButtonProps)
         title: t('editor.draft.deleteTitle'),
         message: t('editor.draft.deleteMessage', { matchday: coupon.matchday }),
         confirmLabel: t('common.actions.delete'),
-        loading: deleteDraftMutation.isPending,
+        mutation: deleteDraftMutation,
       }}
-      onConfirm={(closeDialog) =>
-        deleteDraftMutation.mutate(coupon.id, { onSuccess: onDeleted, onSettled: closeDialog })
-      }
+      onConfirm={() => deleteDraftMutation.mutate(coupon.id, { onSuccess: onDeleted })}
     />
   );
 }

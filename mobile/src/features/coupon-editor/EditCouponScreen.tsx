@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Coupon } from '@/api';
-import { EmptyState, Screen, ScreenHeader, ScrollBody } from '@/components';
+import { EmptyState, Screen, ScreenHeader, ScrollBody, SkeletonForm } from '@/components';
 import { QueryBoundary } from '@/features/shell';
 
 import { CouponEditor } from './CouponEditor';
-import { EditorSkeleton } from './EditorSkeleton';
 import { useCouponDashboardQuery, useEditorQuery } from './queries';
 
 function ClosedCouponState({ coupon }: { coupon: Coupon }): ReactElement {
@@ -42,7 +41,7 @@ export function EditCouponScreen(): ReactElement {
 
   return (
     <Screen header={<ScreenHeader title={t('editor.titles.edit')} fallbackHref="/organizer" />}>
-      <QueryBoundary query={query} skeleton={<EditorSkeleton />}>
+      <QueryBoundary query={query} skeleton={<SkeletonForm />}>
         {({ stored, editor }) =>
           stored.coupon.status === 'draft' || stored.coupon.status === 'open' ? (
             <CouponEditor key={couponId} editor={editor} stored={stored} />

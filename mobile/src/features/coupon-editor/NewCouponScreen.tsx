@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen, ScreenHeader } from '@/components';
+import { Screen, ScreenHeader, SkeletonForm } from '@/components';
 import { QueryBoundary } from '@/features/shell';
 
 import { CouponEditor } from './CouponEditor';
-import { EditorSkeleton } from './EditorSkeleton';
 import { useEditorQuery } from './queries';
 
 export function NewCouponScreen(): ReactElement {
@@ -13,7 +12,7 @@ export function NewCouponScreen(): ReactElement {
   const editorQuery = useEditorQuery();
   return (
     <Screen header={<ScreenHeader title={t('editor.titles.new')} fallbackHref="/organizer" />}>
-      <QueryBoundary query={editorQuery} skeleton={<EditorSkeleton />}>
+      <QueryBoundary query={editorQuery} skeleton={<SkeletonForm />}>
         {(editor) => <CouponEditor editor={editor} />}
       </QueryBoundary>
     </Screen>

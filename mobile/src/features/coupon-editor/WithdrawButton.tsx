@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DestructiveButton, showToast } from '@/components';
+import { showToast } from '@/components';
+import { DestructiveButton } from '@/features/shell';
 
 import { useWithdrawCouponMutation } from './queries';
 import type { CouponDashboard } from './types';
@@ -12,8 +13,10 @@ export function WithdrawButton({ coupon, columnCount }: CouponDashboard): ReactE
 
   function withdrawCoupon(closeDialog: () => void): void {
     withdrawCouponMutation.mutate(coupon.id, {
-      onSuccess: () => showToast(t('editor.published.withdrawn')),
-      onSettled: closeDialog,
+      onSuccess: () => {
+        closeDialog();
+        showToast(t('editor.published.withdrawn'));
+      },
     });
   }
 
@@ -26,7 +29,7 @@ export function WithdrawButton({ coupon, columnCount }: CouponDashboard): ReactE
         title: t('editor.published.withdrawTitle', { matchday: coupon.matchday }),
         message: t('editor.published.withdrawMessage', { count: columnCount }),
         confirmLabel: t('editor.published.withdrawConfirm'),
-        loading: withdrawCouponMutation.isPending,
+        mutation: withdrawCouponMutation,
       }}
       onConfirm={withdrawCoupon}
     />

@@ -67,6 +67,7 @@ export function useWithdrawCouponMutation(): UseMutationResult<Coupon, Error, st
   const api = useApi();
   return useMutation({
     mutationFn: (id) => unwrap(api.POST('/coupons/{id}/withdraw', { params: { path: { id } } })),
+    meta: { skipErrorToast: true },
   });
 }
 
@@ -74,6 +75,7 @@ export function useDeleteDraftMutation(): UseMutationResult<unknown, Error, stri
   const api = useApi();
   return useMutation({
     mutationFn: (id) => unwrap(api.DELETE('/coupons/{id}', { params: { path: { id } } })),
+    meta: { skipErrorToast: true },
   });
 }
 

@@ -2,7 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import {
   addUser,
+  createLeagueFixture,
   FakeApi,
+  fillFields,
   pressButton,
   renderApp,
   submitCredentials,
@@ -22,6 +24,34 @@ it('fills in the code of the link without joining', async () => {
 
   expect(await screen.findByLabelText('Codice di invito')).toHaveDisplayValue('K7M4RX');
   expect(fakeApi.getRequests('POST /leagues/join')).toEqual([]);
+});
+
+it('warns that the code of the link is no longer valid', async () => {
+  await renderApp('/join/K7M4RX', { fakeApi, signedInAs: { userId: user.id } });
+
+  expect(await screen.findByText(/Questo invito non è più valido/)).toBeOnTheScreen();
+});
+
+describe('a valid link', () => {
+  beforeEach(async () => {
+    const fixture = createLeagueFixture();
+    await renderApp(`/join/${fixture.league.inviteCode}`, {
+      fakeApi: fixture.fakeApi,
+      signedInAs: { userId: addUser(fixture.fakeApi, 'Rita Costa').id },
+    });
+  });
+
+  it('names the league', async () => {
+    expect(await screen.findByRole('heading', { name: 'Bar dello Sport' })).toBeOnTheScreen();
+  });
+
+  it('stops naming the league once the code is edited', async () => {
+    await screen.findByText('Bar dello Sport');
+
+    await fillFields({ 'Codice di invito': '000' });
+
+    expect(screen.queryByText('Bar dello Sport')).not.toBeOnTheScreen();
+  });
 });
 
 describe('a link opened while signed out', () => {

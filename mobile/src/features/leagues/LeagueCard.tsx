@@ -30,11 +30,7 @@ export function LeagueCard({ league }: { league: League }): ReactElement {
           </View>
         </View>
         {league.rank !== null && (
-          <Text
-            variant="numeral"
-            aria-label={t('common.rank', { rank: league.rank })}
-            maxFontSizeMultiplier={1}
-          >
+          <Text variant="numeral" aria-label={t('common.rank', { rank: league.rank })} dense>
             {formatOrdinal(league.rank)}
           </Text>
         )}

@@ -35,6 +35,7 @@ export function LeaguePickerScreen(): ReactElement {
       footer={
         <>
           <Button
+            variant={query.isLoadingError ? 'secondary' : 'primary'}
             icon="key-outline"
             label={t('leagues.join.title')}
             onPress={() => setOpenSheet('join')}

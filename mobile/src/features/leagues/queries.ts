@@ -25,3 +25,16 @@ export function useJoinLeagueMutation(): UseMutationResult<
     meta: { skipErrorToast: true },
   });
 }
+
+/** A mutation, because each refetch of a query with a wrong code would count as a failed attempt. */
+export function usePreviewInviteMutation(): UseMutationResult<
+  Schemas['InviteView'],
+  Error,
+  Schemas['JoinInput']
+> {
+  const api = useApi();
+  return useMutation({
+    mutationFn: (body) => unwrap(api.POST('/leagues/join/preview', { body })),
+    meta: { skipErrorToast: true, skipInvalidation: true },
+  });
+}

@@ -18,6 +18,8 @@ interface JoinFormOptions {
 }
 
 interface JoinForm {
+  /** The code differs from `initialCode`. */
+  isEdited: boolean;
   codeField: ReactElement;
   submitButton: ReactElement;
 }
@@ -27,7 +29,7 @@ const resolver = zodResolver(
   z.object({ code: z.string().length(INVITE_CODE_LENGTH, lengthMessage) }),
 );
 
-/** Returns the two parts of the form that joins and opens a league, for a sheet or a screen. */
+/** Returns the parts of the form that joins and opens a league, for a sheet or a screen. */
 export function useJoinForm({ initialCode = '', onJoined }: JoinFormOptions): JoinForm {
   const { t } = useTranslation();
   const joinLeagueMutation = useJoinLeagueMutation();
@@ -40,6 +42,7 @@ export function useJoinForm({ initialCode = '', onJoined }: JoinFormOptions): Jo
   });
 
   return {
+    isEdited: form.formState.isDirty,
     codeField: (
       <Controller
         control={form.control}

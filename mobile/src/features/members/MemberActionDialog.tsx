@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/api';
-import { ConfirmDialog, showToast } from '@/components';
+import { showToast } from '@/components';
+import { MutationDialog } from '@/features/shell';
 
 import { MEMBER_ACTIONS, type MemberAction } from './actions';
 import { type Member, useUpdateMemberMutation } from './queries';
@@ -20,7 +20,7 @@ export function MemberActionDialog({
   onClose,
 }: MemberActionDialogProps): ReactElement {
   const { t } = useTranslation();
-  const { mutate, isPending, error } = useUpdateMemberMutation(member.playerId);
+  const updateMemberMutation = useUpdateMemberMutation(member.playerId);
   const { update, destructive } = MEMBER_ACTIONS[action];
   const name = member.displayName;
 
@@ -31,15 +31,14 @@ export function MemberActionDialog({
   }
 
   return (
-    <ConfirmDialog
+    <MutationDialog
       visible
       title={t(`members.${action}.title`, { name })}
       message={t(`members.${action}.message`)}
       confirmLabel={t(`members.${action}.confirm`)}
       destructive={destructive}
-      loading={isPending}
-      error={error ? getErrorMessage(error) : undefined}
-      onConfirm={() => mutate(update, { onSuccess: handleSuccess })}
+      mutation={updateMemberMutation}
+      onConfirm={() => updateMemberMutation.mutate(update, { onSuccess: handleSuccess })}
       onCancel={onClose}
     />
   );

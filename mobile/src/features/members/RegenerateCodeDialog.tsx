@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/api';
-import { ConfirmDialog, showToast } from '@/components';
+import { showToast } from '@/components';
+import { MutationDialog } from '@/features/shell';
 
 import { useRegenerateInviteCodeMutation } from './queries';
 
@@ -16,7 +16,7 @@ export function RegenerateCodeDialog({
   onClose,
 }: RegenerateCodeDialogProps): ReactElement {
   const { t } = useTranslation();
-  const { mutate, isPending, error } = useRegenerateInviteCodeMutation();
+  const regenerateCodeMutation = useRegenerateInviteCodeMutation();
 
   function handleSuccess(): void {
     showToast(t('members.regenerate.done'));
@@ -24,15 +24,14 @@ export function RegenerateCodeDialog({
   }
 
   return (
-    <ConfirmDialog
+    <MutationDialog
       visible
       destructive
       title={t('members.regenerate.title')}
       message={t('members.regenerate.message', { inviteCode })}
       confirmLabel={t('members.regenerate.confirm')}
-      loading={isPending}
-      error={error ? getErrorMessage(error) : undefined}
-      onConfirm={() => mutate(undefined, { onSuccess: handleSuccess })}
+      mutation={regenerateCodeMutation}
+      onConfirm={() => regenerateCodeMutation.mutate(undefined, { onSuccess: handleSuccess })}
       onCancel={onClose}
     />
   );

@@ -9,6 +9,7 @@ import { BottomSheet, Button, FormTextField, showToast } from '@/components';
 import {
   currentPasswordFieldProps,
   currentPasswordSchema,
+  getNextFieldProps,
   newPasswordFieldProps,
   newPasswordSchema,
 } from '@/features/auth/fields';
@@ -46,9 +47,7 @@ export function ChangePasswordSheet({ onClose }: { onClose: () => void }): React
         label={t('profile.password.current')}
         control={form.control}
         name="currentPassword"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('newPassword')}
+        {...getNextFieldProps(() => form.setFocus('newPassword'))}
       />
       <FormTextField
         {...newPasswordFieldProps}

@@ -1,8 +1,8 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
-import { getErrorMessage } from '@/api';
-import { ConfirmDialog, type IconName, ListRow } from '@/components';
+import { type IconName, ListRow } from '@/components';
+import { MutationDialog } from '@/features/shell';
 
 interface DestructiveRowProps {
   icon: IconName;
@@ -12,7 +12,7 @@ interface DestructiveRowProps {
   mutation: UseMutationResult<unknown, Error, void>;
 }
 
-/** A row that runs `mutation` after confirmation, and shows a failure in the dialog. */
+/** A row that runs `mutation` after confirmation. */
 export function DestructiveRow({
   icon,
   label,
@@ -20,11 +20,6 @@ export function DestructiveRow({
   mutation,
 }: DestructiveRowProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
-
-  function closeDialog(): void {
-    setIsConfirming(false);
-    mutation.reset();
-  }
 
   return (
     <>
@@ -35,14 +30,13 @@ export function DestructiveRow({
         chevron={false}
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmDialog
+      <MutationDialog
         {...dialog}
         destructive
         visible={isConfirming}
-        loading={mutation.isPending}
-        error={mutation.error ? getErrorMessage(mutation.error) : undefined}
+        mutation={mutation}
         onConfirm={mutation.mutate}
-        onCancel={closeDialog}
+        onCancel={() => setIsConfirming(false)}
       />
     </>
   );

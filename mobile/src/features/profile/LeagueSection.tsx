@@ -7,12 +7,13 @@ import { RulesRow } from '@/features/rules/RulesRow';
 import { useCurrentLeague } from '@/features/shell';
 
 import { DestructiveRow } from './DestructiveRow';
-import { useLeaveLeagueMutation } from './queries';
+import { useExitLeagueMutation } from './queries';
 
 export function LeagueSection(): ReactElement {
   const { t } = useTranslation();
   const league = useCurrentLeague();
-  const leaveLeagueMutation = useLeaveLeagueMutation(league);
+  const exit = league.memberCount === 1 ? 'leagueDeletion' : 'leave';
+  const exitLeagueMutation = useExitLeagueMutation(league, exit);
   return (
     <>
       <SectionHeader title={league.name} />
@@ -41,14 +42,16 @@ export function LeagueSection(): ReactElement {
           onPress={() => router.push('/leagues')}
         />
         <DestructiveRow
-          icon="person-remove-outline"
-          label={t('profile.leave.action')}
+          // A dialog that was opened for one action must not confirm the other.
+          key={exit}
+          icon={exit === 'leave' ? 'person-remove-outline' : 'trash-outline'}
+          label={t(`profile.${exit}.action`)}
           dialog={{
-            title: t('profile.leave.title', { name: league.name }),
-            message: t('profile.leave.message'),
-            confirmLabel: t('profile.leave.action'),
+            title: t(`profile.${exit}.title`, { name: league.name }),
+            message: t(`profile.${exit}.message`),
+            confirmLabel: t(`profile.${exit}.action`),
           }}
-          mutation={leaveLeagueMutation}
+          mutation={exitLeagueMutation}
         />
       </ListCard>
     </>

@@ -113,6 +113,17 @@ it('tells the last organizer why they cannot leave', async () => {
   expect(await screen.findByText(/La lega ha bisogno di un organizzatore/)).toBeOnTheScreen();
 });
 
+it('lets the only member delete the league', async () => {
+  fixture.player.active = false;
+  await renderApp('/profile', { fakeApi, signedInAs: fixture.organizer });
+
+  await pressButton('Elimina la lega');
+  await screen.findByText('Eliminare «Bar dello Sport»?');
+  await pressButton('Elimina la lega');
+
+  expect(await screen.findByText(/Ancora nessuna lega/)).toBeOnTheScreen();
+});
+
 it('opens from the league picker for a user with no league', async () => {
   const user = addUser(fakeApi, 'Rita Costa');
   await renderApp('/leagues', { fakeApi, signedInAs: { userId: user.id } });

@@ -2,14 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog, ListRow } from '@/components';
-import { useQueuedColumnCount } from '@/store/session';
-
-import { useLogoutMutation } from './queries';
+import { signOut, useQueuedColumnCount } from '@/store/session';
 
 /** Asks first only when signing out would discard a queued column. */
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation();
-  const logoutMutation = useLogoutMutation();
   const queuedCount = useQueuedColumnCount();
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -18,7 +15,7 @@ export function SignOutRow(): ReactElement {
 
   function handlePress(): void {
     if (queuedCount > 0) setIsConfirming(true);
-    else logoutMutation.mutate();
+    else signOut();
   }
 
   return (
@@ -35,7 +32,7 @@ export function SignOutRow(): ReactElement {
         title={t('profile.signOut.title')}
         message={t('profile.signOut.message', { count: queuedCount })}
         confirmLabel={t('profile.signOut.confirm')}
-        onConfirm={logoutMutation.mutate}
+        onConfirm={signOut}
         onCancel={() => setIsConfirming(false)}
       />
     </>

@@ -10,7 +10,7 @@ import {
 import { type ApiClient, type League, type Schemas, unwrap, useApi, type User } from '@/api';
 import { showToast } from '@/components';
 import { i18n } from '@/i18n';
-import { selectLeague, signOut, useUserId } from '@/store/session';
+import { clearUserData, selectLeague, useUserId } from '@/store/session';
 
 const ACCOUNT_QUERY_KEY = ['account'];
 
@@ -58,18 +58,6 @@ export function useChangePasswordMutation(): UseMutationResult<
   });
 }
 
-/** Signs out without waiting for the server to revoke the session, so that it works offline. */
-export function useLogoutMutation(): UseMutationResult<unknown, Error, void> {
-  const api = useApi();
-  return useMutation({
-    mutationFn: () => {
-      signOut();
-      return api.POST('/auth/logout');
-    },
-    meta: { skipErrorToast: true, skipInvalidation: true },
-  });
-}
-
 export function useDeleteAccountMutation(): UseMutationResult<unknown, Error, void> {
   const api = useApi();
   const userId = useUserId();
@@ -77,24 +65,32 @@ export function useDeleteAccountMutation(): UseMutationResult<unknown, Error, vo
     mutationFn: async () => {
       await unwrap(api.DELETE('/me'));
       // The live socket can end the session before the response arrives.
-      signOut(userId);
+      if (userId !== undefined) clearUserData(userId);
     },
     onSuccess: () => showToast(i18n.t('profile.deletion.success')),
     meta: { skipErrorToast: true, skipInvalidation: true },
   });
 }
 
+/** How a membership ends: the league's only member deletes it, and any other member leaves. */
+type LeagueExit = 'leave' | 'leagueDeletion';
+
 /** On success the route guards return to the league picker. */
-export function useLeaveLeagueMutation({
-  id,
-  name,
-}: League): UseMutationResult<unknown, Error, void> {
+export function useExitLeagueMutation(
+  { id, name }: League,
+  exit: LeagueExit,
+): UseMutationResult<unknown, Error, void> {
   const api = useApi();
+  const params = { path: { id } };
+
   return useMutation({
-    mutationFn: () => unwrap(api.POST('/leagues/{id}/leave', { params: { path: { id } } })),
+    mutationFn: () =>
+      exit === 'leave'
+        ? unwrap(api.POST('/leagues/{id}/leave', { params }))
+        : unwrap(api.DELETE('/leagues/{id}', { params })),
     onSuccess: () => {
       selectLeague(null);
-      showToast(i18n.t('profile.leave.success', { name }));
+      showToast(i18n.t(`profile.${exit}.success`, { name }));
     },
     meta: { skipErrorToast: true },
   });

@@ -8,6 +8,7 @@ import {
   createLeagueFixture,
   type FakeApi,
   goOffline,
+  goOnline,
   type LeagueFixture,
   pickSigns,
   pressButton,
@@ -30,6 +31,18 @@ it('revokes the session and returns to sign-in', async () => {
   await pressButton('Esci');
 
   expect(await screen.findByRole('button', { name: 'Accedi' })).toBeOnTheScreen();
+  await waitFor(() => expect(fakeApi.state.userIdsByToken.size).toBe(0));
+});
+
+it('revokes a session that ended offline on reconnect, also after a restart', async () => {
+  const app = await renderApp('/profile', { fakeApi, signedInAs: fixture.player });
+  await goOffline(fakeApi);
+  await pressButton('Esci');
+  await app.restart();
+  expect(fakeApi.state.userIdsByToken.size).toBe(1);
+
+  await goOnline(fakeApi);
+
   await waitFor(() => expect(fakeApi.state.userIdsByToken.size).toBe(0));
 });
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getErrorMessage } from '@/api';
-import { ConfirmDialog, ListCard, Notice, Text } from '@/components';
+import { ListCard, Notice, Text } from '@/components';
+import { MutationDialog } from '@/features/shell';
 import { formatMatch } from '@/utils/labels';
 import { formatList } from '@/utils/text';
 
@@ -27,18 +27,19 @@ export function CorrectionDialog({
   onCancel,
 }: CorrectionDialogProps): ReactElement {
   const { t } = useTranslation();
-  const { mutate, isPending, error } = useConfirmResultsMutation(couponId);
+  const confirmResultsMutation = useConfirmResultsMutation(couponId);
   const changedMatches = editedMatches.filter(({ isChanged }) => isChanged);
   const replaysCups = cupNames.length > 0 && changedMatches.some(({ match }) => !match.postponed);
   return (
-    <ConfirmDialog
+    <MutationDialog
       visible
       title={t('results.correction.dialogTitle', { count: changedMatches.length })}
       message={t('results.correction.dialogMessage')}
       confirmLabel={t('results.correction.confirm')}
-      loading={isPending}
-      error={error ? getErrorMessage(error) : undefined}
-      onConfirm={() => mutate(buildResultInputs(editedMatches), { onSuccess: onCorrected })}
+      mutation={confirmResultsMutation}
+      onConfirm={() =>
+        confirmResultsMutation.mutate(buildResultInputs(editedMatches), { onSuccess: onCorrected })
+      }
       onCancel={onCancel}
     >
       <View className="mt-1 gap-2">
@@ -65,6 +66,6 @@ export function CorrectionDialog({
           ))}
         </ListCard>
       </View>
-    </ConfirmDialog>
+    </MutationDialog>
   );
 }

@@ -13,6 +13,7 @@ import {
   FormTextField,
   ScreenHeader,
   showToast,
+  SkeletonForm,
   useDiscardGuard,
 } from '@/components';
 import { QueryBoundary } from '@/features/shell';
@@ -61,7 +62,7 @@ export function NewSeasonScreen(): ReactElement {
         )
       }
     >
-      <QueryBoundary inline query={query}>
+      <QueryBoundary inline query={query} skeleton={<SkeletonForm />}>
         {({ blocker, current }) => (
           <>
             {blocker ? (

@@ -9,7 +9,7 @@ import { joinLabels } from '@/utils/labels';
 
 import { describeDataAge } from './describeDataAge';
 
-/** Returns when the oldest data of the mounted screens was fetched, or null if they have none. */
+/** Returns when the oldest data of the mounted screens was fetched, or null if one has none. */
 function useOldestDataUpdatedAt(): number | null {
   const queryCache = useQueryClient().getQueryCache();
   const subscribe = useCallback(
@@ -17,10 +17,9 @@ function useOldestDataUpdatedAt(): number | null {
     [queryCache],
   );
   return useSyncExternalStore(subscribe, () => {
-    const updateTimes = queryCache
-      .findAll({ type: 'active', predicate: ({ state }) => state.data !== undefined })
-      .map(({ state }) => state.dataUpdatedAt);
-    return updateTimes.length > 0 ? Math.min(...updateTimes) : null;
+    const states = queryCache.findAll({ type: 'active' }).map(({ state }) => state);
+    if (states.length === 0 || states.some(({ data }) => data === undefined)) return null;
+    return Math.min(...states.map(({ dataUpdatedAt }) => dataUpdatedAt));
   });
 }
 

@@ -1,4 +1,6 @@
 export { openLeague, useCurrentLeague } from './currentLeague';
+export { DestructiveButton } from './DestructiveButton';
 export { LeagueHeader } from './LeagueHeader';
+export { MutationDialog } from './MutationDialog';
 export { useLeaguesQuery } from './queries';
 export { QueryBoundary } from './QueryBoundary';

@@ -32,13 +32,7 @@ export function PodiumStep({ row }: { row: StandingRow }): ReactElement | null {
       <Avatar name={row.displayName} size={avatarSize} medal={medal} />
       {/* Always two lines high, so that a long name does not lift its avatar above a better rank. */}
       <View className="min-h-9 justify-center self-stretch">
-        <Text
-          variant="footnote"
-          weight="semibold"
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.2}
-          className="text-center"
-        >
+        <Text variant="footnote" weight="semibold" numberOfLines={2} dense className="text-center">
           {row.displayName}
         </Text>
       </View>
@@ -49,7 +43,7 @@ export function PodiumStep({ row }: { row: StandingRow }): ReactElement | null {
         )}
       >
         <RankBadge rank={row.rank} />
-        <Text tabular weight="bold" maxFontSizeMultiplier={1.3}>
+        <Text tabular weight="bold" dense>
           {row.points}
         </Text>
       </View>

@@ -72,7 +72,7 @@ export function PositionCard({ position }: { position: Schemas['Position'] }): R
           aria-label={`${t('common.rank', { rank })}, ${t('common.points', { count: points })}`}
           className="min-w-14"
         >
-          <Text variant={rank < 100 ? 'hero' : 'numeral'} maxFontSizeMultiplier={1.1}>
+          <Text variant={rank < 100 ? 'hero' : 'numeral'} dense>
             {formatOrdinal(rank)}
           </Text>
           <Text variant="caption" tone="muted">

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DestructiveButton, showToast } from '@/components';
+import { showToast } from '@/components';
+import { DestructiveButton } from '@/features/shell';
 
 import { type TeamListItem, useDeleteTeamMutation } from './queries';
 
@@ -30,11 +31,9 @@ export function DeleteTeamButton({ team, onDeleted }: DeleteTeamButtonProps): Re
         title: t('teams.deleteTitle', { name: team.name }),
         message: t('teams.deleteMessage'),
         confirmLabel: t('common.actions.delete'),
-        loading: deleteTeamMutation.isPending,
+        mutation: deleteTeamMutation,
       }}
-      onConfirm={(closeDialog) =>
-        deleteTeamMutation.mutate(team.id, { onSuccess: handleDeleted, onError: closeDialog })
-      }
+      onConfirm={() => deleteTeamMutation.mutate(team.id, { onSuccess: handleDeleted })}
     />
   );
 }

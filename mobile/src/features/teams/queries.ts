@@ -42,5 +42,6 @@ export function useDeleteTeamMutation(): UseMutationResult<unknown, Error, strin
   const api = useApi();
   return useMutation({
     mutationFn: (id) => unwrap(api.DELETE('/teams/{id}', { params: { path: { id } } })),
+    meta: { skipErrorToast: true },
   });
 }

@@ -22,6 +22,7 @@ export const archive = {
   },
   grid: {
     results: 'Risultati',
+    editResults: 'Modifica i risultati',
     received: 'Ricevuta',
     carriedOver: 'Riportata',
     noColumns: 'Nessuno ha giocato questa giornata.',

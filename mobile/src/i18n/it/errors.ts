@@ -20,6 +20,7 @@ export const errors = {
 
   invalid_invite_code: 'Codice non valido',
   last_organizer: 'La lega ha bisogno di un organizzatore: prima nominane un altro.',
+  league_has_members: 'Nella lega ci sono altri giocatori: non si può eliminare.',
   league_limit_reached: 'Si può partecipare al massimo a 50 leghe.',
   member_inactive: 'Questo giocatore non è più attivo nella lega.',
   member_left: 'Questo giocatore ha lasciato la lega: può rientrare con il codice di invito.',

@@ -11,6 +11,13 @@ export const profile = {
       'Non riceverai più le schedine e perderai le colonne di quelle ancora aperte. I tuoi punti restano in classifica, e potrai rientrare con il codice di invito.',
     success: 'Hai lasciato «{{name}}»',
   },
+  leagueDeletion: {
+    action: 'Elimina la lega',
+    title: 'Eliminare «{{name}}»?',
+    message:
+      'Nella lega ci sei solo tu. Schedine, colonne, classifiche e coppe di tutte le stagioni andranno perse per sempre.',
+    success: 'Hai eliminato «{{name}}»',
+  },
   theme: {
     title: 'Tema',
     system: 'Sistema',

@@ -2,32 +2,33 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
 import { Animated, View } from 'react-native';
 
-import { Card } from '@/components';
+import { Card, type RefreshHandler, useRefreshControl } from '@/components';
 import { useCurrentLeague } from '@/features/shell';
 
 import type { Matchday } from '../queries';
 import { GridHeader } from './GridHeader';
-import { LINE_HEIGHT, useGridWidth } from './GridLine';
 import { GridRow } from './GridRow';
+import { useGridMetrics } from './useGridMetrics';
 
 const HEADER_LINE_COUNT = 2;
 const CARD_BORDERS_HEIGHT = 2;
+/** Fewer than FlashList's default, because a row holds up to 20 tiles. */
+const OFFSCREEN_ROW_COUNT = 3;
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 80, minimumViewTime: 0 };
 
 interface ColumnGridProps {
   matchday: Matchday;
   onColumnPress: (playerId: string) => void;
+  onRefresh: RefreshHandler;
 }
 
-/**
- * All columns of a coupon: a vertical, virtualized list inside one horizontal scroll view. It has
- * no pull to refresh, whose indicator would be centred on the list's full width, off screen.
- */
-export function ColumnGrid({ matchday, onColumnPress }: ColumnGridProps): ReactElement {
+/** All columns of a coupon: a vertical, virtualized list inside one horizontal scroll view. */
+export function ColumnGrid({ matchday, onColumnPress, onRefresh }: ColumnGridProps): ReactElement {
   const { coupon, columns } = matchday;
   const { playerId } = useCurrentLeague();
-  const width = useGridWidth(coupon.matches.length);
-  const maxHeight = (HEADER_LINE_COUNT + columns.length) * LINE_HEIGHT + CARD_BORDERS_HEIGHT;
+  const { refreshControl, isRefreshing } = useRefreshControl(onRefresh);
+  const metrics = useGridMetrics(coupon.matches.length);
+  const maxHeight = (HEADER_LINE_COUNT + columns.length) * metrics.lineHeight + CARD_BORDERS_HEIGHT;
   const [lastVisibleIndex, setLastVisibleIndex] = useState(Infinity);
   const ownColumnBelowViewport = columns.find(
     (column, index) => column.playerId === playerId && index > lastVisibleIndex,
@@ -42,7 +43,7 @@ export function ColumnGrid({ matchday, onColumnPress }: ColumnGridProps): ReactE
       }),
     [scrollX],
   );
-  const rowProps = { matches: coupon.matches, scrollX, onPress: onColumnPress };
+  const rowProps = { matches: coupon.matches, metrics, scrollX, onPress: onColumnPress };
 
   return (
     <Card padded={false} className="flex-1" style={{ maxHeight }}>
@@ -54,12 +55,19 @@ export function ColumnGrid({ matchday, onColumnPress }: ColumnGridProps): ReactE
         onScroll={handleScroll}
         contentContainerStyle={{ flexGrow: 1 }}
       >
-        <View className="grow" style={{ width }}>
-          <GridHeader coupon={coupon} scrollX={scrollX} />
+        <View className="grow" style={{ width: metrics.width }}>
+          <GridHeader
+            coupon={coupon}
+            isRefreshing={isRefreshing}
+            metrics={metrics}
+            scrollX={scrollX}
+          />
           <FlashList
             data={columns}
             keyExtractor={(column) => column.playerId}
             renderItem={({ item }) => <GridRow column={item} {...rowProps} />}
+            refreshControl={refreshControl}
+            drawDistance={OFFSCREEN_ROW_COUNT * metrics.lineHeight}
             maintainVisibleContentPosition={{ disabled: true }}
             viewabilityConfig={VIEWABILITY_CONFIG}
             onViewableItemsChanged={({ viewableItems }) =>

@@ -1,56 +1,91 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type Animated, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import type { Coupon } from '@/api';
-import { Text } from '@/components';
+import { IconButton, Text } from '@/components';
+import { useCurrentLeague } from '@/features/shell';
+import { useColors } from '@/theme';
 import { formatShortDate } from '@/utils/dates';
 
 import { MatchAbbreviation } from '../MatchAbbreviation';
 import { ResultSign } from '../ResultSign';
-import { GridLine, MATCH_CELL_WIDTH } from './GridLine';
+import { type GridLayoutProps, GridLine } from './GridLine';
 
-interface GridHeaderProps {
+interface GridHeaderProps extends GridLayoutProps {
   coupon: Coupon;
-  scrollX: Animated.Value;
+  /** The list's own indicator is centred on the grid's full width, which can be off screen. */
+  isRefreshing: boolean;
 }
 
-export function GridHeader({ coupon, scrollX }: GridHeaderProps): ReactElement {
+function ResultsCell({ couponId }: { couponId: string }): ReactElement {
   const { t } = useTranslation();
+  const isOrganizer = useCurrentLeague().role === 'organizer';
+
+  return (
+    <View className="-mr-2.5 flex-1 flex-row items-center justify-between">
+      <Text dense variant="overline">
+        {t('archive.grid.results')}
+      </Text>
+      {isOrganizer && (
+        <IconButton
+          variant="plain"
+          tone="primary"
+          icon="create-outline"
+          label={t('archive.grid.editResults')}
+          onPress={() => router.push(`/organizer/results/${couponId}`)}
+        />
+      )}
+    </View>
+  );
+}
+
+export function GridHeader({
+  coupon,
+  isRefreshing,
+  ...layoutProps
+}: GridHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+
   return (
     <>
       <GridLine
-        scrollX={scrollX}
+        {...layoutProps}
         backgroundClass="bg-surface"
         pinnedCell={
-          <View className="flex-1">
-            <Text variant="micro" weight="semibold" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-              {coupon.category.name}
-            </Text>
-            <Text variant="micro" tone="muted" maxFontSizeMultiplier={1.2}>
-              {formatShortDate(coupon.deadline)}
-            </Text>
-          </View>
+          <>
+            <View className="flex-1">
+              <Text dense variant="micro" weight="semibold" numberOfLines={1}>
+                {coupon.category.name}
+              </Text>
+              <Text dense variant="micro" tone="muted">
+                {formatShortDate(coupon.deadline)}
+              </Text>
+            </View>
+            {isRefreshing && <ActivityIndicator aria-hidden size="small" color={colors.muted} />}
+          </>
         }
         trailingCell={
-          <Text variant="micro" weight="semibold" tone="muted" maxFontSizeMultiplier={1.2}>
+          <Text dense variant="micro" weight="semibold" tone="muted">
             {t('archive.grid.received')}
           </Text>
         }
       >
         {coupon.matches.map((match) => (
-          <View key={match.id} style={{ width: MATCH_CELL_WIDTH }}>
+          <View key={match.id} className="flex-1">
             <MatchAbbreviation match={match} />
           </View>
         ))}
       </GridLine>
       <GridLine
-        scrollX={scrollX}
+        {...layoutProps}
         backgroundClass="bg-inset"
-        pinnedCell={<Text variant="overline">{t('archive.grid.results')}</Text>}
+        pinnedCell={<ResultsCell couponId={coupon.id} />}
       >
         {coupon.matches.map((match) => (
-          <View key={match.id} style={{ width: MATCH_CELL_WIDTH }}>
+          <View key={match.id} className="flex-1">
             <ResultSign match={match} />
           </View>
         ))}

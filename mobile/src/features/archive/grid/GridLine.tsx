@@ -2,49 +2,41 @@ import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { Animated, View } from 'react-native';
 
-import { useIsNarrowScreen } from '@/components';
+import { type GridMetrics, MATCH_CELL_GAP } from './useGridMetrics';
 
-export const LINE_HEIGHT = 46;
-/** The width of a PickTile. */
-export const MATCH_CELL_WIDTH = 30;
-const MATCH_CELL_GAP = 5;
-const TRAILING_CELL_WIDTH = 76;
-
-interface GridLineProps {
+/** What every line of one grid shares. */
+export interface GridLayoutProps {
+  metrics: GridMetrics;
   /** The grid's horizontal scroll offset. */
   scrollX: Animated.Value;
+}
+
+interface GridLineProps extends GridLayoutProps {
   /** Must be opaque, because the match cells pass under the pinned cell. */
   backgroundClass: string;
   pinnedCell: ReactNode;
   trailingCell?: ReactNode;
-  /** One cell for each match, MATCH_CELL_WIDTH wide. */
+  /** One cell for each match, with the class `flex-1`. */
   children: ReactNode;
-}
-
-function usePinnedCellWidth(): number {
-  return useIsNarrowScreen() ? 148 : 160;
-}
-
-export function useGridWidth(matchCount: number): number {
-  const matchCellsWidth = MATCH_CELL_GAP + matchCount * (MATCH_CELL_WIDTH + MATCH_CELL_GAP);
-  return usePinnedCellWidth() + matchCellsWidth + TRAILING_CELL_WIDTH;
 }
 
 /** One line of the grid. Its first cell is translated by `scrollX`, so it stays at the left edge. */
 export function GridLine({
+  metrics,
   scrollX,
   backgroundClass,
   pinnedCell,
   trailingCell,
   children,
 }: GridLineProps): ReactElement {
-  const width = usePinnedCellWidth();
   return (
     <View
       className={clsx('flex-row border-b border-border', backgroundClass)}
-      style={{ height: LINE_HEIGHT }}
+      style={{ height: metrics.lineHeight }}
     >
-      <Animated.View style={{ width, zIndex: 1, transform: [{ translateX: scrollX }] }}>
+      <Animated.View
+        style={{ width: metrics.pinnedCellWidth, zIndex: 1, transform: [{ translateX: scrollX }] }}
+      >
         <View
           className={clsx(
             'grow flex-row items-center gap-1.5 border-r border-border px-2.5',
@@ -56,7 +48,11 @@ export function GridLine({
       </Animated.View>
       <View
         className="flex-row items-center"
-        style={{ gap: MATCH_CELL_GAP, paddingHorizontal: MATCH_CELL_GAP }}
+        style={{
+          width: metrics.matchCellsWidth,
+          gap: MATCH_CELL_GAP,
+          paddingHorizontal: MATCH_CELL_GAP,
+        }}
       >
         {children}
       </View>

@@ -1,20 +1,19 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { type Animated, Pressable } from 'react-native';
+import { Pressable } from 'react-native';
 
 import type { Column, Match } from '@/api';
 import { Icon, PickTile, Text } from '@/components';
 import { formatReceipt } from '@/features/coupons/labels';
 import { useCurrentLeague } from '@/features/shell';
+import { i18n } from '@/i18n';
 import { formatShortDate, formatTime } from '@/utils/dates';
 import { formatPlayerName, joinLabels } from '@/utils/labels';
 
-import { GridLine } from './GridLine';
+import { type GridLayoutProps, GridLine } from './GridLine';
 
-interface GridRowProps {
+interface GridRowProps extends GridLayoutProps {
   column: Column;
   matches: Match[];
-  scrollX: Animated.Value;
   onPress: (playerId: string) => void;
 }
 
@@ -23,7 +22,7 @@ function PlayerCell({ column }: { column: Column }): ReactElement {
   return (
     <>
       {isRanked && (
-        <Text tabular variant="micro" tone="muted" className="min-w-3.5 text-center">
+        <Text dense tabular variant="micro" tone="muted" className="min-w-3.5 text-center">
           {column.rank}
         </Text>
       )}
@@ -31,14 +30,14 @@ function PlayerCell({ column }: { column: Column }): ReactElement {
         variant="label"
         tone={column.displayName === null ? 'muted' : 'default'}
         numberOfLines={2}
-        maxFontSizeMultiplier={1.2}
+        dense
         className="min-w-0 flex-1"
       >
         {formatPlayerName(column)}
       </Text>
       {column.carriedOver && <Icon name="repeat" size={14} tone="warning" />}
       {isRanked && (
-        <Text tabular variant="label" weight="bold">
+        <Text dense tabular variant="label" weight="bold">
           {column.points}
         </Text>
       )}
@@ -47,18 +46,17 @@ function PlayerCell({ column }: { column: Column }): ReactElement {
 }
 
 function SubmissionCell({ submittedAt }: Pick<Column, 'submittedAt'>): ReactElement {
-  const { t } = useTranslation();
   return (
     <Text
       tabular
       variant="micro"
       tone={submittedAt ? 'muted' : 'warning'}
-      maxFontSizeMultiplier={1.2}
+      dense
       className="text-right"
     >
       {submittedAt
         ? `${formatShortDate(submittedAt)}\n${formatTime(submittedAt)}`
-        : t('archive.grid.carriedOver')}
+        : i18n.t('archive.grid.carriedOver')}
     </Text>
   );
 }
@@ -67,17 +65,16 @@ function SubmissionCell({ submittedAt }: Pick<Column, 'submittedAt'>): ReactElem
 export const GridRow = memo(function GridRow({
   column,
   matches,
-  scrollX,
   onPress,
+  ...layoutProps
 }: GridRowProps): ReactElement {
-  const { t } = useTranslation();
   const isOwn = column.playerId === useCurrentLeague().playerId;
   const backgroundClass = isOwn ? 'bg-accent-tint' : 'bg-surface';
   const labelParts = [
-    column.rank !== null && t('common.rank', { rank: column.rank }),
+    column.rank !== null && i18n.t('common.rank', { rank: column.rank }),
     formatPlayerName(column, { isOwn }),
-    column.rank !== null && t('common.points', { count: column.points }),
-    column.submittedAt ? formatReceipt(column.submittedAt) : t('common.carriedOver'),
+    column.rank !== null && i18n.t('common.points', { count: column.points }),
+    column.submittedAt ? formatReceipt(column.submittedAt) : i18n.t('common.carriedOver'),
   ];
   return (
     <Pressable
@@ -87,13 +84,13 @@ export const GridRow = memo(function GridRow({
     >
       {({ pressed }) => (
         <GridLine
-          scrollX={scrollX}
+          {...layoutProps}
           backgroundClass={pressed ? 'bg-inset' : backgroundClass}
           pinnedCell={<PlayerCell column={column} />}
           trailingCell={<SubmissionCell submittedAt={column.submittedAt} />}
         >
           {matches.map((match, index) => (
-            <PickTile key={match.id} pick={column.picks[index]} />
+            <PickTile key={match.id} pick={column.picks[index]} className="flex-1" />
           ))}
         </GridLine>
       )}

@@ -15,7 +15,7 @@ interface MatchResultListProps {
 
 function SignHeading({ label }: { label: string }): ReactElement {
   return (
-    <Text variant="overline" maxFontSizeMultiplier={1.2} className="w-14 text-center">
+    <Text variant="overline" dense className="w-14 text-center">
       {label}
     </Text>
   );

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Notice, ScrollBody, useBottomInset } from '@/components';
+import { Card, Notice, type RefreshHandler, ScrollBody, useBottomInset } from '@/components';
 
 import { ColumnGrid } from '../grid/ColumnGrid';
 import type { Matchday } from '../queries';
@@ -11,7 +11,12 @@ import { ColumnSheet } from './ColumnSheet';
 import { MatchResultList } from './MatchResultList';
 import { ProgressBanner } from './ProgressBanner';
 
-export function MatchdayBody({ matchday }: { matchday: Matchday }): ReactElement {
+interface MatchdayBodyProps {
+  matchday: Matchday;
+  onRefresh: RefreshHandler;
+}
+
+export function MatchdayBody({ matchday, onRefresh }: MatchdayBodyProps): ReactElement {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
   const [selectedPlayerId, setSelectedPlayerId] = useState<string | null>(null);
@@ -20,7 +25,7 @@ export function MatchdayBody({ matchday }: { matchday: Matchday }): ReactElement
 
   if (columns.length === 0) {
     return (
-      <ScrollBody>
+      <ScrollBody onRefresh={onRefresh}>
         <Notice message={t('archive.grid.noColumns')} />
         <MatchResultList matches={coupon.matches} />
       </ScrollBody>
@@ -32,7 +37,7 @@ export function MatchdayBody({ matchday }: { matchday: Matchday }): ReactElement
         <BestOfDaySummary matchday={matchday} />
         <ProgressBanner coupon={coupon} />
       </Card>
-      <ColumnGrid matchday={matchday} onColumnPress={setSelectedPlayerId} />
+      <ColumnGrid matchday={matchday} onRefresh={onRefresh} onColumnPress={setSelectedPlayerId} />
       {selectedColumn && (
         <ColumnSheet
           matches={coupon.matches}

@@ -1,4 +1,5 @@
-import { screen, userEvent, within } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, within } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import type { Column, Coupon } from '@/api';
 import {
@@ -34,10 +35,10 @@ function buildColumn(overrides: Partial<Column> = {}): Column {
   };
 }
 
-function renderMatchday(columns: Column[], shownCoupon = coupon) {
-  const { fakeApi, player } = fixture;
+function renderMatchday(columns: Column[], shownCoupon = coupon, signedInAs = fixture.player) {
+  const { fakeApi } = fixture;
   fakeApi.stub('GET /archive/{id}', { coupon: shownCoupon, columns });
-  return renderApp(`/matchdays/${shownCoupon.id}`, { fakeApi, signedInAs: player });
+  return renderApp(`/matchdays/${shownCoupon.id}`, { fakeApi, signedInAs });
 }
 
 describe('grid', () => {
@@ -46,6 +47,32 @@ describe('grid', () => {
 
     expect(await screen.findByLabelText('Inter – Milan: 1')).toBeOnTheScreen();
     expect(screen.getByLabelText('Roma – Lazio: Nulla')).toBeOnTheScreen();
+  });
+
+  it('refetches when it is pulled down', async () => {
+    await renderMatchday([buildColumn()]);
+    await screen.findByText('Risultati');
+    const columns = [buildColumn({ displayName: 'Rita Costa' })];
+    fixture.fakeApi.stub('GET /archive/{id}', { coupon, columns });
+
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+    expect(await screen.findByRole('button', { name: /Rita Costa/ })).toBeOnTheScreen();
+  });
+
+  it('leads an organizer to the results', async () => {
+    const app = await renderMatchday([buildColumn()], coupon, fixture.organizer);
+
+    await pressButton('Modifica i risultati');
+
+    expect(app.getPathname()).toBe(`/organizer/results/${coupon.id}`);
+  });
+
+  it('does not offer a player to edit the results', async () => {
+    await renderMatchday([buildColumn()]);
+    await screen.findByText('Risultati');
+
+    expect(screen.queryByLabelText('Modifica i risultati')).not.toBeOnTheScreen();
   });
 
   it('distinguishes a postponed match from a void one', async () => {

@@ -40,7 +40,7 @@ export function MatchdayScreen(): ReactElement {
       <QueryBoundary query={query} skeleton={<SkeletonList withBanner rowCount={8} />}>
         {(matchday) => (
           <>
-            <MatchdayBody matchday={matchday} />
+            <MatchdayBody matchday={matchday} onRefresh={query.refetch} />
             <ShareImageSheet
               visible={isShareSheetVisible}
               title={shareTitle}

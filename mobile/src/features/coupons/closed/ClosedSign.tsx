@@ -70,11 +70,11 @@ export function ClosedSign(props: ClosedSignProps): ReactElement {
       className={clsx('min-h-12 items-center justify-center rounded-xl border-[1.5px]', classes)}
       style={fullWidth ? { flex: 1 } : { width }}
     >
-      <Text variant="heading" weight="bold" tone={tone} maxFontSizeMultiplier={1.3}>
+      <Text variant="heading" weight="bold" tone={tone} dense>
         {sign}
       </Text>
       {percentage !== undefined && (
-        <Text tabular variant="micro" tone={tone} maxFontSizeMultiplier={1.3} className="-mt-0.5">
+        <Text tabular variant="micro" tone={tone} dense className="-mt-0.5">
           {percentage}%
         </Text>
       )}

@@ -11,7 +11,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { FilterChips } from '@/components';
+import { FilterChips, useDenseFontScale } from '@/components';
 
 import { formatRoundName } from '../labels';
 import type { RoundView } from '../roundViews';
@@ -35,7 +35,8 @@ interface BracketProps {
  */
 export function Bracket({ cupId, rounds, initialIndex }: BracketProps): ReactElement {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useDenseFontScale();
   const columnWidth = (width - 2 * SCREEN_MARGIN - CONNECTOR_WIDTH) / 2;
   const pageWidth = columnWidth + CONNECTOR_WIDTH;
   const lastPageIndex = rounds.length - 2;
@@ -49,7 +50,7 @@ export function Bracket({ cupId, rounds, initialIndex }: BracketProps): ReactEle
   });
   const heightStyle = useAnimatedStyle(() => {
     const tieCount = 2 ** (lastPageIndex + 1 - pageOffset.get());
-    return { height: (COLUMN_HEADER_HEIGHT + tieCount * CELL_HEIGHT) * clamp(fontScale, 1, 1.2) };
+    return { height: (COLUMN_HEADER_HEIGHT + tieCount * CELL_HEIGHT) * fontScale };
   });
   useAnimatedReaction(
     () => Math.round(pageOffset.get()),

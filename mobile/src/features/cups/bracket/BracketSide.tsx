@@ -27,7 +27,7 @@ export function BracketSide({ side, slot }: { side: SideView; slot: CupSlot }): 
         variant={isMuted ? 'caption' : 'label'}
         tone={isMuted ? 'muted' : 'default'}
         numberOfLines={2}
-        maxFontSizeMultiplier={1.2}
+        dense
         className="flex-1"
       >
         {isUndecided ? t('cups.slots.undecided') : side.label}

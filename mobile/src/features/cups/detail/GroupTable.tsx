@@ -8,7 +8,7 @@ import { Card, Text } from '@/components';
 import { formatGroupName } from '../labels';
 import type { Cup, CupGroup } from '../types';
 import { CutLine } from './CutLine';
-import { GROUP_COLUMNS, GroupTableRow, MAX_COLUMN_FONT_SCALE } from './GroupTableRow';
+import { GROUP_COLUMNS, GroupTableRow } from './GroupTableRow';
 
 export function GroupTable({ cup, group }: { cup: Cup; group: CupGroup }): ReactElement {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export function GroupTable({ cup, group }: { cup: Cup; group: CupGroup }): React
             key={key}
             aria-hidden
             variant="overline"
-            maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
+            dense
             className={clsx('text-center', widthClass)}
           >
             {t(`cups.groups.columns.${key}`)}

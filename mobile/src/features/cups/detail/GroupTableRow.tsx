@@ -17,9 +17,6 @@ export const GROUP_COLUMNS = [
   { key: 'tiePoints', widthClass: 'w-8' },
 ] as const;
 
-/** The columns have fixed widths, which hold their digits up to this text size. */
-export const MAX_COLUMN_FONT_SCALE = 1.3;
-
 interface GroupTableRowProps {
   cup: Cup;
   row: CupGroupRow;
@@ -61,7 +58,7 @@ export function GroupTableRow({ cup, row, position }: GroupTableRowProps): React
           tabular
           variant={key === 'tiePoints' ? 'heading' : 'caption'}
           tone={key === 'tiePoints' ? 'default' : 'muted'}
-          maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
+          dense
           className={clsx('text-center', widthClass)}
         >
           {row[key]}

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Screen, ScreenHeader } from '@/components';
+import { EmptyState, Screen, ScreenHeader, SkeletonForm } from '@/components';
 import { QueryBoundary } from '@/features/shell';
 
 import { useCupFormOptionsQuery } from '../queries';
@@ -32,7 +32,7 @@ export function CupFormScreen(): ReactElement {
   }
   return (
     <Screen header={header}>
-      <QueryBoundary query={query}>
+      <QueryBoundary query={query} skeleton={<SkeletonForm />}>
         {() => (
           <EmptyState
             icon="receipt-outline"

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/api';
-import { ConfirmDialog, showToast } from '@/components';
+import { showToast } from '@/components';
+import { MutationDialog } from '@/features/shell';
 
 import { useDeleteCupMutation } from '../queries';
 import type { CupSummary } from '../types';
@@ -22,14 +22,13 @@ export function DeleteCupDialog({ cup, onClose }: DeleteCupDialogProps): ReactEl
   }
 
   return (
-    <ConfirmDialog
+    <MutationDialog
       visible
       destructive
       title={t('cups.manage.deleteTitle', { name: cup.name })}
       message={t('cups.manage.deleteMessage')}
       confirmLabel={t('common.actions.delete')}
-      loading={deleteCupMutation.isPending}
-      error={deleteCupMutation.error ? getErrorMessage(deleteCupMutation.error) : undefined}
+      mutation={deleteCupMutation}
       onConfirm={() => deleteCupMutation.mutate(cup.id, { onSuccess: handleSuccess })}
       onCancel={onClose}
     />

@@ -1,16 +1,14 @@
 import { type ComponentProps, type ReactElement, useState } from 'react';
 
-import { Button } from '../Button';
-import { ConfirmDialog } from './ConfirmDialog';
+import { Button } from '@/components';
+
+import { MutationDialog, type MutationDialogProps } from './MutationDialog';
 
 interface DestructiveButtonProps extends Pick<
   ComponentProps<typeof Button>,
   'label' | 'icon' | 'disabledReason' | 'className'
 > {
-  dialog: Pick<
-    ComponentProps<typeof ConfirmDialog>,
-    'title' | 'message' | 'confirmLabel' | 'loading'
-  >;
+  dialog: Pick<MutationDialogProps, 'title' | 'message' | 'confirmLabel' | 'mutation'>;
   onConfirm: (closeDialog: () => void) => void;
 }
 
@@ -26,7 +24,7 @@ export function DestructiveButton({
   return (
     <>
       <Button {...buttonProps} variant="danger" onPress={() => setIsConfirming(true)} />
-      <ConfirmDialog
+      <MutationDialog
         {...dialog}
         destructive
         visible={isConfirming}

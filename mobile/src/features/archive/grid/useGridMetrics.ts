@@ -1,0 +1,34 @@
+import { useMemo } from 'react';
+
+import { useDenseFontScale, useIsNarrowScreen } from '@/components';
+
+/** Sizes in points, which grow with the system's text size. */
+export interface GridMetrics {
+  lineHeight: number;
+  pinnedCellWidth: number;
+  matchCellsWidth: number;
+  width: number;
+}
+
+export const MATCH_CELL_GAP = 5;
+
+const LINE_HEIGHT = 46;
+const PINNED_CELL_WIDTH = { regular: 160, narrow: 148 };
+const MATCH_CELL_WIDTH = 30;
+const TRAILING_CELL_WIDTH = 76;
+
+export function useGridMetrics(matchCount: number): GridMetrics {
+  const scale = useDenseFontScale();
+  const pinnedCellWidth = PINNED_CELL_WIDTH[useIsNarrowScreen() ? 'narrow' : 'regular'] * scale;
+
+  return useMemo(() => {
+    const matchCellsWidth =
+      matchCount * (MATCH_CELL_WIDTH * scale + MATCH_CELL_GAP) + MATCH_CELL_GAP;
+    return {
+      lineHeight: LINE_HEIGHT * scale,
+      pinnedCellWidth,
+      matchCellsWidth,
+      width: pinnedCellWidth + matchCellsWidth + TRAILING_CELL_WIDTH * scale,
+    };
+  }, [matchCount, pinnedCellWidth, scale]);
+}
