@@ -1,9 +1,14 @@
+import type { Page } from '@playwright/test';
+
+import type { Coupon } from '@/api/types';
+
 import {
   addMatchOfNewTeams,
   CHAT_MESSAGE,
   copyToClipboard,
   createLeague,
   expect,
+  type LeagueDriver,
   openApp,
   parseResponse,
   tapButtons,
@@ -70,35 +75,49 @@ test('fixtures imported from the source are saved as a draft', async ({ page, le
   ]);
 });
 
-test('a published coupon gets a new deadline and a corrected match', async ({ page, league }) => {
-  const { id } = await league.publishCoupon();
-  await openApp(page, league.organizer, league, `/organizer/coupons/${id}`);
+test.describe('a published coupon', () => {
+  const matchMenu = { name: 'Opzioni per Inter – Milan' };
+  let coupon: Coupon;
 
-  await tapButtons(page, 'Opzioni per Inter – Milan', 'Inverti casa e trasferta', /^Chiusura: /);
-  await page.getByLabel('Chiusura', { exact: true }).fill('2099-01-17T20:45');
-  await tapButtons(page, 'Salva le modifiche');
+  test.beforeEach(async ({ page, league }) => {
+    coupon = await league.publishCoupon();
+    await openApp(page, league.organizer, league, `/organizer/coupons/${coupon.id}`);
+    await expect(page.getByRole('button', matchMenu)).toBeVisible();
+  });
 
-  await expect(page.getByText('Schedina aggiornata')).toBeVisible();
-  const coupon = await parseResponse(
-    league.organizer.client.GET('/coupons/{id}', { params: { path: { id } } }),
-  );
-  expect(coupon.deadline).toBe('2099-01-17T19:45:00Z');
-  expect(coupon.matches[0]?.homeTeam.name).toBe('Milan');
-});
+  async function saveChanges(page: Page, league: LeagueDriver): Promise<Coupon> {
+    await tapButtons(page, 'Salva le modifiche');
+    await expect(page.getByText('Schedina aggiornata')).toBeVisible();
+    const params = { path: { id: coupon.id } };
+    return parseResponse(league.organizer.client.GET('/coupons/{id}', { params }));
+  }
 
-test('the first column locks the matches until the coupon is withdrawn', async ({
-  page,
-  league,
-}) => {
-  const coupon = await league.publishCoupon();
-  await openApp(page, league.organizer, league, `/organizer/coupons/${coupon.id}`);
-  const matchMenu = page.getByRole('button', { name: 'Opzioni per Inter – Milan' });
-  await expect(matchMenu).toBeVisible();
+  test('gets a new deadline', async ({ page, league }) => {
+    await tapButtons(page, /^Chiusura: /);
+    await page.getByLabel('Chiusura', { exact: true }).fill('2099-01-17T20:45');
 
-  await league.submitColumn(league.organizer, coupon, ['1', 'X', '2']);
-  await expect(page.getByText('È già arrivata una colonna')).toBeVisible();
-  await expect(matchMenu).toBeHidden();
+    expect((await saveChanges(page, league)).deadline).toBe('2099-01-17T19:45:00Z');
+  });
 
-  await tapButtons(page, 'Ritira la schedina', 'Ritira');
-  await expect(matchMenu).toBeVisible();
+  test('gets a corrected match', async ({ page, league }) => {
+    await tapButtons(page, matchMenu.name, 'Inverti casa e trasferta');
+
+    expect((await saveChanges(page, league)).matches[0]?.homeTeam.name).toBe('Milan');
+  });
+
+  test('locks its matches at the first column', async ({ page, league }) => {
+    await league.submitColumn(league.organizer, coupon, ['1', 'X', '2']);
+
+    await expect(page.getByText('È già arrivata una colonna')).toBeVisible();
+    await expect(page.getByRole('button', matchMenu)).toBeHidden();
+  });
+
+  test('unlocks its matches when it is withdrawn', async ({ page, league }) => {
+    await league.submitColumn(league.organizer, coupon, ['1', 'X', '2']);
+    await expect(page.getByRole('button', matchMenu)).toBeHidden();
+
+    await tapButtons(page, 'Ritira la schedina', 'Ritira');
+
+    await expect(page.getByRole('button', matchMenu)).toBeVisible();
+  });
 });

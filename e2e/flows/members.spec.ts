@@ -1,29 +1,49 @@
-import { expect, openApp, test } from '../support';
+import type { Page } from '@playwright/test';
 
-test('a member who is removed, readmitted and promoted can manage the league', async ({
-  page,
-  league,
-}) => {
-  const player = await league.addPlayer('Giulia Riva');
-  const memberRow = page.getByRole('button', { name: 'Giulia Riva' });
-  await openApp(page, league.organizer, league, '/organizer');
-  await page.getByRole('button', { name: 'Partecipanti' }).click();
+import { expect, openApp, tapButtons, test } from '../support';
 
-  async function runMemberAction(name: string): Promise<void> {
-    await memberRow.click();
-    await page.getByRole('dialog').getByRole('button', { name }).click();
-    await page.getByRole('alertdialog').getByRole('button', { name }).click();
-  }
+async function runMemberAction(page: Page, memberName: string, name: string): Promise<void> {
+  await page.getByRole('button', { name: memberName }).click();
+  await page.getByRole('dialog').getByRole('button', { name }).click();
+  await page.getByRole('alertdialog').getByRole('button', { name }).click();
+  await expect(page.getByRole('alertdialog')).toBeHidden();
+}
 
-  await runMemberAction('Rimuovi');
-  await expect(memberRow).toContainText('Non attivo');
-  await runMemberAction('Riammetti');
+test('a removed member is marked inactive', async ({ page, league }) => {
+  await league.addPlayer('Giulia Riva');
+  await openApp(page, league.organizer, league, '/organizer/members');
+
+  await runMemberAction(page, 'Giulia Riva', 'Rimuovi');
+
+  await expect(page.getByRole('button', { name: 'Giulia Riva' })).toContainText('Non attivo');
+});
+
+test('a readmitted member is active again', async ({ page, league }) => {
+  await league.updateMember(await league.addPlayer('Giulia Riva'), { active: false });
+  await openApp(page, league.organizer, league, '/organizer/members');
+
+  await runMemberAction(page, 'Giulia Riva', 'Riammetti');
+
   await expect(page.getByRole('heading', { name: '2 attivi' })).toBeVisible();
-  await runMemberAction('Nomina');
-  await expect(memberRow).toContainText('Organizzatore');
+});
+
+test('a promoted member can manage the league', async ({ page, league }) => {
+  const player = await league.addPlayer('Giulia Riva');
+  await openApp(page, league.organizer, league, '/organizer/members');
+
+  await runMemberAction(page, 'Giulia Riva', 'Nomina');
 
   await openApp(page, player, league);
   await expect(page.getByRole('button', { name: 'Gestione lega' })).toBeVisible();
+});
+
+test('the only member deletes the league', async ({ page, league }) => {
+  await openApp(page, league.organizer, league, '/profile');
+
+  await tapButtons(page, 'Elimina la lega');
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Elimina la lega' }).click();
+
+  await expect(page.getByText('Ancora nessuna lega')).toBeVisible();
 });
 
 test('the regenerated invite code, once copied, admits a new member', async ({
