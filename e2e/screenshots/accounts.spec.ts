@@ -66,7 +66,20 @@ test('league picker of a new user', async ({ page, api }) => {
   await captureScreen(page, 'leagues-join-invalid');
 
   await page.goto('/join/K7M4RX');
+  await expect(page.getByText('non è più valido')).toBeVisible();
+  await captureScreen(page, 'invite-expired');
+});
+
+test('invite', async ({ page, api, seededLeague }) => {
+  await openApp(page, await api.createUser('Sara Conti'), null, `/join/${seededLeague.inviteCode}`);
+  await expect(page.getByText(seededLeague.name)).toBeVisible();
   await captureScreen(page, 'invite');
+});
+
+test('league deletion', async ({ page, league }) => {
+  await openApp(page, league.organizer, league, '/profile');
+  await page.getByRole('button', { name: 'Elimina la lega' }).click();
+  await captureScreen(page, 'profile-delete-league');
 });
 
 test('profile', async ({ page, seededLeague }) => {

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { expect, type Page, type Route } from '@playwright/test';
+import { expect, type Page, type Route, type ViewportSize } from '@playwright/test';
 
 import type { ErrorResponse } from '@/api/types';
 import { parseHexColor } from '@/theme/color';
@@ -11,6 +11,8 @@ import { restartWithoutCache } from './session';
 const OUTPUT_DIRECTORY = path.join(BUILD_DIRECTORY, 'screenshots');
 const NARROW_VIEWPORT = { width: 320, height: 568 };
 const WIDE_VIEWPORT = { width: 430, height: 932 };
+const LARGE_TEXT_VIEWPORT = { width: 360, height: 780 };
+const LARGE_FONT_SCALE = 1.3;
 const BUSY_SELECTOR = '[aria-busy="true"]:visible';
 
 type RequestState = 'loading' | 'error' | 'no-access' | 'offline-empty';
@@ -70,10 +72,31 @@ async function captureBothSchemes(page: Page, name: string): Promise<void> {
   }
 }
 
-/** Writes build/screenshots/`name`-light.png and `name`-dark.png once nothing is loading. */
+async function runInViewport(
+  page: Page,
+  viewport: ViewportSize,
+  action: () => Promise<void>,
+): Promise<void> {
+  const originalViewport = page.viewportSize();
+  await page.setViewportSize(viewport);
+  await action();
+  if (originalViewport) await page.setViewportSize(originalViewport);
+}
+
+async function captureLargeText(page: Page, name: string): Promise<void> {
+  await runInViewport(page, LARGE_TEXT_VIEWPORT, async () => {
+    await page.evaluate((fontScale) => window.setFontScale(fontScale), LARGE_FONT_SCALE);
+    await waitForRender(page);
+    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}-large-text.png`) });
+    await page.evaluate(() => window.setFontScale(1));
+  });
+}
+
+/** Writes `name` to build/screenshots in light, in dark and with large text, once it has loaded. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   await waitUntilLoaded(page);
   await captureBothSchemes(page, name);
+  await captureLargeText(page, name);
 }
 
 /** Captures the screen in another viewport: 320 pt wide by default, or a tall one for a long page. */
@@ -82,10 +105,8 @@ export async function captureResizedScreen(
   name: string,
   viewport = NARROW_VIEWPORT,
 ): Promise<void> {
-  const originalViewport = page.viewportSize();
-  await page.setViewportSize(viewport);
-  await captureScreen(page, name);
-  if (originalViewport) await page.setViewportSize(originalViewport);
+  await waitUntilLoaded(page);
+  await runInViewport(page, viewport, () => captureBothSchemes(page, name));
 }
 
 async function captureOfflineScreen(page: Page, name: string): Promise<void> {

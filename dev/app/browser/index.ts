@@ -2,6 +2,7 @@ import type { Device } from '@/device';
 
 import { DateTimeInput } from './DateTimeInput';
 import { createFakeNotifications, type FakeNotifications } from './fakeNotifications';
+import { createFontScaleSetter } from './fontScale';
 import { downloadCsv, downloadView, showSharedText } from './sharing';
 
 declare global {
@@ -10,11 +11,13 @@ declare global {
     testApiUrl?: string;
     /** Lets a test, or a developer in the console, read and tap the scheduled notifications. */
     fakeNotifications: FakeNotifications;
+    setFontScale: (fontScale: number) => void;
   }
 }
 
 export function createBrowserStandIns(): Omit<Device, 'apiUrl' | 'appVersion'> {
   window.fakeNotifications = createFakeNotifications();
+  window.setFontScale = createFontScaleSetter();
   return {
     shareText: showSharedText,
     shareCsv: downloadCsv,
