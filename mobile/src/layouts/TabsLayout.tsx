@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, Text } from '@/components';
@@ -50,17 +51,20 @@ export function TabsLayout(): ReactElement {
               />
             ),
             tabBarLabel: ({ focused }) => (
-              <Text
-                variant="micro"
-                weight="semibold"
-                tone={focused ? 'primary' : 'muted'}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                dense
-                className="-mx-1"
-              >
-                {t(`common.tabs.${name}`)}
-              </Text>
+              // The margin cancels the tab's padding, which large text needs.
+              <View className="-mx-[5px] self-stretch">
+                <Text
+                  variant="micro"
+                  weight="semibold"
+                  tone={focused ? 'primary' : 'muted'}
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
+                  dense
+                  className="text-center"
+                >
+                  {t(`common.tabs.${name}`)}
+                </Text>
+              </View>
             ),
           }}
         />

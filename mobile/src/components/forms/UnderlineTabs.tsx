@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { ContentSizedScrollView } from '../layout/ContentSizedScrollView';
+import { useIsNarrowScreen } from '../layout/useIsNarrowScreen';
 import { Text } from '../Text';
 import type { ChoiceProps } from './choice';
 
@@ -13,6 +14,8 @@ export function UnderlineTabs<Value>({
   value,
   onChange,
 }: ChoiceProps<Value>): ReactElement {
+  const textVariant = useIsNarrowScreen() ? 'label' : 'bodyStrong';
+
   return (
     <View className="border-b border-border">
       <ContentSizedScrollView horizontal contentContainerClassName="grow">
@@ -33,7 +36,7 @@ export function UnderlineTabs<Value>({
                     isSelected ? 'border-primary' : 'border-background',
                   )}
                 >
-                  <Text variant="bodyStrong" tone={isSelected ? 'primary' : 'muted'}>
+                  <Text variant={textVariant} tone={isSelected ? 'primary' : 'muted'}>
                     {option.label}
                   </Text>
                 </View>

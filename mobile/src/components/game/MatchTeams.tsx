@@ -15,7 +15,7 @@ function TeamLabel({ name, primaryColor, secondaryColor }: TeamLabelProps): Reac
   return (
     <View className="flex-row items-center gap-2">
       <TeamShield primaryColor={primaryColor} secondaryColor={secondaryColor} />
-      <Text variant="bodyStrong" numberOfLines={2} className="flex-1">
+      <Text variant="bodyStrong" className="flex-1">
         {name}
       </Text>
     </View>

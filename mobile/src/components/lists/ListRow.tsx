@@ -46,7 +46,7 @@ export function ListRow({
       {icon && <Icon name={icon} size={22} tone={titleTone} />}
       {leading}
       <View className="flex-1">
-        <Text variant="bodyStrong" tone={titleTone} numberOfLines={2}>
+        <Text variant="bodyStrong" tone={titleTone}>
           {title}
         </Text>
         {subtitle !== undefined && (

@@ -9,8 +9,6 @@ import { Text } from '../Text';
 import type { Tone } from '../tones';
 import { TRANSITION_DURATION_MS } from './transition';
 
-const HEADER_HEIGHT = 60;
-
 const toastKinds = {
   success: { icon: 'checkmark-circle', tone: 'success', durationMs: 3500 },
   info: { icon: 'information-circle', tone: 'accent', durationMs: 5000 },
@@ -34,7 +32,7 @@ function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
 
-/** Draws the toast under the header, clear of the keyboard. Touches pass through it. */
+/** Draws the toast at the top, clear of the keyboard and the main action. Touches pass through it. */
 export function ToastOutlet(): ReactElement {
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
@@ -48,10 +46,7 @@ export function ToastOutlet(): ReactElement {
   useEffect(() => hideToast, []);
 
   return (
-    <View
-      className="pointer-events-none absolute left-4 right-4"
-      style={{ top: insets.top + HEADER_HEIGHT }}
-    >
+    <View className="pointer-events-none absolute left-4 right-4" style={{ top: insets.top + 6 }}>
       {toast && (
         <Animated.View
           entering={FadeInUp.duration(TRANSITION_DURATION_MS)}

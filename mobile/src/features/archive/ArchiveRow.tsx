@@ -24,7 +24,7 @@ function BestOfDay({ entry }: { entry: ArchiveEntry }): ReactElement {
       className="flex-1 flex-row items-center gap-1.5"
     >
       <Icon name="star" size={13} color={colors.gold} />
-      <Text variant="caption" tone="muted" numberOfLines={1} className="shrink">
+      <Text variant="caption" tone="muted" numberOfLines={2} className="shrink">
         {joinLabels([points, names])}
       </Text>
     </View>

@@ -51,10 +51,12 @@ export function ColumnSummary({ column, caption, children }: ColumnSummaryProps)
       className="gap-2 bg-surface p-3 active:opacity-70"
     >
       <View className="flex-row items-center gap-1.5">
-        <Text variant="bodyStrong">{t('common.matchday', { matchday: column.matchday })}</Text>
-        <Text variant="caption" tone="muted" numberOfLines={1} className="flex-1">
-          {caption}
-        </Text>
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-1.5">
+          <Text variant="bodyStrong">{t('common.matchday', { matchday: column.matchday })}</Text>
+          <Text variant="caption" tone="muted" numberOfLines={1} className="shrink">
+            {caption}
+          </Text>
+        </View>
         <Text variant="caption" tone="muted">
           {!isOpen && (
             <Text tabular variant="heading" weight="bold">

@@ -19,12 +19,7 @@ function Contender({ side, isFinal }: { side: SideView; isFinal: boolean }): Rea
           medal={isFinal && side.outcome === 'won' ? 'gold' : undefined}
         />
       </View>
-      <Text
-        variant="bodyStrong"
-        tone={isMuted ? 'muted' : tone}
-        numberOfLines={2}
-        className="max-w-full text-center"
-      >
+      <Text variant="bodyStrong" tone={isMuted ? 'muted' : tone} className="max-w-full text-center">
         {side.label}
       </Text>
     </View>

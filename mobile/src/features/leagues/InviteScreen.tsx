@@ -2,37 +2,56 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasErrorCode } from '@/api';
-import { FormIntro, FormScreen, Notice, ScreenHeader } from '@/components';
+import { hasErrorCode, type Schemas } from '@/api';
+import { FormIntro, FormScreen, ScreenHeader } from '@/components';
 import { setPendingInviteCode } from '@/store/pendingInvite';
 import { useUserId } from '@/store/session';
 
 import { usePreviewInviteMutation } from './queries';
 import { useJoinForm } from './useJoinForm';
 
+interface InviteIntroProps {
+  /** Both are absent while the league is not known. */
+  invite?: Schemas['InviteView'];
+  error?: unknown;
+}
+
+function InviteIntro({ invite, error }: InviteIntroProps): ReactElement {
+  const { t } = useTranslation();
+
+  if (hasErrorCode(error, 'invalid_invite_code')) {
+    return (
+      <FormIntro
+        icon="key-outline"
+        title={t('leagues.invite.expired.title')}
+        message={t('leagues.invite.expired.message')}
+      />
+    );
+  }
+  return (
+    <FormIntro
+      icon="people-outline"
+      title={invite?.leagueName ?? t('leagues.invite.heading')}
+      message={
+        invite
+          ? t('leagues.invite.members', { count: invite.memberCount })
+          : t('leagues.invite.message')
+      }
+    />
+  );
+}
+
 function InviteForm({ code }: { code: string }): ReactElement {
   const { t } = useTranslation();
   const { isEdited, codeField, submitButton } = useJoinForm({ initialCode: code });
   const { mutate: previewInvite, data, error } = usePreviewInviteMutation();
-  const invite = isEdited ? undefined : data;
 
   useEffect(() => previewInvite({ code }), [previewInvite, code]);
 
   return (
     <FormScreen header={<ScreenHeader title={t('leagues.invite.title')} />} footer={submitButton}>
-      <FormIntro
-        icon="people-outline"
-        title={invite?.leagueName ?? t('leagues.invite.heading')}
-        message={
-          invite
-            ? t('leagues.invite.members', { count: invite.memberCount })
-            : t('leagues.invite.message')
-        }
-      />
+      {isEdited ? <InviteIntro /> : <InviteIntro invite={data} error={error} />}
       {codeField}
-      {!isEdited && hasErrorCode(error, 'invalid_invite_code') && (
-        <Notice tone="warning" message={t('leagues.invite.expired')} />
-      )}
     </FormScreen>
   );
 }

@@ -3,9 +3,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, getMedal, type Medal, RankBadge, Text } from '@/components';
+import {
+  Avatar,
+  getMedal,
+  type Medal,
+  RankBadge,
+  Text,
+  useDenseFontScale,
+  useIsNarrowScreen,
+} from '@/components';
 
 import type { StandingRow } from './queries';
+
+const NAME_HEIGHT = 36;
 
 const appearances: Record<Medal, { avatarSize: number; stepClasses: string }> = {
   gold: { avatarSize: 50, stepClasses: 'h-16 border-gold bg-gold/15' },
@@ -16,6 +26,8 @@ const appearances: Record<Medal, { avatarSize: number; stepClasses: string }> = 
 /** The height and colour of a step follow the rank, so tied players stand level. */
 export function PodiumStep({ row }: { row: StandingRow }): ReactElement | null {
   const { t } = useTranslation();
+  const fontScale = useDenseFontScale();
+  const isNarrowScreen = useIsNarrowScreen();
   const medal = getMedal(row.rank);
   if (!medal) return null;
   const { avatarSize, stepClasses } = appearances[medal];
@@ -31,8 +43,14 @@ export function PodiumStep({ row }: { row: StandingRow }): ReactElement | null {
     >
       <Avatar name={row.displayName} size={avatarSize} medal={medal} />
       {/* Always two lines high, so that a long name does not lift its avatar above a better rank. */}
-      <View className="min-h-9 justify-center self-stretch">
-        <Text variant="footnote" weight="semibold" numberOfLines={2} dense className="text-center">
+      <View className="justify-center self-stretch" style={{ minHeight: NAME_HEIGHT * fontScale }}>
+        <Text
+          variant={isNarrowScreen ? 'micro' : 'footnote'}
+          weight="semibold"
+          numberOfLines={2}
+          dense
+          className="text-center"
+        >
           {row.displayName}
         </Text>
       </View>

@@ -34,7 +34,12 @@ function AdjacentRow({ side, row, ownRank }: AdjacentRowProps): ReactElement {
       className="min-h-8 flex-row items-center gap-2 rounded-lg bg-inset px-2.5"
     >
       <Icon name={RELATION_ICONS[relation]} size={14} tone="muted" />
-      <Text variant="caption" tone={row ? 'default' : 'muted'} numberOfLines={1} className="flex-1">
+      <Text
+        variant="caption"
+        tone={row ? 'default' : 'muted'}
+        numberOfLines={2}
+        className="flex-1 py-1"
+      >
         {row?.displayName ?? emptyLabel}
       </Text>
       {row && (

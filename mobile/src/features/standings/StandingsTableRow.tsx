@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { Avatar, Icon, RankBadge, Text } from '@/components';
+import { Avatar, Icon, RankBadge, Text, useIsNarrowScreen } from '@/components';
 import { useCurrentLeague } from '@/features/shell';
 import { formatPlayerName, joinLabels } from '@/utils/labels';
 
@@ -23,6 +23,7 @@ export function StandingsTableRow({
   onPress,
 }: StandingsTableRowProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrowScreen = useIsNarrowScreen();
   const isOwn = row.playerId === useCurrentLeague().playerId;
   const note = joinLabels([
     !row.active && t('standings.inactive'),
@@ -46,9 +47,9 @@ export function StandingsTableRow({
       )}
     >
       {isRanked && <RankBadge rank={row.rank} />}
-      <Avatar name={row.displayName} size={30} />
+      {!isNarrowScreen && <Avatar name={row.displayName} size={30} />}
       <View className="flex-1">
-        <Text variant="bodyStrong" tone={row.active ? 'default' : 'muted'} numberOfLines={2}>
+        <Text variant="bodyStrong" tone={row.active ? 'default' : 'muted'}>
           {row.displayName}
           {isOwn && <Text variant="caption" tone="muted">{` ${t('common.you')}`}</Text>}
         </Text>

@@ -15,8 +15,8 @@ export const coupons = {
   progress: {
     label: 'Pronostici scelti',
     count: '{{pickCount}} di {{matchCount}}',
-    missing_one: 'ne manca {{count}}',
-    missing_other: 'ne mancano {{count}}',
+    missing_one: 'ne\u00a0manca\u00a0{{count}}',
+    missing_other: 'ne\u00a0mancano\u00a0{{count}}',
     complete: 'completa',
   },
   status: {

@@ -120,6 +120,7 @@ export const cups = {
   },
   bracket: {
     rounds: 'Turni del tabellone',
+    unassigned: 'Da assegnare',
     versus: 'VS',
     drawRule: 'A parità di punti passa chi è più in alto in classifica.',
   },

@@ -7,7 +7,7 @@ export const editor = {
     checkFields: 'Controlla i campi in rosso.',
   },
   matches: {
-    title: 'Partite · {{count}} di {{max}}',
+    title: 'Partite · {{count}}\u00a0di\u00a0{{max}}',
     emptyTitle: 'Ancora nessuna partita',
     emptyMessage:
       'Copia l’elenco da una chat, da un sito o da un foglio di calcolo e incollalo qui, oppure scegli le squadre una alla volta.',

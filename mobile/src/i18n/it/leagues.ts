@@ -22,7 +22,10 @@ export const leagues = {
   invite: {
     title: 'Invito',
     heading: 'Una lega ti aspetta',
-    expired: 'Questo invito non è più valido: chiedi il nuovo codice a chi organizza.',
+    expired: {
+      title: 'Questo invito non è più valido',
+      message: 'Chiedi il nuovo codice a chi organizza e scrivilo qui sotto.',
+    },
     members_one: 'C’è già {{count}} giocatore: entra e gioca dalla prossima schedina.',
     members_other: 'Ci sono già {{count}} giocatori: entra e gioca dalla prossima schedina.',
     message: 'Il codice è già inserito: entra e gioca dalla prossima schedina.',

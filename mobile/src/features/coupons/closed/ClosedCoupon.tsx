@@ -45,7 +45,7 @@ export function ClosedCoupon({ playerCoupon, columnKey }: ColumnProps): ReactEle
       {hasUnsentChanges && <Notice tone="warning" message={t('coupons.closed.unsentPicks')} />}
       {splits.length > 0 && (
         <View className="-my-3 flex-row items-center gap-3">
-          <Text variant="caption" tone="muted" className="flex-1">
+          <Text variant="caption" tone="muted" className="flex-1 py-2">
             {t('coupons.closed.splitLegend')}
           </Text>
           <Button

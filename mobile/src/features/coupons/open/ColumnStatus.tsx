@@ -3,7 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useIsOnline } from '@/api';
-import { Button, Icon, type IconName, ProgressBar, Text, type Tone } from '@/components';
+import {
+  Button,
+  Icon,
+  type IconName,
+  ProgressBar,
+  Text,
+  type Tone,
+  useIsNarrowScreen,
+} from '@/components';
 
 import { formatReceipt } from '../labels';
 import { useServerClock } from '../useServerClock';
@@ -66,6 +74,7 @@ export function NotSubmittedStatus({
 
 export function UnsentChangesStatus({ onDiscard }: { onDiscard: () => void }): ReactElement {
   const { t } = useTranslation();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <View className="items-start">
       <Text variant="label" tone="warning">
@@ -73,7 +82,7 @@ export function UnsentChangesStatus({ onDiscard }: { onDiscard: () => void }): R
       </Text>
       <Button
         variant="link"
-        label={t('coupons.status.discardChanges')}
+        label={t(isNarrowScreen ? 'common.actions.cancel' : 'coupons.status.discardChanges')}
         onPress={onDiscard}
         className="-my-2.5"
       />

@@ -20,11 +20,11 @@ export function BracketColumn({ cupId, round, width }: BracketColumnProps): Reac
   const { t } = useTranslation();
   return (
     <View style={{ width }}>
-      <Text role="heading" variant="overline" tone="default" numberOfLines={1}>
+      <Text dense role="heading" variant="overline" tone="default" numberOfLines={1}>
         {formatRoundName(round)}
       </Text>
-      <Text variant="footnote" tone="muted" numberOfLines={1}>
-        {formatRoundMatchday(round)}
+      <Text dense variant="footnote" tone="muted" numberOfLines={1}>
+        {round.coupon ? formatRoundMatchday(round) : t('cups.bracket.unassigned')}
       </Text>
       {round.ties.map((tie, index) => (
         <View key={tie.tieNo} className="flex-1 justify-center">

@@ -39,13 +39,13 @@ export function BracketTie({ cupId, tie, name }: BracketTieProps): ReactElement 
       className="pb-1"
       onPress={tie.hasVisibleColumns ? () => openTie(cupId, tie.tieNo) : undefined}
     >
-      <View className="min-h-6 justify-center px-2.5 pt-1">
+      <View className="min-h-6 justify-center pl-2.5 pt-1">
         {tie.tiebreak ? (
-          <Text variant="micro" weight="semibold" tone="warning" numberOfLines={1}>
+          <Text dense variant="micro" weight="semibold" tone="warning" numberOfLines={1}>
             {t(`cups.tiebreaks.${tie.tiebreak}`)}
           </Text>
         ) : (
-          <Text variant="overline" numberOfLines={1}>
+          <Text dense variant="overline" numberOfLines={1}>
             {hasQualifiers ? formatGroupSlots(tie) : name}
           </Text>
         )}

@@ -27,7 +27,7 @@ export function CupCard({ cup }: { cup: CupSummary }): ReactElement {
             </View>
           )}
           <View className="flex-1">
-            <Text variant="overline" numberOfLines={1}>
+            <Text variant="overline" numberOfLines={2}>
               {joinLabels([t(`cups.status.${cup.status}`), cup.category.name])}
             </Text>
             <Text variant="title" numberOfLines={2}>
