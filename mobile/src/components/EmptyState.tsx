@@ -15,7 +15,7 @@ interface EmptyStateProps {
 /** Fills the free space with what is missing and what to do: no data, a failed read or no access. */
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
   return (
-    <View className="grow items-center justify-center gap-2 px-6 py-10">
+    <View className="grow items-center justify-center gap-2 px-2 py-6">
       <View className="mb-2 h-[88px] w-[88px] items-center justify-center rounded-full bg-inset">
         <Icon name={icon} size={42} tone="muted" />
       </View>

@@ -22,6 +22,7 @@ export { getMedal, type Medal } from './game/medals';
 export { PickStrip, PickTile } from './game/PickTile';
 export { RankBadge } from './game/RankBadge';
 export { useIsSelectorStacked, useOptionWidth } from './game/selectorLayout';
+export { SelectorRow } from './game/SelectorRow';
 export { RESULT_OPTIONS, SIGN_OPTIONS, SignSelector } from './game/SignSelector';
 export { TeamShield } from './game/TeamShield';
 export { Icon, type IconName } from './Icon';

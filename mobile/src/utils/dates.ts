@@ -41,6 +41,11 @@ export function formatShortDate(date: DateInput): string {
   return formatInItalian(date, 'd MMM');
 }
 
+/** "16 gen, 15:00" */
+export function formatShortDateTime(date: DateInput): string {
+  return formatInItalian(date, 'd MMM, HH:mm');
+}
+
 /** "Sabato 16 gennaio, 15:00" */
 export function formatLongDateTime(date: DateInput): string {
   return capitalizeFirstLetter(formatInItalian(date, 'EEEE d MMMM, HH:mm'));

@@ -1,4 +1,4 @@
-import { formatList, getInitials, matchesSearch } from './text';
+import { abbreviateLongName, formatList, getInitials, matchesSearch } from './text';
 
 describe('getInitials', () => {
   it.each([
@@ -40,5 +40,15 @@ describe('formatList', () => {
 
   it('counts the items beyond maxItemCount', () => {
     expect(formatList(['Anna', 'Bruno', 'Carla', 'Dario'], 3)).toBe('Anna, Bruno e altri\u00a02');
+  });
+});
+
+describe('abbreviateLongName', () => {
+  it.each([
+    ['Fabio De Luca', 'Fabio De Luca'],
+    ['Massimiliano Della Gherardesca', 'M. D. Gherardesca'],
+    ['Èlia e Gianfranco Bianchi', 'È. e G. Bianchi'],
+  ])('turns "%s" into "%s"', (name, expected) => {
+    expect(abbreviateLongName(name)).toBe(expected);
   });
 });

@@ -1,5 +1,7 @@
 import { i18n } from '@/i18n';
 
+const MAX_UNABBREVIATED_NAME_LENGTH = 20;
+
 export function capitalizeFirstLetter(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
@@ -10,6 +12,12 @@ export function getInitials(name: string): string {
   const [first, ...rest] = initials;
   if (first === undefined) return Array.from(name.trim())[0] ?? '';
   return (first + (rest.at(-1) ?? '')).toUpperCase();
+}
+
+/** "M. D. Gherardesca" for a name that would be truncated in a narrow cell. */
+export function abbreviateLongName(name: string): string {
+  if (name.length <= MAX_UNABBREVIATED_NAME_LENGTH) return name;
+  return name.replace(/(\p{L})\S+ /gu, '$1. ');
 }
 
 function normalizeForSearch(text: string): string {

@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
 interface SeasonNavigation {
+  isPastSeason: boolean;
   openPlayer: (playerId: string) => void;
   openMatchday: (couponId: string) => void;
 }
@@ -9,6 +10,7 @@ interface SeasonNavigation {
 export function useSeasonNavigation(): SeasonNavigation {
   const { seasonId } = useLocalSearchParams<{ seasonId?: string }>();
   return {
+    isPastSeason: seasonId !== undefined,
     openPlayer: (playerId) =>
       router.push({ pathname: '/players/[playerId]', params: { playerId, seasonId } }),
     openMatchday: (couponId) =>

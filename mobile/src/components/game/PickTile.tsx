@@ -11,7 +11,7 @@ import type { Tone } from '../tones';
 const appearances = {
   correct: { classes: 'border-success bg-success-tint', tone: 'success' },
   wrong: { classes: 'border-danger-tint bg-danger-tint', tone: 'danger' },
-  pending: { classes: 'border-inset bg-inset', tone: 'default' },
+  pending: { classes: 'border-border bg-inset', tone: 'default' },
   void: { classes: 'border-dashed border-muted bg-transparent', tone: 'muted' },
   empty: { classes: 'border-dashed border-border-strong bg-transparent', tone: 'muted' },
 } satisfies Record<string, { classes: string; tone: Tone }>;

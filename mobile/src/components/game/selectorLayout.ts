@@ -34,8 +34,15 @@ export function useOptionWidth(optionCount: number): number {
   return OPTION_WIDTH[isCompact ? 'compact' : 'regular'];
 }
 
-/** Returns true if the selector must go under the teams, because a name does not fit beside it. */
-export function useIsSelectorStacked(teams: { name: string }[], optionCount: number): boolean {
+/**
+ * Returns true if the selectors must go under the teams, because a name does not fit beside one.
+ * All `matches` share one layout, so that each sign keeps its column.
+ */
+export function useIsSelectorStacked(
+  matches: Record<'homeTeam' | 'awayTeam', { name: string }>[],
+  optionCount: number,
+): boolean {
+  const teams = matches.flatMap(({ homeTeam, awayTeam }) => [homeTeam, awayTeam]);
   const { width, fontScale } = useWindowDimensions();
   const selectorWidth = optionCount * (useOptionWidth(optionCount) + OPTION_GAP) - OPTION_GAP;
   const lineWidth = (width - RESERVED_WIDTH - selectorWidth) / fontScale;

@@ -51,14 +51,14 @@ export function ConfirmDialog({
       <Animated.View
         entering={FadeIn.duration(TRANSITION_DURATION_MS)}
         exiting={FadeOut.duration(TRANSITION_DURATION_MS)}
-        style={{ margin: 'auto', width: '88%', maxWidth: 380, maxHeight: '84%' }}
+        style={{ margin: 'auto', width: '88%', maxWidth: 380, maxHeight: '90%' }}
       >
         <View
           role="alertdialog"
           aria-label={title}
           className="shrink gap-5 rounded-3xl border border-border bg-surface p-5"
         >
-          <ContentSizedScrollView contentContainerClassName="gap-2">
+          <ContentSizedScrollView persistentScrollbar contentContainerClassName="gap-2">
             <Text role="heading" variant="title">
               {title}
             </Text>

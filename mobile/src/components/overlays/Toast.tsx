@@ -55,7 +55,7 @@ export function ToastOutlet(): ReactElement {
           <View
             accessible
             role="alert"
-            className="min-h-[52px] flex-row items-center gap-3 rounded-2xl border border-border-strong bg-surface px-4 py-3"
+            className="min-h-[52px] flex-row items-center gap-3 rounded-2xl border border-border-strong bg-raised px-4 py-3"
             style={{ boxShadow: '0 8px 24px rgba(2, 6, 23, 0.25)' }}
           >
             <Icon name={toastKinds[toast.kind].icon} size={22} tone={toastKinds[toast.kind].tone} />

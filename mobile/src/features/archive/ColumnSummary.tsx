@@ -18,6 +18,7 @@ interface ColumnSummaryProps {
 
 function StatusBadges({ column }: { column: PlayerMatchday }): ReactElement | null {
   const { t } = useTranslation();
+  const isOpen = column.status === 'open';
   const isInProgress = column.status === 'closed';
   const isMissing = column.picks.length === 0;
   if (!isInProgress && !isMissing && !column.carriedOver) return null;
@@ -25,9 +26,8 @@ function StatusBadges({ column }: { column: PlayerMatchday }): ReactElement | nu
     <View className="flex-row flex-wrap gap-1.5">
       {isInProgress && <Badge tone="accent" icon="radio-outline" label={t('archive.inProgress')} />}
       {column.carriedOver && <Badge tone="warning" icon="repeat" label={t('common.carriedOver')} />}
-      {isMissing && (
-        <Badge label={t(column.status === 'open' ? 'archive.notSubmitted' : 'archive.noColumn')} />
-      )}
+      {isMissing && isOpen && <Badge tone="warning" label={t('archive.notSubmitted')} />}
+      {isMissing && !isOpen && <Badge label={t('archive.noColumn')} />}
     </View>
   );
 }

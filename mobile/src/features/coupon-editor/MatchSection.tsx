@@ -13,10 +13,10 @@ import { SourceImportButton } from './SourceImportButton';
 import type { CouponForm } from './useCouponForm';
 import type { EditorDashboard, Fixture } from './types';
 
-function NoMatchesCard(): ReactElement {
+function NoMatchesCard({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Card className="items-center gap-1.5 py-6">
+    <Card onPress={onPress} className="items-center gap-1.5 py-6">
       <Icon name="clipboard-outline" size={28} tone="muted" />
       <Text variant="heading">{t('editor.matches.emptyTitle')}</Text>
       <Text variant="caption" tone="muted" className="text-center">
@@ -57,7 +57,7 @@ export function MatchSection({
       />
       {form.errors.matches !== undefined && <Notice tone="danger" message={form.errors.matches} />}
       {matches.length === 0 ? (
-        <NoMatchesCard />
+        <NoMatchesCard onPress={() => setOpenSheet('paste')} />
       ) : (
         <EditableMatchList matches={matches} teams={editor.teams} onChange={setMatches} />
       )}

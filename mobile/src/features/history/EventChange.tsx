@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge, Icon, Text } from '@/components';
-import { formatLongDateTime } from '@/utils/dates';
+import { formatShortDateTime } from '@/utils/dates';
 import { formatResult } from '@/utils/labels';
 
 import type { AuditEvent } from './queries';
@@ -46,8 +46,8 @@ export function EventChange({ details }: Pick<AuditEvent, 'details'>): ReactElem
   if (oldDeadline && newDeadline) {
     return (
       <ValueChange
-        oldValue={formatLongDateTime(oldDeadline)}
-        newValue={formatLongDateTime(newDeadline)}
+        oldValue={formatShortDateTime(oldDeadline)}
+        newValue={formatShortDateTime(newDeadline)}
       />
     );
   }

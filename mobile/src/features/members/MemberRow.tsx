@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { Avatar, Badge, Icon, Text, useIsNarrowScreen } from '@/components';
+import { Avatar, Badge, Icon, Text } from '@/components';
 import { useCurrentLeague } from '@/features/shell';
 
 import { formatMembership } from './labels';
@@ -33,7 +33,6 @@ interface MemberRowProps {
 
 export function MemberRow({ member, onPress }: MemberRowProps): ReactElement {
   const { t } = useTranslation();
-  const isNarrowScreen = useIsNarrowScreen();
   const isOwn = member.playerId === useCurrentLeague().playerId;
   return (
     <Pressable
@@ -46,12 +45,7 @@ export function MemberRow({ member, onPress }: MemberRowProps): ReactElement {
       </View>
       <View className="flex-1">
         <View className="flex-row items-center gap-1.5">
-          <Text
-            variant="bodyStrong"
-            tone={member.active ? 'default' : 'muted'}
-            numberOfLines={2}
-            className="shrink"
-          >
+          <Text variant="bodyStrong" tone={member.active ? 'default' : 'muted'} className="shrink">
             {member.displayName}
           </Text>
           {isOwn && (
@@ -66,7 +60,7 @@ export function MemberRow({ member, onPress }: MemberRowProps): ReactElement {
         </Text>
         <ActivityBadge member={member} />
       </View>
-      {!isNarrowScreen && <Icon name="ellipsis-horizontal" size={18} tone="muted" />}
+      <Icon name="ellipsis-horizontal" size={18} tone="muted" />
     </Pressable>
   );
 }

@@ -27,7 +27,7 @@ export function PlayerScreen(): ReactElement {
       <QueryBoundary query={query} skeleton={<SkeletonList withBanner />}>
         {(profile) => (
           <VirtualizedListCard
-            data={profile.matchdays}
+            data={profile.matchdays.filter((column) => profile.active || !column.hidden)}
             keyExtractor={(column) => column.couponId}
             renderRow={(column) => (
               <PlayerColumnRow column={column} showCategory={categoryNames.size > 1} />

@@ -15,6 +15,7 @@ function VoidReasonBadge({ value }: { value: ResultValue }): ReactElement | null
   if (value.result !== 'void') return null;
   return (
     <Badge
+      tone={value.postponed ? 'warning' : 'muted'}
       icon={value.postponed ? 'calendar-outline' : 'remove-circle-outline'}
       label={formatResultValue(value)}
     />

@@ -10,9 +10,9 @@ interface ResultListProps extends ResultRowOptions {
 }
 
 export function ResultList({ editedMatches, ...rowOptions }: ResultListProps): ReactElement {
-  const teams = editedMatches.flatMap(({ match }) => [match.homeTeam, match.awayTeam]);
-  // All rows share one layout, so that each sign keeps its column.
-  const isStacked = useIsSelectorStacked(teams, RESULT_OPTIONS.length);
+  const matches = editedMatches.map(({ match }) => match);
+  const isStacked = useIsSelectorStacked(matches, RESULT_OPTIONS.length);
+
   return (
     <ListCard>
       {editedMatches.map((editedMatch) => (

@@ -1,8 +1,7 @@
 import { type ComponentType, type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
 import type { Match, MatchResult } from '@/api';
-import { MatchTeams, RESULT_OPTIONS, SignSelector } from '@/components';
+import { RESULT_OPTIONS, SelectorRow, SignSelector } from '@/components';
 import { formatMatch } from '@/utils/labels';
 
 import type { EditedMatch, ResultValue } from './edits';
@@ -18,7 +17,6 @@ export interface ResultRowOptions {
 
 interface ResultRowProps extends ResultRowOptions {
   editedMatch: EditedMatch;
-  /** Puts the selector under the teams. */
   isStacked: boolean;
 }
 
@@ -55,12 +53,12 @@ export function ResultRow({
     />
   );
   return (
-    <View className={isStacked ? 'gap-2 p-3' : 'gap-1.5 py-[7px] pl-3 pr-1.5'}>
-      <View className="flex-row items-center gap-1">
-        <MatchTeams home={match.homeTeam} away={match.awayTeam} />
-        {!isStacked && selector}
-      </View>
-      {isStacked && selector}
+    <SelectorRow
+      home={match.homeTeam}
+      away={match.awayTeam}
+      selector={selector}
+      isStacked={isStacked}
+    >
       <BadgeComponent editedMatch={editedMatch} />
       <VoidReasonSheet
         visible={isSheetVisible}
@@ -69,6 +67,6 @@ export function ResultRow({
         onClear={isClearable && value.result === 'void' ? () => changeResult(null) : undefined}
         onClose={() => setIsSheetVisible(false)}
       />
-    </View>
+    </SelectorRow>
   );
 }

@@ -79,6 +79,7 @@ export function NewSeasonScreen(): ReactElement {
             {nameToConfirm !== null && (
               <ConfirmDialog
                 visible
+                destructive
                 title={t('seasons.create.confirm.title', { name: current.name })}
                 message={t('seasons.create.confirm.message', { name: nameToConfirm })}
                 confirmLabel={t('seasons.create.confirm.submit')}

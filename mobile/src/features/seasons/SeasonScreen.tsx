@@ -47,7 +47,7 @@ export function SeasonScreen(): ReactElement {
   const header = (
     <>
       <ScreenHeader
-        title={season?.name ?? t('seasons.title')}
+        title={season ? t('seasons.namedTitle', { name: season.name }) : t('seasons.title')}
         fallbackHref="/hall-of-fame"
         action={
           standings.query.data && {
@@ -69,7 +69,10 @@ export function SeasonScreen(): ReactElement {
     </>
   );
   return (
-    <Screen header={header} footer={isOrganizer && season && <ExportButton seasonId={seasonId} />}>
+    <Screen
+      header={header}
+      footer={isOrganizer && standings.query.data && <ExportButton seasonId={seasonId} />}
+    >
       {section === 'standings' ? (
         <StandingsBody standings={standings} />
       ) : (

@@ -12,6 +12,7 @@ import {
   useDenseFontScale,
   useIsNarrowScreen,
 } from '@/components';
+import { abbreviateLongName } from '@/utils/text';
 
 import type { StandingRow } from './queries';
 
@@ -51,7 +52,7 @@ export function PodiumStep({ row }: { row: StandingRow }): ReactElement | null {
           dense
           className="text-center"
         >
-          {row.displayName}
+          {abbreviateLongName(row.displayName)}
         </Text>
       </View>
       <View

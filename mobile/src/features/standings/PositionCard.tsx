@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { Schemas } from '@/api';
 import { Badge, Card, Icon, Text } from '@/components';
 import { formatOrdinal } from '@/utils/text';
+import { useSeasonNavigation } from '@/utils/useSeasonNavigation';
 
 import type { StandingRow } from './queries';
 
@@ -53,16 +54,18 @@ function AdjacentRow({ side, row, ownRank }: AdjacentRowProps): ReactElement {
 
 export function PositionCard({ position }: { position: Schemas['Position'] }): ReactElement {
   const { t } = useTranslation();
+  const { isPastSeason } = useSeasonNavigation();
   const { rank, points, podiumGap } = position;
   return (
     <Card className="gap-2.5">
       <View className="flex-row flex-wrap items-center justify-between gap-y-1">
         <Text role="heading" variant="overline">
-          {t('standings.position.title')}
+          {t(isPastSeason ? 'standings.position.finalTitle' : 'standings.position.title')}
         </Text>
-        {podiumGap === null ? (
+        {podiumGap === null && (
           <Badge tone="accent" icon="podium" label={t('standings.position.onPodium')} />
-        ) : (
+        )}
+        {podiumGap !== null && !isPastSeason && (
           <Badge
             tone="accent"
             icon="trending-up"

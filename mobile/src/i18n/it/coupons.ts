@@ -38,7 +38,7 @@ export const coupons = {
   closed: {
     badge: 'Chiusa',
     liveBadge: 'In corso',
-    received: 'Ricevuta {{date}}, {{time}}',
+    received: 'Ricevuta {{dateTime}}',
     noColumn: 'Nessuna colonna inviata',
     awaitingResults: 'In attesa dei primi risultati',
     afterMatches_one: 'dopo {{count}} partita',

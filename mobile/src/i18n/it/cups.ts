@@ -32,7 +32,7 @@ export const cups = {
   },
   groupRound: '{{round}}° turno',
   group: 'Girone {{letter}}',
-  startsAfter: 'Parte dopo la giornata {{matchday}}',
+  startsAfter: 'Parte dopo la giornata\u00a0{{matchday}}',
   unassignedMatchday: 'Giornata da assegnare',
   playedRounds: 'Turni giocati',
   outline: {
@@ -63,7 +63,7 @@ export const cups = {
     wouldNotQualify: 'Oggi saresti fuori',
     cut: '{{seed}}° posto, entrano i primi {{count}}',
     notAdmitted: 'Non partecipi a questa coppa',
-    nextOpponent: 'Sfidi {{name}}',
+    nextOpponent: 'Giochi contro {{name}}',
     unknownOpponent: 'Avversario da decidere',
     groupCompleted: 'Hai giocato tutte le sfide del girone',
     champion: 'Hai vinto la coppa!',
@@ -73,7 +73,7 @@ export const cups = {
       round_of_32: 'Sei fuori ai sedicesimi',
       round_of_16: 'Sei fuori agli ottavi',
       quarterfinal: 'Sei fuori ai quarti',
-      semifinal: 'Sei fuori in semifinale',
+      semifinal: 'Hai perso in semifinale',
       final: 'Hai perso in finale',
     },
   },
@@ -125,8 +125,8 @@ export const cups = {
     drawRule: 'A parità di punti passa chi è più in alto in classifica.',
   },
   tiebreaks: {
-    rank: 'Decide la classifica',
-    seed: 'Decide l’ammissione',
+    rank: 'Vince per classifica',
+    seed: 'Vince per ammissione',
   },
   tiebreakDetails: {
     rank: 'A parità di punti vince {{name}}, più in alto in classifica dopo questa giornata.',

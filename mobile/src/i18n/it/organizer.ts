@@ -3,7 +3,7 @@ export const organizer = {
   status: {
     draft: 'Bozza',
     open: 'Aperta',
-    closed: 'Chiusa',
+    closed: 'In corso',
     scored: 'Conclusa',
   },
   openCoupon: {

@@ -10,7 +10,7 @@ export const results = {
   notClosed: {
     title: 'La giornata {{matchday}} non è ancora chiusa',
     message: 'I risultati si inseriscono dopo la chiusura della schedina.',
-    action: 'Apri la schedina',
+    action: 'Vai alla schedina',
   },
   voidReason: {
     subtitle: 'Una partita nulla non dà punti a nessuno.',
@@ -34,7 +34,7 @@ export const results = {
     none: 'Nessuna correzione',
     count_one: '{{count}} correzione',
     count_other: '{{count}} correzioni',
-    change: 'Da {{oldResult}} a {{newResult}}',
+    change: 'Era {{oldResult}}, ora {{newResult}}',
     dialogTitle_one: 'Correggere il risultato?',
     dialogTitle_other: 'Correggere {{count}} risultati?',
     dialogMessage:

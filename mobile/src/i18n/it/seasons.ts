@@ -1,5 +1,6 @@
 export const seasons = {
   title: 'Stagione',
+  namedTitle: 'Stagione {{name}}',
   sections: { label: 'Sezioni della stagione', matchdays: 'Giornate' },
   export: 'Esporta la stagione',
   noMatchdays: {
@@ -40,7 +41,7 @@ export const seasons = {
     confirm: {
       title: 'Chiudere la stagione «{{name}}»?',
       message: 'Inizia «{{name}}» e tutti ripartono da zero punti. Non si può tornare indietro.',
-      submit: 'Chiudi e inizia',
+      submit: 'Chiudi la stagione',
     },
   },
 } as const;

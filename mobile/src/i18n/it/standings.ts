@@ -8,6 +8,7 @@ export const standings = {
   filter: { label: 'Categoria', all: 'Generale' },
   position: {
     title: 'La tua posizione',
+    finalTitle: 'La tua posizione finale',
     onPodium: 'Sul podio',
     podiumGap_one: '{{count}} punto al podio',
     podiumGap_other: '{{count}} punti al podio',

@@ -8,6 +8,7 @@ import { useCurrentLeague } from '@/features/shell';
 import { i18n } from '@/i18n';
 import { formatShortDate, formatTime } from '@/utils/dates';
 import { formatPlayerName, joinLabels } from '@/utils/labels';
+import { abbreviateLongName } from '@/utils/text';
 
 import { type GridLayoutProps, GridLine } from './GridLine';
 
@@ -33,7 +34,7 @@ function PlayerCell({ column }: { column: Column }): ReactElement {
         dense
         className="min-w-0 flex-1"
       >
-        {formatPlayerName(column)}
+        {abbreviateLongName(formatPlayerName(column))}
       </Text>
       {column.carriedOver && <Icon name="repeat" size={14} tone="warning" />}
       {isRanked && (

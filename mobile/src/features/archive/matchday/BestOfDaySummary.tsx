@@ -15,8 +15,9 @@ export function BestOfDaySummary({ matchday }: { matchday: Matchday }): ReactEle
   const { coupon, columns } = matchday;
   const bestColumns = columns.filter((column) => column.isBest);
   const [bestColumn] = bestColumns;
+  const resultCount = countResults(coupon);
 
-  if (countResults(coupon) === 0) {
+  if (resultCount === 0) {
     return <ListRow icon="hourglass-outline" title={t('archive.summary.awaitingResults')} />;
   }
   if (!bestColumn) return <ListRow icon="star-outline" title={t('archive.summary.noPoints')} />;
@@ -32,7 +33,7 @@ export function BestOfDaySummary({ matchday }: { matchday: Matchday }): ReactEle
       <View className="items-center">
         <Numeral value={bestColumn.points} />
         <Text variant="footnote" tone="muted" className="-mt-1">
-          {t('archive.outOf', { matchCount: coupon.matches.length })}
+          {t('archive.outOf', { matchCount: resultCount })}
         </Text>
       </View>
     </View>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, ListCard, Notice, Text } from '@/components';
+import { Button, ListCard, Notice, SIGN_OPTIONS, Text, useIsSelectorStacked } from '@/components';
 import { useCurrentLeague } from '@/features/shell';
 
 import { CouponBanner } from '../CouponBanner';
@@ -18,6 +18,7 @@ export function ClosedCoupon({ playerCoupon, columnKey }: ColumnProps): ReactEle
   const { coupon, column, splits, cupTies } = playerCoupon;
   const { isQueued, hasUnsentChanges } = useLocalColumn({ playerCoupon, columnKey });
   const isOrganizer = useCurrentLeague().role === 'organizer';
+  const isStacked = useIsSelectorStacked(coupon.matches, SIGN_OPTIONS.length);
   const hasEveryResult = coupon.matches.every(({ result }) => result !== null);
   return (
     <>
@@ -33,7 +34,6 @@ export function ClosedCoupon({ playerCoupon, columnKey }: ColumnProps): ReactEle
           onPress={() => router.push(`/organizer/results/${coupon.id}`)}
         />
       )}
-      <CupTieList cupTies={cupTies} />
       {isQueued && (
         <Notice
           tone="warning"
@@ -60,11 +60,13 @@ export function ClosedCoupon({ playerCoupon, columnKey }: ColumnProps): ReactEle
           <ClosedMatchRow
             key={match.id}
             match={match}
+            isStacked={isStacked}
             pick={column?.picks.find(({ matchId }) => matchId === match.id)}
             split={splits.find(({ matchId }) => matchId === match.id)}
           />
         ))}
       </ListCard>
+      <CupTieList cupTies={cupTies} />
     </>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Column } from '@/api';
 import { Badge } from '@/components';
-import { formatShortDate, formatTime } from '@/utils/dates';
+import { formatShortDateTime } from '@/utils/dates';
 
 export function ColumnOriginBadge({ column }: { column: Column | null }): ReactElement {
   const { t } = useTranslation();
@@ -12,10 +12,7 @@ export function ColumnOriginBadge({ column }: { column: Column | null }): ReactE
     return <Badge tone="warning" icon="repeat" label={t('common.carriedOver')} />;
   return (
     <Badge
-      label={t('coupons.closed.received', {
-        date: formatShortDate(column.submittedAt),
-        time: formatTime(column.submittedAt),
-      })}
+      label={t('coupons.closed.received', { dateTime: formatShortDateTime(column.submittedAt) })}
     />
   );
 }

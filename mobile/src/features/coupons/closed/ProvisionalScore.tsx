@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge, Numeral, Text } from '@/components';
-import { countResults } from '@/utils/coupons';
 
 import type { PlayerCoupon } from '../queries';
 import { ColumnOriginBadge } from './ColumnOriginBadge';
@@ -11,18 +10,18 @@ import { ColumnOriginBadge } from './ColumnOriginBadge';
 export function ProvisionalScore({ playerCoupon }: { playerCoupon: PlayerCoupon }): ReactElement {
   const { t } = useTranslation();
   const { coupon, column } = playerCoupon;
-  const resultCount = countResults(coupon);
+  const playedCount = coupon.matches.filter(({ result }) => result && result !== 'void').length;
   const points = column?.points ?? 0;
   const rank = points > 0 ? column?.rank : null;
 
   return (
     <View className="gap-2">
-      {resultCount > 0 ? (
+      {playedCount > 0 ? (
         <View accessible className="flex-row items-baseline gap-1.5">
           <Numeral value={points} />
           <Text variant="caption" tone="muted" className="flex-1">
             {t('common.pointsUnit', { count: points })}{' '}
-            {t('coupons.closed.afterMatches', { count: resultCount })}
+            {t('coupons.closed.afterMatches', { count: playedCount })}
             {rank ? ` · ${t('coupons.closed.rankOfDay', { rank })}` : ''}
           </Text>
         </View>
@@ -32,7 +31,7 @@ export function ProvisionalScore({ playerCoupon }: { playerCoupon: PlayerCoupon 
         </Text>
       )}
       <View className="flex-row flex-wrap gap-1.5">
-        {resultCount > 0 ? (
+        {playedCount > 0 ? (
           <Badge tone="accent" icon="radio-outline" label={t('coupons.closed.liveBadge')} />
         ) : (
           <Badge icon="lock-closed-outline" label={t('coupons.closed.badge')} />

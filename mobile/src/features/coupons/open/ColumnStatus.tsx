@@ -82,6 +82,7 @@ export function UnsentChangesStatus({ onDiscard }: { onDiscard: () => void }): R
       </Text>
       <Button
         variant="link"
+        icon="arrow-undo-outline"
         label={t(isNarrowScreen ? 'common.actions.cancel' : 'coupons.status.discardChanges')}
         onPress={onDiscard}
         className="-my-2.5"

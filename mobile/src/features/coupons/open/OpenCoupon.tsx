@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { ListCard } from '@/components';
+import { ListCard, SIGN_OPTIONS, useIsSelectorStacked } from '@/components';
 
 import { CouponBanner } from '../CouponBanner';
 import { CupTieList } from '../CupTieList';
@@ -10,23 +10,25 @@ import { OpenMatchRow } from './OpenMatchRow';
 
 export function OpenCoupon({ playerCoupon, columnKey }: ColumnProps): ReactElement {
   const { coupon, cupTies } = playerCoupon;
+  const isStacked = useIsSelectorStacked(coupon.matches, SIGN_OPTIONS.length);
   const submittedSigns = useSubmittedSigns({ playerCoupon, columnKey });
   return (
     <>
       <CouponBanner coupon={coupon}>
         <Countdown deadline={coupon.deadline} />
       </CouponBanner>
-      <CupTieList cupTies={cupTies} />
       <ListCard>
         {coupon.matches.map((match) => (
           <OpenMatchRow
             key={match.id}
             match={match}
+            isStacked={isStacked}
             columnKey={columnKey}
             submittedSign={submittedSigns[match.id]}
           />
         ))}
       </ListCard>
+      <CupTieList cupTies={cupTies} />
     </>
   );
 }

@@ -20,7 +20,7 @@ import { CONNECTOR_WIDTH } from './Connector';
 
 const SCREEN_MARGIN = 16;
 const COLUMN_HEADER_HEIGHT = 32;
-const CELL_HEIGHT = 106;
+const CELL_HEIGHT = 114;
 
 interface BracketProps {
   cupId: string;

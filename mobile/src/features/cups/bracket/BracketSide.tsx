@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text, useIsNarrowScreen } from '@/components';
+import { abbreviateLongName } from '@/utils/text';
 
 import type { SideView } from '../roundViews';
 import { SlotAvatar } from '../SlotAvatar';
@@ -18,7 +19,7 @@ export function BracketSide({ side, slot }: { side: SideView; slot: CupSlot }): 
   return (
     <View
       className={clsx(
-        'min-h-8 flex-row items-center gap-1.5 px-2.5',
+        'min-h-8 flex-row items-center gap-1.5 px-2.5 py-0.5',
         side.isOwn ? 'bg-accent-tint' : 'bg-surface',
       )}
     >
@@ -30,7 +31,7 @@ export function BracketSide({ side, slot }: { side: SideView; slot: CupSlot }): 
         dense
         className="flex-1"
       >
-        {isUndecided ? t('cups.slots.undecided') : side.label}
+        {isUndecided ? t('cups.slots.undecided') : abbreviateLongName(side.label)}
       </Text>
       <Text
         tabular

@@ -41,7 +41,11 @@ export function EntrantsTab({ cup, onRefresh }: CupTabProps): ReactElement {
           seed={entrant.seed}
           isOwn={entrant.playerId === cup.me.playerId}
           subtitle={formatGroupName(entrant.groupNo)}
-          trailing={<ProgressBadge progress={entrant.progress} />}
+          trailing={
+            (!cup.champion || entrant.progress === 'champion') && (
+              <ProgressBadge progress={entrant.progress} />
+            )
+          }
         />
       )}
     />

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { clsx } from 'clsx';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -27,12 +27,18 @@ function ScheduleRow({ cupId, item }: { cupId: string; item: ScheduleItem }): Re
 export function ScheduleTab({ cup, rounds, onRefresh }: CupTabProps): ReactElement {
   const { t } = useTranslation();
   const scrollProps = useScrollProps(onRefresh);
+  const listRef = useRef<FlashListRef<ScheduleItem>>(null);
   const [isOwnOnly, setIsOwnOnly] = useState(false);
   const isEntrant = cup.me.tie !== null;
   const items = buildScheduleItems(cup, rounds, isEntrant && isOwnOnly);
   const currentIndex = items.findIndex(
     (item) => item.type === 'round' && item.round.round === cup.currentRound?.round,
   );
+  // FlashList applies `initialScrollIndex` with estimated row heights.
+  function alignCurrentRound(): void {
+    if (currentIndex > 0) void listRef.current?.scrollToIndex({ index: currentIndex });
+  }
+
   return (
     <>
       <View className={clsx('gap-3 px-4 pt-2', isEntrant && 'border-b border-border pb-2')}>
@@ -52,12 +58,14 @@ export function ScheduleTab({ cup, rounds, onRefresh }: CupTabProps): ReactEleme
       <FlashList
         // A new filter starts again from the current round.
         key={String(isOwnOnly)}
+        ref={listRef}
         {...scrollProps}
         data={items}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
         maintainVisibleContentPosition={{ disabled: true }}
         initialScrollIndex={currentIndex > 0 ? currentIndex : undefined}
+        onLoad={alignCurrentRound}
         renderItem={({ item, index }) => {
           const isFirst = item.type === 'round';
           const isLast = index === items.length - 1 || items[index + 1]?.type === 'round';

@@ -54,7 +54,7 @@ export function ScheduleTieRow({ cupId, tie }: { cupId: string; tie: TieView }):
         </View>
       </View>
       {tie.tiebreak && (
-        <Text variant="micro" weight="semibold" tone="warning" className="text-center">
+        <Text variant="micro" weight="semibold" tone="muted" className="text-center">
           {t(`cups.tiebreaks.${tie.tiebreak}`)}
         </Text>
       )}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Column, Match } from '@/api';
-import { PickTile, Text } from '@/components';
+import { PickTile, TeamShield, Text } from '@/components';
 import { i18n } from '@/i18n';
 import { formatMatch } from '@/utils/labels';
 
@@ -26,9 +26,13 @@ export function TieMatchRow({ match, columnA, columnB }: TieMatchRowProps): Reac
     <View className="flex-row items-center gap-2 px-4 py-2">
       <PickTile pick={pickA} className="w-11" />
       <View className="flex-1">
-        <Text variant="bodyStrong" className="text-center">
-          {formatMatch(match)}
-        </Text>
+        <View className="flex-row items-center justify-center gap-1.5">
+          <TeamShield {...match.homeTeam} size={16} />
+          <Text variant="bodyStrong" className="shrink text-center">
+            {formatMatch(match)}
+          </Text>
+          <TeamShield {...match.awayTeam} size={16} />
+        </View>
         <Text variant="footnote" tone="muted" className="text-center">
           {describeMatchResult(match)}
         </Text>
