@@ -117,7 +117,13 @@ test('rules', async ({ page, seededLeague }) => {
   await captureResizedScreen(page, 'rules-320');
 });
 
-test('unknown link', async ({ page }) => {
-  await page.goto('/non/esiste');
-  await captureScreen(page, 'not-found');
+test('sign-out with a queued column', async ({ page, league, network }) => {
+  await league.publishCoupon({ matches: [['Inter', 'Milan']] });
+  await openApp(page, league.organizer, league);
+  await page.getByRole('radio', { name: 'Inter – Milan, 1' }).click();
+  await network.goOffline();
+  await page.getByRole('button', { name: 'Invia colonna' }).click();
+  await page.getByRole('tab', { name: 'Profilo' }).click();
+  await page.getByRole('button', { name: 'Esci' }).click();
+  await captureScreen(page, 'profile-sign-out');
 });

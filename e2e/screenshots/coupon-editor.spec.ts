@@ -41,7 +41,12 @@ test('editor fields', async ({ page, seededLeague }) => {
   await openApp(page, seededLeague.organizer, seededLeague, '/organizer/coupons/new');
   await tapButtons(page, /^Categoria: /);
   await captureScreen(page, 'editor-category');
-  await tapButtons(page, 'Chiudi', 'Aggiungi una partita', 'Bologna');
+  await tapButtons(page, 'Chiudi', 'Importa dal calendario');
+  await expect(page.getByText('partite trovate')).toBeVisible();
+  await captureScreen(page, 'editor-import');
+  await tapButtons(page, 'Chiudi', 'Aggiungi una partita');
+  await captureScreen(page, 'editor-home-team');
+  await tapButtons(page, 'Bologna');
   await captureScreen(page, 'editor-team-picker');
   await page.getByRole('searchbox').fill('Ro');
   await captureScreen(page, 'editor-team-search');
@@ -49,6 +54,8 @@ test('editor fields', async ({ page, seededLeague }) => {
   await page.getByLabel('Giornata').fill('');
   await tapButtons(page, 'Pubblica');
   await captureScreen(page, 'editor-errors');
+  await tapButtons(page, 'Indietro');
+  await captureScreen(page, 'editor-discard');
 });
 
 test('stored coupons', async ({ page, league }) => {
@@ -62,10 +69,14 @@ test('stored coupons', async ({ page, league }) => {
   await openApp(page, league.organizer, league, `/organizer/coupons/${draft.id}`);
   await captureScreen(page, 'editor-draft');
   await captureResizedScreen(page, 'editor-draft-320');
+  await tapButtons(page, 'Elimina la bozza');
+  await captureScreen(page, 'editor-draft-delete');
 
   const coupon = await league.publishCoupon();
-  await league.submitColumn(league.organizer, coupon, ['1', 'X', '2']);
   await page.goto(`/organizer/coupons/${coupon.id}`);
+  await captureScreen(page, 'editor-published-editable');
+  await league.submitColumn(league.organizer, coupon, ['1', 'X', '2']);
+  await expect(page.getByText('È già arrivata una colonna')).toBeVisible();
   await captureScreen(page, 'editor-published');
   await tapButtons(page, 'Ritira la schedina');
   await captureScreen(page, 'editor-withdraw');
@@ -75,30 +86,4 @@ test('closed coupon', async ({ page, league }) => {
   const coupon = await league.playMatchday([], ['1', 'X', '2']);
   await openApp(page, league.organizer, league, `/organizer/coupons/${coupon.id}`);
   await captureScreen(page, 'editor-closed');
-});
-
-test('teams', async ({ page, seededLeague }) => {
-  await openApp(page, seededLeague.organizer, seededLeague, '/organizer/teams');
-  await tapButtons(page, /^Bologna/);
-  await captureScreen(page, 'teams-edit');
-  await captureResizedScreen(page, 'teams-edit-320');
-  await tapButtons(page, 'Chiudi');
-  await captureStates(page, 'teams', '/teams');
-});
-
-test('categories', async ({ page, seededLeague }) => {
-  await openApp(page, seededLeague.organizer, seededLeague, '/organizer/categories');
-  await tapButtons(page, /^Serie A/);
-  await captureScreen(page, 'categories-menu');
-  await tapButtons(page, 'Chiudi');
-  await captureStates(page, 'categories', '/categories');
-});
-
-test('no teams or categories', async ({ page, league }) => {
-  await openApp(page, league.organizer, league, '/organizer/teams');
-  await captureScreen(page, 'teams-empty');
-  await page.goto('/organizer/categories');
-  await tapButtons(page, /^Serie A/, 'Elimina la categoria', 'Elimina');
-  await expect(page.getByText('Ancora nessuna categoria')).toBeVisible();
-  await captureScreen(page, 'categories-empty');
 });

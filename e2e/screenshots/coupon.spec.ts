@@ -63,6 +63,30 @@ test('column statuses', async ({ page, api, league, network }) => {
   await captureScreen(page, 'coupon-refused');
 });
 
+test('carried-over column with unsent picks', async ({ page, api, league }) => {
+  const player = await league.addPlayer('Giulia Riva');
+  await league.playMatchday([[player, ['1', 'X', '2']]], ['1', '1', '1']);
+  const coupon = await league.publishCoupon({ deadline: await getNearDeadline(api) });
+  await openApp(page, player, league);
+  await page.getByRole('radio', { name: 'Inter – Milan, 2' }).click();
+
+  await league.passDeadline(coupon);
+  await league.saveResult(coupon, 0, '1');
+  await league.saveResult(coupon, 1, '2');
+  await expect(page.getByText('dopo 2 partite')).toBeVisible();
+  await captureScreen(page, 'coupon-carried-over');
+});
+
+test('column in transit', async ({ page, api, league }) => {
+  await league.publishCoupon({ matches: [['Inter', 'Milan']] });
+  // The request stays pending.
+  await page.route(`${api.url}/coupons/*/column`, () => undefined);
+  await openApp(page, league.organizer, league);
+  await page.getByRole('radio', { name: 'Inter – Milan, 1' }).click();
+  await page.getByRole('button', { name: 'Invia colonna' }).click();
+  await captureScreen(page, 'coupon-sending');
+});
+
 test('long names and a postponed match', async ({ page, api }) => {
   const organizer = await api.createUser();
   const league = await createLeague(api, organizer, 'Amici del calcetto del giovedì sera 1998');

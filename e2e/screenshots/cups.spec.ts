@@ -59,6 +59,9 @@ test('cup under way', async ({ page, seededLeague }) => {
   await openApp(page, seededLeague.organizer, seededLeague, '/cups');
   await page.getByRole('button', { name: 'Coppa d’inverno' }).click();
   await captureTabs(page, 'cup-running');
+  await page.getByRole('radio', { name: 'Le mie' }).click();
+  await captureScreen(page, 'cup-running-own-schedule');
+  await page.getByRole('radio', { name: 'Tutte le sfide' }).click();
   await captureStates(page, 'cup', '/cups/');
 });
 
@@ -89,6 +92,24 @@ test('cup in setup', async ({ page, league }) => {
   await league.playMatchday([[league.organizer, ['1', 'X', '2']]], ['1', 'X', '2']);
   await expect(page.getByText('Se la coppa partisse oggi')).toBeVisible();
   await captureTabs(page, 'cup-setup');
+
+  await page.getByRole('tab', { name: TABS.entrants }).click();
+  await page.getByRole('button', { name: 'Modifica le regole' }).click();
+  await captureScreen(page, 'cup-form-edit');
+});
+
+test('final that ends in a draw', async ({ page, league }) => {
+  for (const name of ['Giulia Riva', 'Marco Sala', 'Zio Nino']) await league.addPlayer(name);
+  const cup = await league.createCup({ groupCount: 2, groupSize: 2 });
+  for (let matchday = 1; matchday <= 3; matchday++) await league.playMatchday([], ['1', '1', '1']);
+  const coupon = await league.createClosedCoupon();
+  await openApp(page, league.organizer, league, `/cup/${cup.id}`);
+  await captureScreen(page, 'cup-pending-final');
+
+  await page.getByRole('button', { name: /^Finale/ }).click();
+  await league.confirmResults(coupon, ['1', '1', '1']);
+  await expect(page.getByText('A parità di punti e di classifica')).toBeVisible();
+  await captureScreen(page, 'cup-tie-drawn');
 });
 
 test('cup with a large bracket', async ({ page, league }) => {
@@ -122,6 +143,11 @@ test('cup form', async ({ page, league }) => {
   await page.getByRole('button', { name: 'Diminuisci: Qualificati per girone' }).click();
   await expect(page.getByText('Formula non valida')).toBeVisible();
   await captureScreen(page, 'cup-form-invalid');
+});
+
+test('cup management states', async ({ page, league }) => {
+  await openApp(page, league.organizer, league, '/organizer/cups');
+  await captureStates(page, 'cup-management-empty', '/cups');
 });
 
 test('cup management', async ({ page, seededLeague }) => {

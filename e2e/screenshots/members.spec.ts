@@ -1,6 +1,13 @@
 import type { Schemas } from '@/api/types';
 
-import { captureResizedScreen, captureScreen, captureStates, openApp, test } from '../support';
+import {
+  captureResizedScreen,
+  captureScreen,
+  captureStates,
+  openApp,
+  tapButtons,
+  test,
+} from '../support';
 
 function buildLongNamedMember(index: number): Schemas['MemberView'] {
   return {
@@ -46,6 +53,24 @@ test.describe('seeded league', () => {
     await page.getByRole('button', { name: 'Rinomina la lega' }).click();
     await captureScreen(page, 'members-rename-sheet');
   });
+});
+
+test('role and readmission dialogs', async ({ page, league }) => {
+  await league.addPlayer('Anna Villa');
+  await league.updateMember(await league.addPlayer('Giulia Riva'), { role: 'organizer' });
+  await league.updateMember(await league.addPlayer('Zio Nino'), { active: false });
+  await openApp(page, league.organizer, league, '/organizer/members');
+
+  for (const [name, member, action] of [
+    ['promote', /^Anna/, /^Nomina/],
+    ['demote', /^Giulia/, /^Togli/],
+    ['demote-self', /^Luca/, /^Lascia/],
+    ['readmit', /^Zio/, /^Riammetti/],
+  ] as const) {
+    await tapButtons(page, member, action);
+    await captureScreen(page, `members-${name}-dialog`);
+    await tapButtons(page, 'Annulla');
+  }
 });
 
 test('the only member', async ({ page, league }) => {

@@ -61,7 +61,11 @@ test('coupon list', async ({ page, seededLeague }) => {
   await captureStates(page, 'organizer-coupons', '/coupons');
 });
 
-test('empty coupon list', async ({ page, league }) => {
+test('coupon list of a new league', async ({ page, league }) => {
   await openApp(page, league.organizer, league, '/organizer/coupons');
   await captureScreen(page, 'organizer-coupons-empty');
+
+  await league.createDraft();
+  await page.getByText('Bozza', { exact: true }).waitFor();
+  await captureScreen(page, 'organizer-coupons-draft');
 });

@@ -23,6 +23,17 @@ test('result entry with failed saves', async ({ page, league, network }) => {
   await captureScreen(page, 'results-failed-save');
 });
 
+test('complete result entry', async ({ page, league }) => {
+  const coupon = await league.createClosedCoupon();
+  for (const [index, result] of (['1', 'X', 'void'] as const).entries()) {
+    await league.saveResult(coupon, index, result);
+  }
+  await openApp(page, league.organizer, league, `/organizer/results/${coupon.id}`);
+  await captureScreen(page, 'results-complete');
+  await page.getByRole('radio', { name: 'Napoli – Juventus, Nulla' }).click();
+  await captureScreen(page, 'results-void-sheet-clearable');
+});
+
 test('result entry with 20 matches and the longest team names', async ({ page, league }) => {
   const matches = Array.from({ length: 20 }, (_, index): [string, string] => [
     `Polisportiva Sant’Angelo dei Lombardi ${index + 10}`,

@@ -1,4 +1,4 @@
-import { captureScreen, captureStates, expect, openApp, test } from '../support';
+import { captureScreen, captureStates, expect, openApp, tapButtons, test } from '../support';
 
 test('hall of fame', async ({ page, seededLeague }) => {
   await openApp(page, seededLeague.organizer, seededLeague, '/hall-of-fame');
@@ -12,6 +12,9 @@ test('past season', async ({ page, seededLeague }) => {
   await captureScreen(page, 'season-matchdays');
   await page.getByRole('tab', { name: 'Classifica' }).click();
   await expect(page.getByText('La tua posizione')).toBeVisible();
+  await tapButtons(page, 'Condividi la classifica');
+  await captureScreen(page, 'season-share');
+  await tapButtons(page, 'Chiudi');
   await captureStates(page, 'season', '/standings');
 });
 

@@ -125,7 +125,12 @@ test('a new season for two players', async ({ page, league }) => {
   await page.getByRole('button', { name: 'Inizia la nuova stagione' }).click();
   await expect(page.getByRole('alertdialog')).toBeVisible();
   await captureScreen(page, 'new-season-confirm');
-  await page.getByRole('button', { name: 'Chiudi e inizia' }).click();
+  await page.getByRole('button', { name: 'Chiudi la stagione' }).click();
   await expect(page.getByText('Classifica e giornate')).toBeVisible();
   await captureScreen(page, 'hall-of-fame-two-players');
+
+  await openApp(page, await league.addPlayer('Rita Costa'), league, '/hall-of-fame');
+  await page.getByRole('button', { name: 'Classifica e giornate' }).click();
+  await page.getByRole('tab', { name: 'Giornate' }).click();
+  await captureScreen(page, 'season-no-matchdays');
 });
