@@ -73,19 +73,12 @@ test('a published coupon appears with no refresh', async ({ page, league }) => {
 });
 
 test('a saved result tints the pick with no refresh', async ({ page, league }) => {
-  const coupon = await league.publishCoupon();
-  const { picks } = await league.submitColumn(player, coupon, ['1', 'X', '2']);
-  await league.passDeadline(coupon);
+  const coupon = await league.createClosedCoupon([[player, ['1', 'X', '2']]]);
   await openApp(page, player, league);
   await expect(page.getByText('In attesa dei primi risultati')).toBeVisible();
   await page.waitForLoadState('networkidle');
 
-  await parseResponse(
-    league.organizer.client.PATCH('/coupons/{id}/results', {
-      params: { path: { id: coupon.id } },
-      body: { matchId: picks[0]?.matchId ?? '', result: '1' },
-    }),
-  );
+  await league.saveResult(coupon, 0, '1');
 
   await expect(getSign(page, 'Inter – Milan, 1, indovinato')).toBeChecked();
   await expect(page.getByText('punto dopo 1 partita · 1° di giornata')).toBeVisible();

@@ -5,6 +5,7 @@ import {
   addCoupon,
   createLeagueFixture,
   type FakeApi,
+  goOffline,
   type LeagueFixture,
   renderCouponTab,
   type RenderedApp,
@@ -81,8 +82,14 @@ it('returns to sign-in when the server revokes the session', async () => {
   expect(screen.getByText('La sessione è scaduta. Accedi di nuovo.')).toBeOnTheScreen();
 });
 
-it('notices by itself that the server stopped answering, and that it is back', async () => {
+it('goes offline when the server stops answering', async () => {
   fakeApi.disconnect();
+
+  expect(await screen.findByText(/^Offline/)).toBeOnTheScreen();
+});
+
+it('goes online when the server answers again, without a network event', async () => {
+  await goOffline(fakeApi);
   await screen.findByText(/^Offline/);
 
   fakeApi.reconnect();

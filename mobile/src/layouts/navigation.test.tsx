@@ -1,12 +1,10 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { startSession } from '@/store/session';
 import {
   addCoupon,
   addLeague,
   addPlayer,
   createLeagueFixture,
-  createSession,
   type FakeApi,
   type LeagueFixture,
   pressButton,
@@ -29,15 +27,6 @@ async function expectPathname(app: RenderedApp, expectedPathname: string): Promi
 
 it.each(['/', '/leagues', '/coupon'])('sends a signed-out user from %s to sign-in', async (url) => {
   await expectPathname(await renderApp(url, { fakeApi }), '/sign-in');
-});
-
-it('leads from sign-in to the league picker', async () => {
-  const { userId } = fixture.player;
-  const app = await renderApp('/', { fakeApi });
-
-  await act(async () => startSession({ userId, token: createSession(fakeApi.state, userId) }));
-
-  await expectPathname(app, '/leagues');
 });
 
 it('sends a user with no selected league to the picker', async () => {

@@ -5,7 +5,7 @@ import { renderComponent } from '@/testing/renderComponent';
 
 import { Stepper } from './Stepper';
 
-test('screen readers hear the new value after a step', async () => {
+it('announces the new value to screen readers', async () => {
   renderComponent(<Stepper label="Gironi" value={2} min={1} max={4} onChange={jest.fn()} />);
 
   await pressButton(/^Aumenta/);

@@ -18,12 +18,19 @@ it('names the match and the selected sign for screen readers', () => {
   expect(screen.getByRole('radio', { selected: true })).toHaveAccessibleName('Inter – Milan, 1');
 });
 
-it('reports the pressed sign with a haptic tick', async () => {
+it('reports the pressed sign', async () => {
   renderComponent(<SignSelector options={SIGN_OPTIONS} {...commonProps} />);
 
   await userEvent.press(screen.getByRole('radio', { name: 'Inter – Milan, X' }));
 
   expect(onChange).toHaveBeenCalledWith('X');
+});
+
+it('plays one haptic tick for a press', async () => {
+  renderComponent(<SignSelector options={SIGN_OPTIONS} {...commonProps} />);
+
+  await userEvent.press(screen.getByRole('radio', { name: 'Inter – Milan, X' }));
+
   expect(playHaptics).toHaveBeenCalledTimes(1);
 });
 

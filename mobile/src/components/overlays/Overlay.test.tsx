@@ -5,7 +5,7 @@ import { renderComponent } from '@/testing/renderComponent';
 import { Text } from '../Text';
 import { Overlay } from './Overlay';
 
-test('a deep link dismisses the overlay', () => {
+it('is dismissed by a deep link', () => {
   const onDismiss = jest.fn();
   renderComponent(
     <Overlay title="Condividi" onDismiss={onDismiss}>

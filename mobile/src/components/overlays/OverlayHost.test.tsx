@@ -26,11 +26,16 @@ it('hides the screen under a sheet from screen readers', () => {
   expect(screen.queryByText('Classifica')).not.toBeOnTheScreen();
 });
 
-it('shows and announces a toast while a sheet is open', () => {
+it('shows a toast while a sheet is open', () => {
   act(() => showToast('Colonna inviata'));
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Colonna inviata/);
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Colonna inviata');
+});
+
+it('announces a toast to screen readers', () => {
+  act(() => showToast('Codice copiato'));
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Codice copiato');
 });
 
 it('hides a toast after its timeout', () => {

@@ -36,7 +36,15 @@ async function pasteText(
   await pressButton('Incolla dagli appunti');
 }
 
-it('previews the new teams and the skipped lines of a pasted list', async () => {
+it('previews the new teams of a pasted list', async () => {
+  await renderEditor(leagueFixture);
+
+  await pasteText('Como - Pisa', [buildMatch('Como', 'Pisa')]);
+
+  expect(await screen.findByText('Como e Pisa')).toBeOnTheScreen();
+});
+
+it('previews the skipped lines of a pasted list', async () => {
   await renderEditor(leagueFixture);
 
   await pasteText(
@@ -45,8 +53,7 @@ it('previews the new teams and the skipped lines of a pasted list', async () => 
     [{ lineNumber: 2, text: 'Ciao!' }],
   );
 
-  expect(await screen.findByText('Como e Pisa')).toBeOnTheScreen();
-  expect(screen.getByText('Ciao!')).toBeOnTheScreen();
+  expect(await screen.findByText('Ciao!')).toBeOnTheScreen();
 });
 
 it('adds only the selected matches', async () => {

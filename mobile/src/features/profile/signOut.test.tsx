@@ -25,12 +25,19 @@ beforeEach(() => {
   fakeApi = fixture.fakeApi;
 });
 
-it('revokes the session and returns to sign-in', async () => {
+it('returns to sign-in', async () => {
   await renderApp('/profile', { fakeApi, signedInAs: fixture.player });
 
   await pressButton('Esci');
 
   expect(await screen.findByRole('button', { name: 'Accedi' })).toBeOnTheScreen();
+});
+
+it('revokes the session', async () => {
+  await renderApp('/profile', { fakeApi, signedInAs: fixture.player });
+
+  await pressButton('Esci');
+
   await waitFor(() => expect(fakeApi.state.userIdsByToken.size).toBe(0));
 });
 

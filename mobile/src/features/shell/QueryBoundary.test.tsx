@@ -43,14 +43,23 @@ it('loads the content when a failed read is retried', async () => {
   expect(await screen.findByText('Giornata 19')).toBeOnTheScreen();
 });
 
-it('says that it is offline with nothing cached, and loads on reconnect', async () => {
-  fakeApi.disconnect();
-  await renderCouponTab(fixture);
-  await screen.findByText('Sei offline');
+describe('offline with nothing cached', () => {
+  beforeEach(async () => {
+    fakeApi.disconnect();
+    await renderCouponTab(fixture);
+  });
 
-  await goOnline(fakeApi);
+  it('says that the data is not on the phone', async () => {
+    expect(await screen.findByText(/non sono ancora sul telefono/)).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText('Giornata 19')).toBeOnTheScreen();
+  it('loads the content on reconnect', async () => {
+    await screen.findByText('Sei offline');
+
+    await goOnline(fakeApi);
+
+    expect(await screen.findByText('Giornata 19')).toBeOnTheScreen();
+  });
 });
 
 describe('with cached data', () => {

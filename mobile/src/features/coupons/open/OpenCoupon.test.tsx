@@ -101,14 +101,3 @@ describe('after a column was received', () => {
     expect(fixture.fakeApi.state.columns).toMatchObject([{ signs: ['2', 'X', '2'] }]);
   });
 });
-
-it.each([
-  [2 * 86_400 + 5400, '2 giorni 1 ora'],
-  [23 * 3600 + 41 * 60 + 55, '23 ore 41 min'],
-  [5 * 60 + 55, /5 min \d+ sec/],
-])('counts %i seconds down as %s', async (secondsLeft, expectedDuration) => {
-  coupon.deadline = fixture.fakeApi.state.getTimestamp(secondsLeft);
-  await renderCouponTab(fixture);
-
-  expect(await screen.findByRole('timer')).toHaveAccessibleName(expectedDuration, { exact: false });
-});

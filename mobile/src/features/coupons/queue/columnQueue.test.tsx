@@ -44,6 +44,9 @@ describe('a column submitted offline', () => {
   it('shows as waiting, with what the player must do', () => {
     expect(screen.getByText('Colonna in attesa di invio')).toBeOnTheScreen();
     expect(screen.getByText(/apri l’app online prima della chiusura/)).toBeOnTheScreen();
+  });
+
+  it('is counted in the offline banner', () => {
     expect(screen.getByText(/^Offline · .* · 1 colonna in attesa$/)).toBeOnTheScreen();
   });
 

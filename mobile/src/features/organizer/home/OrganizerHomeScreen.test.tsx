@@ -175,8 +175,9 @@ describe('task list', () => {
 
     await renderHome();
 
-    const [firstTask] = await screen.findAllByText(/^(Inserisci|Recupera)/);
+    const [firstTask, secondTask] = await screen.findAllByText(/^(Inserisci|Aggiorna)/);
     expect(firstTask).toHaveTextContent('Inserisci i risultati');
+    expect(secondTask).toHaveTextContent('Aggiorna la partita rinviata');
   });
 
   it('leads from a draft to the editor', async () => {
