@@ -21,6 +21,16 @@ it('redirects from the code screen to sign-up when no sign-up is pending', async
   expect(await screen.findByRole('button', { name: 'Crea account' })).toBeOnTheScreen();
 });
 
+it('rejects a short password without calling the server', async () => {
+  await renderApp('/sign-up', { fakeApi });
+  await fillFields({ Nome: 'Sara Conti', Email: EMAIL, Password: 'corta' });
+
+  await pressButton('Crea account');
+
+  expect(await screen.findByText('La password deve avere almeno 8 caratteri.')).toBeOnTheScreen();
+  expect(fakeApi.getRequests('POST /auth/signup')).toEqual([]);
+});
+
 describe('after the sign-up form is sent', () => {
   beforeEach(async () => {
     await renderApp('/sign-up', { fakeApi });

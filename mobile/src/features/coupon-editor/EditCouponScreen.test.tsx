@@ -67,6 +67,27 @@ it('deletes a draft after confirmation', async () => {
   expect(fixture.fakeApi.state.coupons).toEqual([]);
 });
 
+it('shows the reason when deleting a draft fails', async () => {
+  fixture.fakeApi.fail('DELETE /coupons/{id}', 500, 'internal_error');
+  await renderEditor(fixture, addCoupon(fixture, { status: 'draft' }).id);
+
+  await pressButton('Elimina la bozza');
+  await pressButton('Elimina');
+
+  expect(await screen.findByText(/Il server ha avuto un problema/)).toBeOnTheScreen();
+});
+
+it('adds no match to a coupon that has 20', async () => {
+  const matches = Array.from({ length: 20 }, (_, index): [string, string] => [
+    `Casa ${index}`,
+    `Ospite ${index}`,
+  ]);
+
+  await renderEditor(fixture, addCoupon(fixture, { status: 'draft', matches }).id);
+
+  expect(await screen.findByHintText('Una schedina ha al massimo 20 partite.')).toBeDisabled();
+});
+
 describe('a published coupon with a column', () => {
   beforeEach(async () => {
     const coupon = addCoupon(fixture);
@@ -102,6 +123,15 @@ describe('a published coupon with a column', () => {
 
     expect(await screen.findByLabelText('Opzioni per Inter – Milan')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Pubblica' })).toBeOnTheScreen();
+  });
+
+  it('shows the reason when a withdrawal fails', async () => {
+    fixture.fakeApi.fail('POST /coupons/{id}/withdraw', 500, 'internal_error');
+
+    await pressButton('Ritira la schedina');
+    await pressButton('Ritira');
+
+    expect(await screen.findByText(/Il server ha avuto un problema/)).toBeOnTheScreen();
   });
 });
 

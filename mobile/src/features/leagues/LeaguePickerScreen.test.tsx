@@ -6,10 +6,13 @@ import {
   addUser,
   createLeagueFixture,
   fillFields,
+  goOffline,
   type LeagueFixture,
   pressButton,
   renderApp,
+  renderCouponTab,
   type RenderedApp,
+  submitSigns,
 } from '@/testing';
 
 let fixture: LeagueFixture;
@@ -43,6 +46,20 @@ describe('a league card', () => {
     await renderPicker();
 
     expect(await screen.findByText('Colonna inviata')).toBeOnTheScreen();
+  });
+
+  it('shows that the column is queued', async () => {
+    const coupon = addCoupon(fixture);
+    await renderCouponTab(fixture);
+    await screen.findByRole('timer');
+    await goOffline(fixture.fakeApi);
+    await submitSigns(coupon, ['1', 'X', '2']);
+
+    await pressButton('Bar dello Sport, cambia lega');
+
+    expect(await screen.findByRole('button', { name: /Bar dello Sport/ })).toHaveTextContent(
+      /Colonna in attesa di invio/,
+    );
   });
 
   it('opens the league', async () => {
@@ -92,6 +109,14 @@ describe('a user with no league', () => {
     await submitInviteCode('ZZZZZZ');
 
     expect(await screen.findByText('Codice non valido')).toBeOnTheScreen();
+  });
+
+  it('is told that the code does not readmit a removed member', async () => {
+    fixture.fakeApi.fail('POST /leagues/join', 403, 'member_removed', 'code');
+
+    await submitInviteCode(fixture.league.inviteCode);
+
+    expect(await screen.findByText(/solo un organizzatore può riammetterti/)).toBeOnTheScreen();
   });
 
   it('is told that a code is incomplete', async () => {

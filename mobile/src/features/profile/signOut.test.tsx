@@ -53,6 +53,29 @@ it('revokes a session that ended offline on reconnect, also after a restart', as
   await waitFor(() => expect(fakeApi.state.userIdsByToken.size).toBe(0));
 });
 
+it('retries the revocation after a server error', async () => {
+  const restoreRoute = fakeApi.fail('POST /auth/logout', 503, 'database_unavailable');
+  await renderApp('/profile', { fakeApi, signedInAs: fixture.player });
+  await pressButton('Esci');
+  await waitFor(() => expect(fakeApi.getRequests('POST /auth/logout')).not.toHaveLength(0));
+
+  restoreRoute();
+
+  await waitFor(() => expect(fakeApi.state.userIdsByToken.size).toBe(0));
+});
+
+it('deletes the stored token of a session that the server has already revoked', async () => {
+  fakeApi.fail('POST /auth/logout', 401, 'unauthenticated');
+  await renderApp('/profile', { fakeApi, signedInAs: fixture.player });
+  const [token] = fakeApi.state.userIdsByToken.keys();
+
+  await pressButton('Esci');
+
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem('pending-logouts')).not.toContain(token),
+  );
+});
+
 it('signs out although the account cannot be loaded', async () => {
   fakeApi.fail('GET /me', 500, 'internal_error');
   await renderApp('/profile', { fakeApi, signedInAs: fixture.player });
@@ -81,6 +104,21 @@ describe('with a queued column', () => {
     await pressButton('Esci comunque');
 
     expect(await screen.findByRole('button', { name: 'Accedi' })).toBeOnTheScreen();
+  });
+
+  it('still sends the column when the warning is cancelled', async () => {
+    await pressButton('Annulla');
+
+    await goOnline(fakeApi);
+
+    await waitFor(() => expect(fakeApi.state.columns).toMatchObject([{ signs: ['1', 'X', '2'] }]));
+  });
+
+  it('closes the warning once the column is received', async () => {
+    await goOnline(fakeApi);
+
+    await screen.findByText('Colonna inviata');
+    expect(screen.queryByRole('button', { name: 'Esci comunque' })).not.toBeOnTheScreen();
   });
 });
 
@@ -118,6 +156,17 @@ describe('account deletion', () => {
 
     expect(await screen.findByText(/Il server ha avuto un problema/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Elimina per sempre' })).toBeEnabled();
+  });
+
+  it('reopens the dialog without the error of a cancelled attempt', async () => {
+    fakeApi.fail('DELETE /me', 500, 'internal_error');
+    await pressButton('Elimina per sempre');
+    await screen.findByText(/Il server ha avuto un problema/);
+    await pressButton('Annulla');
+
+    await pressButton('Elimina account');
+
+    expect(screen.queryByText(/Il server ha avuto un problema/)).not.toBeOnTheScreen();
   });
 });
 

@@ -81,6 +81,18 @@ it('shows a pick on a postponed match as neutral', async () => {
   expect(screen.getByText('Rinviata')).toBeOnTheScreen();
 });
 
+it('shows no pick for a match that a carried-over column lacks', async () => {
+  const coupon = addCoupon(fixture, { status: 'closed', results: ['1', 'X', '2'] });
+  addColumn(fixture, coupon, fixture.player, ['1', 'X'], { submittedAt: null });
+
+  await renderCouponTab(fixture);
+
+  await screen.findByText('Colonna riportata');
+  expect(
+    screen.queryByRole('radio', { name: /^Roma – Lazio/, checked: true }),
+  ).not.toBeOnTheScreen();
+});
+
 it('says that the player has no column', async () => {
   addCoupon(fixture, { status: 'closed' });
   await renderCouponTab(fixture);

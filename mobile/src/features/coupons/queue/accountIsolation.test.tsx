@@ -76,6 +76,15 @@ describe('when the session expires with a queued column', () => {
       { playerId: fixture.organizer.playerId, signs: ['2', '2', '2'] },
     ]);
   });
+
+  it('keeps it when a second account signs out', async () => {
+    await signInToLeague(fixture.organizer);
+    await act(async () => signOut());
+
+    await signInToLeague(fixture.player);
+
+    expect(await screen.findByText(/^Ricevuta /)).toBeOnTheScreen();
+  });
 });
 
 it('leaves no cache, draft or queued column in storage after sign-out', async () => {

@@ -12,6 +12,7 @@ import {
   type LeagueFixture,
   pickSigns,
   pressButton,
+  pressRadio,
   renderCouponTab,
   type RenderedApp,
   setAppState,
@@ -101,6 +102,17 @@ describe('a column submitted offline', () => {
     await waitFor(() => expect(screen.getByLabelText('Inter – Milan, X')).toBeChecked());
   });
 
+  it('shows as received when another phone has sent the same signs since', async () => {
+    skipTime(60);
+    addColumn(fixture, coupon, fixture.player, ['1', 'X', '2'], {
+      editedAt: fakeApi.state.getTimestamp(),
+    });
+
+    await goOnline(fakeApi);
+
+    expect(await screen.findByText('Colonna inviata')).toBeOnTheScreen();
+  });
+
   describe('and still queued at the deadline', () => {
     beforeEach(() => skipTime(secondsInDay));
 
@@ -177,6 +189,33 @@ it('keeps a tap made while the column is in flight', async () => {
   await screen.findByText('Colonna inviata');
   expect(screen.getByLabelText('Inter – Milan, 2')).toBeChecked();
   expect(screen.getByText('Modifiche non inviate')).toBeOnTheScreen();
+});
+
+it('keeps a newer column queued when the response to an older one arrives', async () => {
+  const releaseResponses = fakeApi.holdResponses(SUBMIT_ROUTE);
+  await submitSigns(coupon, ['1', 'X', '2']);
+  await waitFor(() => expect(fakeApi.state.columns).toHaveLength(1));
+  const restoreRoute = fakeApi.fail(SUBMIT_ROUTE, 503, 'database_unavailable');
+  await submitSigns(coupon, ['2']);
+
+  await act(async () => releaseResponses());
+  restoreRoute();
+
+  await waitFor(() => expect(fakeApi.state.columns).toMatchObject([{ signs: ['2', 'X', '2'] }]));
+});
+
+it('queues a column for each coupon', async () => {
+  const nextCoupon = addCoupon(fixture, { matchday: 20, matches: [['Como', 'Parma']] });
+  fakeApi.live.emitChange(fixture.league.id, 'coupons');
+  await screen.findByRole('radio', { name: 'Giornata 20' });
+  await goOffline(fakeApi);
+  await submitSigns(coupon, ['1', 'X', '2']);
+  await pressRadio('Giornata 20');
+  await submitSigns(nextCoupon, ['X']);
+
+  await goOnline(fakeApi);
+
+  await waitFor(() => expect(fakeApi.state.columns).toHaveLength(2));
 });
 
 it.each([
