@@ -62,6 +62,27 @@ test('acceptance check 6: a missing column is carried over', async ({ page, leag
   await expect(getSign(page, 'Napoli – Juventus, 1')).toBeChecked();
 });
 
+test('a sign is at least 48 points tall', async ({ page, league }) => {
+  await league.publishCoupon();
+
+  await openApp(page, player, league);
+
+  const box = await getSign(page, 'Inter – Milan, X').boundingBox();
+  expect(box?.height).toBeGreaterThanOrEqual(48);
+});
+
+test.describe('on a phone in New York', () => {
+  test.use({ timezoneId: 'America/New_York' });
+
+  test('the deadline is shown in local time', async ({ page, league }) => {
+    await league.publishCoupon({ deadline: new Date('2099-01-17T19:45:00Z') });
+
+    await openApp(page, player, league);
+
+    await expect(page.getByText('Chiude sabato 17 gennaio 2099 alle 14:45')).toBeVisible();
+  });
+});
+
 test('a published coupon appears with no refresh', async ({ page, league }) => {
   await openApp(page, player, league);
   await expect(page.getByText('Nessuna schedina aperta')).toBeVisible();
