@@ -1,11 +1,15 @@
 """Readers that reduce responses and tables to the values that tests compare."""
 
+import asyncio
 from operator import itemgetter
 
-from sqlalchemy import func, select
+from sqlalchemy import func, select, text
 
 from tredici.database import open_transaction
 from tredici_dev.drivers import parse_response
+
+# Only bounds a test that would otherwise hang.
+TIMEOUT_SECONDS = 60
 
 
 def get_error(response):
@@ -32,11 +36,15 @@ async def get_columns_by_name(league, coupon):
     return {column["displayName"]: column for column in columns}
 
 
+async def get_signs_by_name(user, coupon):
+    columns = await user.get_json(f"/coupons/{coupon['id']}/columns")
+    return {column["displayName"]: join_signs(column) for column in columns}
+
+
 async def close_and_get_signs(league, coupon):
     """Pass the deadline of `coupon` and return each column's signs by display name."""
     league.pass_deadline(coupon)
-    columns = await get_columns_by_name(league, coupon)
-    return {name: join_signs(column) for name, column in columns.items()}
+    return await get_signs_by_name(league.organizer, coupon)
 
 
 async def list_standings(league, *keys, **query):
@@ -68,3 +76,16 @@ async def leave_league(league, user):
 async def count_table_rows(api, model, *conditions):
     async with open_transaction(api.runtime.engine) as db:
         return await db.scalar(select(func.count()).select_from(model).where(*conditions))
+
+
+async def query_value(api, sql):
+    async with open_transaction(api.runtime.engine) as db:
+        return await db.scalar(text(sql))
+
+
+async def wait_until(condition):
+    async with asyncio.timeout(TIMEOUT_SECONDS):
+        while True:
+            if await condition():
+                return
+            await asyncio.sleep(0.05)

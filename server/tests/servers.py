@@ -9,11 +9,9 @@ import uvicorn
 from fastapi import FastAPI
 from httpx import AsyncClient
 
+from tests.helpers import TIMEOUT_SECONDS
 from tredici.app import create_app
 from tredici_dev.workers import LOOPBACK
-
-# Only bounds a test that would otherwise hang.
-TIMEOUT_SECONDS = 60
 
 
 @dataclass(frozen=True)

@@ -2,6 +2,7 @@
 
 from httpx import AsyncClient
 
+from tests.helpers import TIMEOUT_SECONDS
 from tredici_dev.drivers import PASSWORD
 from tredici_dev.workers import run_worker
 
@@ -11,7 +12,7 @@ async def test_ip_limit_applies_to_the_address_that_the_proxy_forwards(api):
     credentials = {"email": "anna@example.com", "password": PASSWORD}
 
     with run_worker(settings) as worker:
-        async with AsyncClient(base_url=worker.url, timeout=60) as client:
+        async with AsyncClient(base_url=worker.url, timeout=TIMEOUT_SECONDS) as client:
             responses = [
                 await client.post("/auth/login", json=credentials, headers={"X-Forwarded-For": ip})
                 for ip in ("192.0.2.1", "192.0.2.1", "192.0.2.2")
@@ -26,7 +27,7 @@ async def test_log_holds_no_code_password_or_token(api, capfd):
     code = api.get_mailed_code(credentials["email"])
 
     with run_worker(api.runtime.settings, log_level="info") as worker:
-        async with AsyncClient(base_url=worker.url, timeout=60) as client:
+        async with AsyncClient(base_url=worker.url, timeout=TIMEOUT_SECONDS) as client:
             await client.post("/auth/confirm", json={**credentials, "code": code})
             token = (await client.post("/auth/login", json=credentials)).json()["token"]
             await client.get("/me", headers={"Authorization": f"Bearer {token}"})

@@ -2,8 +2,7 @@
 
 from datetime import timedelta
 
-from tests.faults.support import wait_until
-from tests.helpers import count_table_rows
+from tests.helpers import count_table_rows, wait_until
 from tests.servers import run_server
 from tredici.auth.models import AuthSession
 from tredici.coupons.models import Coupon, CouponStatus

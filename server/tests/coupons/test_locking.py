@@ -7,8 +7,14 @@ from uuid import UUID
 import pytest
 from sqlalchemy import select
 
-from tests.faults.support import query_value, wait_until
-from tests.helpers import close_and_get_signs, get_columns_by_name, get_error, join_signs
+from tests.helpers import (
+    close_and_get_signs,
+    get_columns_by_name,
+    get_error,
+    join_signs,
+    query_value,
+    wait_until,
+)
 from tredici.coupons.closing import close_overdue_coupons, close_overdue_coupons_in_all_leagues
 from tredici.database import open_transaction
 from tredici.leagues.changes import lock_league

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.cups.readers import get_cup, list_entrant_names
+from tests.helpers import get_error, get_field_error
 from tredici.cups import editing
 
 
@@ -47,14 +48,14 @@ async def test_final_placeholders_name_the_semifinals(organizer, body):
 async def test_invalid_rules_return_422(organizer, body, change):
     response = await organizer.post("/cups", **body | change)
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_cup_rules")
+    assert get_error(response) == (422, "invalid_cup_rules")
 
 
 @pytest.mark.parametrize("path", ["/cups", "/cups/preview"])
 async def test_category_of_another_league_returns_422(organizer, body, other_league, path):
     response = await organizer.post(path, **body | {"categoryId": other_league.category_id})
 
-    assert (response.status_code, response.json()["field"]) == (422, "categoryId")
+    assert get_field_error(response) == (422, "categoryId")
 
 
 async def test_cup_beyond_the_season_limit_returns_409(organizer, body, cup, monkeypatch):
@@ -62,7 +63,7 @@ async def test_cup_beyond_the_season_limit_returns_409(organizer, body, cup, mon
 
     response = await organizer.post("/cups", **body)
 
-    assert (response.status_code, response.json()["code"]) == (409, "cup_limit_reached")
+    assert get_error(response) == (409, "cup_limit_reached")
 
 
 async def test_edit_during_setup_rebuilds_the_schedule(organizer, body, cup):
@@ -77,7 +78,7 @@ async def test_edit_after_admission_returns_409(league, organizer, player, body,
 
     response = await organizer.put(f"/cups/{cup['id']}", **body)
 
-    assert (response.status_code, response.json()["code"]) == (409, "cup_started")
+    assert get_error(response) == (409, "cup_started")
 
 
 async def test_shrinking_a_cup_with_too_few_members_starts_it(league, organizer, player, body):
@@ -100,7 +101,7 @@ async def test_deleted_cup_leaves_the_list(league, organizer, player, cup):
 async def test_category_of_a_cup_cannot_be_deleted(league, organizer, cup):
     response = await organizer.delete(f"/categories/{league.category_id}")
 
-    assert (response.status_code, response.json()["code"]) == (409, "category_in_use")
+    assert get_error(response) == (409, "category_in_use")
 
 
 async def test_preview_describes_the_format_and_writes_nothing(league, organizer, body):
@@ -164,11 +165,11 @@ async def test_player_cannot_manage_cups(league, player, body, cup, method, path
         method, path.format(id=cup["id"]), query={"leagueId": league.id}, body=body
     )
 
-    assert (response.status_code, response.json()["code"]) == (403, "not_an_organizer")
+    assert get_error(response) == (403, "not_an_organizer")
 
 
 @pytest.mark.parametrize("path", ["/cups", "/cups/{id}", "/cups/{id}/ties/1"])
 async def test_member_of_another_league_cannot_read_cups(league, other_league, cup, path):
     response = await other_league.organizer.get(path.format(id=cup["id"]), leagueId=league.id)
 
-    assert (response.status_code, response.json()["code"]) == (403, "not_a_member")
+    assert get_error(response) == (403, "not_a_member")

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.cups.readers import get_cup
+from tests.helpers import get_error
 
 
 async def test_cup_under_way_blocks_a_new_season(league, organizer, player, cup):
@@ -8,7 +9,7 @@ async def test_cup_under_way_blocks_a_new_season(league, organizer, player, cup)
 
     response = await organizer.post("/seasons", leagueId=league.id, name="Seconda")
 
-    assert (response.status_code, response.json()["code"]) == (409, "season_has_cup_under_way")
+    assert get_error(response) == (409, "season_has_cup_under_way")
 
 
 async def test_cup_in_setup_moves_to_the_new_season(league, player, cup):

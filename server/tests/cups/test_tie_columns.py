@@ -1,5 +1,7 @@
 import pytest
 
+from tests.helpers import get_error, join_signs
+
 
 @pytest.fixture
 async def tie_path(league, player, cup):
@@ -13,8 +15,8 @@ async def test_closed_tie_shows_both_columns(league, organizer, player, tie_path
 
     tie = await player.get_json(tie_path)
 
-    signs = [[pick["sign"] for pick in tie[side]["column"]["picks"]] for side in ("sideA", "sideB")]
-    assert signs == [["1", "X", "2"], ["2", "2", "2"]]
+    signs = [join_signs(tie[side]["column"]) for side in ("sideA", "sideB")]
+    assert signs == ["1X2", "222"]
 
 
 async def test_open_tie_hides_the_columns_from_the_organizer_too(league, organizer, tie_path):
@@ -22,7 +24,7 @@ async def test_open_tie_hides_the_columns_from_the_organizer_too(league, organiz
 
     response = await organizer.get(tie_path)
 
-    assert (response.status_code, response.json()["code"]) == (403, "picks_hidden")
+    assert get_error(response) == (403, "picks_hidden")
 
 
 async def test_late_joiner_cannot_read_the_columns(league, player, tie_path):
@@ -31,7 +33,7 @@ async def test_late_joiner_cannot_read_the_columns(league, player, tie_path):
 
     response = await late_joiner.get(tie_path)
 
-    assert (response.status_code, response.json()["code"]) == (403, "coupon_not_visible")
+    assert get_error(response) == (403, "coupon_not_visible")
 
 
 async def test_late_joiner_reads_the_score(league, player, cup, tie_path):

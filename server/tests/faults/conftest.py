@@ -5,6 +5,7 @@ import pytest
 from httpx import AsyncClient
 
 from tests.faults.support import WorkerDriver
+from tests.helpers import TIMEOUT_SECONDS
 from tredici_dev.workers import run_worker
 
 
@@ -22,7 +23,9 @@ async def start_worker(api):
 
         async def start():
             worker = stack.enter_context(run_worker(api.runtime.settings))
-            client = await stack.enter_async_context(AsyncClient(base_url=worker.url, timeout=60))
+            client = await stack.enter_async_context(
+                AsyncClient(base_url=worker.url, timeout=TIMEOUT_SECONDS)
+            )
             return WorkerDriver(worker.process, client)
 
         yield start

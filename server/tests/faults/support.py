@@ -1,4 +1,3 @@
-import asyncio
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, replace
 from datetime import UTC, datetime, timedelta
@@ -7,6 +6,7 @@ from subprocess import Popen
 from httpx import AsyncClient
 from sqlalchemy import text
 
+from tests.helpers import query_value, wait_until
 from tredici.database import open_transaction
 
 
@@ -18,19 +18,6 @@ class WorkerDriver:
     def connect_user(self, user):
         """Return a driver that sends the requests of `user` to this worker."""
         return replace(user, client=self.client)
-
-
-async def wait_until(condition):
-    async with asyncio.timeout(60):
-        while True:
-            if await condition():
-                return
-            await asyncio.sleep(0.05)
-
-
-async def query_value(api, sql):
-    async with open_transaction(api.runtime.engine) as db:
-        return await db.scalar(text(sql))
 
 
 async def publish_coupon_due_in(league, seconds, match_count=3):

@@ -2,7 +2,8 @@ import asyncio
 from contextlib import asynccontextmanager
 from datetime import UTC, datetime, timedelta
 
-from tests.faults.support import block_commits, publish_coupon_due_in, query_value, wait_until
+from tests.faults.support import block_commits, publish_coupon_due_in
+from tests.helpers import get_error, query_value, wait_until
 from tredici_dev.databases import execute_maintenance_statement
 
 TERMINATE_CONNECTIONS = "SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity"
@@ -29,7 +30,7 @@ async def test_workers_answer_503_while_the_database_is_down(api, organizer, wor
         # The first requests meet dropped connections; the later ones fail to connect.
         responses = [await worker.connect_user(organizer).get("/leagues") for worker in workers * 3]
 
-    errors = {(response.status_code, response.json()["code"]) for response in responses}
+    errors = {get_error(response) for response in responses}
     assert errors == {(503, "database_unavailable")}
 
 

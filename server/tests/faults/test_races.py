@@ -3,7 +3,8 @@ from itertools import cycle, product
 
 import pytest
 
-from tests.faults.support import publish_coupon_due_in, query_value, wait_until
+from tests.faults.support import publish_coupon_due_in
+from tests.helpers import get_signs_by_name, query_value, wait_until
 from tredici_dev.league_driver import build_results
 
 PREVIOUS_SIGNS = "222"
@@ -21,14 +22,6 @@ async def submit_until_refused(user, coupon):
             return accepted_signs
         accepted_signs = signs
     return None
-
-
-async def get_signs_by_name(user, coupon):
-    columns = await user.get_json(f"/coupons/{coupon['id']}/columns")
-    return {
-        column["displayName"]: "".join(pick["sign"] for pick in column["picks"])
-        for column in columns
-    }
 
 
 async def test_submissions_racing_the_deadline_count_exactly_when_accepted(league, start_worker):

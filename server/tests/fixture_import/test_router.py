@@ -1,3 +1,4 @@
+from tests.helpers import get_error
 from tredici.fixture_import.schemas import MAX_TEXT_LENGTH
 from tredici.teams.clubs import get_default_kit
 from tredici_dev.drivers import open_api_driver, parse_response
@@ -70,7 +71,7 @@ async def test_unreachable_source_returns_503(league, monkeypatch):
 
     response = await league.organizer.get("/fixtures", leagueId=league.id, matchday=1)
 
-    assert (response.status_code, response.json()["code"]) == (503, "fixture_source_unavailable")
+    assert get_error(response) == (503, "fixture_source_unavailable")
 
 
 async def test_server_without_a_source_returns_404(api, league, monkeypatch):

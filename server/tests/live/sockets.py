@@ -4,7 +4,7 @@ from contextlib import asynccontextmanager, suppress
 
 from websockets import ConnectionClosed, connect
 
-from tests.servers import TIMEOUT_SECONDS
+from tests.helpers import TIMEOUT_SECONDS
 
 
 def open_socket(server, **options):
