@@ -1,7 +1,6 @@
 import json
 from uuid import UUID, uuid4
 
-import pytest
 from sqlalchemy import insert
 
 from tests.helpers import count_table_rows, get_error
@@ -55,6 +54,11 @@ async def post_league_body(user, content):
 
 def build_league_body(byte_count):
     return json.dumps({"name": "Circolo"}).encode().ljust(byte_count)
+
+
+async def post_pasted_text(league, length):
+    text = "Inter - Milan".ljust(length)
+    return await league.organizer.post("/fixtures/parse", leagueId=league.id, text=text)
 
 
 def assert_limit_error(response, status, code, limit):
@@ -129,13 +133,14 @@ async def test_user_with_50_leagues_cannot_join_another(api, league):
     assert get_error(response) == (409, "league_limit_reached")
 
 
-@pytest.mark.parametrize(("length", "expected_status"), [(20_000, 200), (20_001, 422)])
-async def test_pasted_text_has_at_most_20000_characters(league, length, expected_status):
-    text = "Inter - Milan".ljust(length)
+async def test_pasted_text_of_20000_characters_is_accepted(league):
+    assert (await post_pasted_text(league, 20_000)).status_code == 200
 
-    response = await league.organizer.post("/fixtures/parse", leagueId=league.id, text=text)
 
-    assert response.status_code == expected_status
+async def test_pasted_text_over_20000_characters_returns_422(league):
+    response = await post_pasted_text(league, 20_001)
+
+    assert_limit_error(response, 422, "invalid_input", "20000 characters")
 
 
 async def test_body_of_256_kb_is_accepted(organizer):
