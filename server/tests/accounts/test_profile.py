@@ -12,10 +12,13 @@ async def change_password(user, current_password=PASSWORD, new_password=NEW_PASS
     )
 
 
-async def test_new_account_has_the_system_theme_and_both_mail_switches_on(organizer):
+async def test_new_account_has_the_system_theme(organizer):
+    assert (await organizer.get_json("/me"))["theme"] == "system"
+
+
+async def test_new_account_has_both_mail_switches_on(organizer):
     account = await organizer.get_json("/me")
 
-    assert account["theme"] == "system"
     assert (account["mailOnPublish"], account["mailBeforeDeadline"]) == (True, True)
 
 

@@ -3,6 +3,7 @@ import pytest
 from tests.cups.readers import get_cup, list_entrant_names
 from tests.helpers import get_error, get_field_error
 from tredici.cups import editing
+from tredici_dev.drivers import parse_response
 
 
 @pytest.fixture
@@ -104,11 +105,22 @@ async def test_category_of_a_cup_cannot_be_deleted(league, organizer, cup):
     assert get_error(response) == (409, "category_in_use")
 
 
-async def test_preview_describes_the_format_and_writes_nothing(league, organizer, body):
+async def test_preview_describes_the_format(organizer, body):
     preview = (await organizer.post("/cups/preview", **body | {"qualifiersPerGroup": 3})).json()
 
     assert preview["format"]["roundKinds"][3:] == ["quarterfinal", "semifinal", "final"]
-    assert (preview["format"]["byeCount"], preview["missingMemberCount"]) == (2, 7)
+    assert preview["format"]["byeCount"] == 2
+
+
+async def test_preview_counts_the_missing_members(organizer, body):
+    preview = (await organizer.post("/cups/preview", **body)).json()
+
+    assert preview["missingMemberCount"] == 7
+
+
+async def test_preview_creates_no_cup(league, organizer, body):
+    parse_response(await organizer.post("/cups/preview", **body))
+
     assert await league.get_json("/cups") == []
 
 
@@ -132,6 +144,11 @@ async def test_form_offers_the_presets_that_the_league_can_fill(league, four_pla
     options = await league.get_json("/cups/options")
 
     assert [preset["admitTopN"] for preset in options["presets"]] == [2, 3, 4]
+
+
+async def test_form_of_a_small_league_starts_from_its_largest_preset(league, four_players):
+    options = await league.get_json("/cups/options")
+
     assert options["initialValues"]["admitTopN"] == 4
 
 

@@ -102,12 +102,21 @@ async def test_scoring_the_awaited_coupon_resolves_the_later_rounds_too(league, 
     assert (await get_cup(player, cup))["me"]["progress"] == "champion"
 
 
-async def test_carried_over_column_counts_and_a_missing_one_scores_zero(league, player, cup):
+async def test_carried_over_column_counts_in_a_tie(league, organizer, player, cup):
     await league.play_matchday({player: "11X"}, "111")
-
-    await league.play_matchday({}, "111")
+    await league.play_matchday({organizer: "1XX"}, "111")
 
     cup = await get_cup(player, cup)
+
+    assert get_points_by_name(cup, cup["ties"][0]) == {"Piero": 2, "Olga": 1}
+
+
+async def test_missing_column_scores_zero_in_a_tie(league, player, cup):
+    await league.play_matchday({}, "111")
+    await league.play_matchday({player: "11X"}, "111")
+
+    cup = await get_cup(player, cup)
+
     assert get_points_by_name(cup, cup["ties"][0]) == {"Piero": 2, "Olga": 0}
 
 

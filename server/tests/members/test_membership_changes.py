@@ -72,6 +72,11 @@ async def test_former_member_loses_access(league, player, end_membership):
     await end_membership(league, player)
 
     assert get_error(await player.get("/standings", leagueId=league.id)) == (403, "not_a_member")
+
+
+async def test_league_is_not_listed_for_a_former_member(league, player, end_membership):
+    await end_membership(league, player)
+
     assert await player.get_json("/leagues") == []
 
 

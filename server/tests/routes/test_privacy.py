@@ -95,8 +95,14 @@ async def test_no_route_shows_another_members_email(scenario, route):
 
 
 @pytest.mark.parametrize("route", USER_REQUESTS | MEMBER_REQUESTS)
-async def test_no_route_shows_a_player_the_invite_code_or_a_draft(scenario, route):
+async def test_no_route_shows_a_player_the_invite_code(scenario, route):
     response = await scenario.send_request(route, scenario.player)
 
     assert scenario.league.invite_code not in response.text
+
+
+@pytest.mark.parametrize("route", USER_REQUESTS | MEMBER_REQUESTS)
+async def test_no_route_shows_a_player_a_draft(scenario, route):
+    response = await scenario.send_request(route, scenario.player)
+
     assert scenario.values["draft_coupon_id"] not in response.text
