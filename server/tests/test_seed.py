@@ -10,17 +10,17 @@ SAMPLE_EVENT_KINDS = {"coupon_withdrawn", "deadline_moved", "member_promoted", "
 
 
 @pytest.fixture
-async def main_login(api):
+async def seeded_organizer(api):
     await seed_empty_database(api.runtime.settings)
     return await api.log_in("luca@example.com")
 
 
-async def test_seed_has_sample_data_for_every_screen(main_login):
+async def test_seed_has_sample_data_for_every_screen(seeded_organizer):
     """One test for all resources, because each run of the seed sends hundreds of requests."""
-    [league, *_] = await main_login.get_json("/leagues")
+    [league, *_] = await seeded_organizer.get_json("/leagues")
 
     coupons, cups, members, history, seasons = [
-        await main_login.get_json(path, leagueId=league["id"])
+        await seeded_organizer.get_json(path, leagueId=league["id"])
         for path in ("/coupons", "/cups", "/members", "/history", "/seasons")
     ]
 

@@ -27,13 +27,13 @@ async def post_from_address(api):
     settings = api.runtime.settings.model_copy(update={"ip_attempt_limit": 2})
     app = create_app(settings, api.mailer, api.clock, None)
 
-    async def post(ip_address, path):
+    async def post_request(ip_address, path):
         body = {"email": f"{uuid4().hex}@example.com", "password": PASSWORD, "displayName": "Anna"}
         transport = ASGITransport(app, client=(ip_address, 1))
         async with AsyncClient(transport=transport, base_url="http://localhost") as client:
             return await client.post(path, json=body)
 
-    yield post
+    yield post_request
     await app.state.runtime.engine.dispose()
 
 

@@ -12,7 +12,7 @@ async def test_scoring_the_matchday_admits_the_top_of_the_standings(league, four
     assert (cup["status"], list_entrant_names(cup)) == ("groups", ["Carla", "Bruno"])
 
 
-async def test_players_level_at_the_cut_are_admitted_alphabetically(league, organizer, cup):
+async def test_players_tied_at_the_cutoff_are_admitted_alphabetically(league, organizer, cup):
     for name in ("Zeno", "Èlia", "andrea"):
         await league.add_player(name)
 
@@ -118,7 +118,7 @@ async def test_matchday_scored_after_the_next_one_keeps_that_round(league, playe
     assert list_round_matchdays(await get_cup(player, cup)) == [2, None]
 
 
-async def test_setup_shows_the_provisional_cut(league, four_players, cup):
+async def test_setup_shows_the_provisional_seeds(league, four_players, cup):
     anna, bruno, carla, _ = four_players
 
     await league.play_matchday({anna: "1XX", bruno: "11X", carla: "111"}, "111", matchday=9)
@@ -128,7 +128,7 @@ async def test_setup_shows_the_provisional_cut(league, four_players, cup):
     assert (cup["me"]["progress"], cup["me"]["provisionalSeed"]) == ("would_not_qualify", 3)
 
 
-async def test_setup_has_no_cut_before_the_first_scored_coupon(organizer, player, cup):
+async def test_setup_has_no_seeds_before_the_first_scored_coupon(organizer, player, cup):
     cup = await get_cup(organizer, cup)
 
     assert (cup["candidates"], cup["me"]["progress"]) == ([], "unranked")

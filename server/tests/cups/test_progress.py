@@ -19,7 +19,7 @@ EIGHT_PLAYERS = build_rules(2, 4, 2)
         (9, CupProgress.WOULD_NOT_QUALIFY),
     ],
 )
-def test_provisional_progress_follows_the_cut(seed: int | None, expected: CupProgress) -> None:
+def test_provisional_progress_follows_the_cutoff(seed: int | None, expected: CupProgress) -> None:
     assert compute_provisional_progress(seed, admit_top_n=8) is expected
 
 

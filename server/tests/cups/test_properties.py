@@ -27,7 +27,7 @@ single_group_rules = st.sampled_from([rules for rules in VALID_RULES if rules.gr
 multi_group_rules = st.sampled_from([rules for rules in VALID_RULES if rules.group_count > 1])
 valid_rules = single_group_rules | multi_group_rules
 random_seeds = st.integers(min_value=0)
-seeded = settings(derandomize=True, database=None, deadline=None)
+deterministic_settings = settings(derandomize=True, database=None, deadline=None)
 
 
 def play_cup(rules: CupRules, random_seed: int) -> CupState:
@@ -55,13 +55,15 @@ def list_opening_ties(state: CupState) -> list[Tie]:
 
 def list_qualifiers(rules: CupRules, state: CupState) -> list[UUID]:
     """Return the qualifiers in bracket seed order."""
-    tables = [build_group_table(no, state.entrants, state.ties) for no in rules.group_numbers]
+    tables = [
+        build_group_table(group_no, state.entrants, state.ties) for group_no in rules.group_numbers
+    ]
     return [
         table[index].player_id for index in range(rules.qualifiers_per_group) for table in tables
     ]
 
 
-@seeded
+@deterministic_settings
 @given(valid_rules, random_seeds)
 def test_each_pair_in_a_group_meets_once(rules: CupRules, random_seed: int) -> None:
     state = play_cup(rules, random_seed)
@@ -77,7 +79,7 @@ def test_each_pair_in_a_group_meets_once(rules: CupRules, random_seed: int) -> N
     }
 
 
-@seeded
+@deterministic_settings
 @given(valid_rules, random_seeds)
 def test_nobody_plays_twice_in_a_round(rules: CupRules, random_seed: int) -> None:
     appearances = Counter(
@@ -90,7 +92,7 @@ def test_nobody_plays_twice_in_a_round(rules: CupRules, random_seed: int) -> Non
     assert set(appearances.values()) == {1}
 
 
-@seeded
+@deterministic_settings
 @given(valid_rules, random_seeds)
 def test_byes_go_to_the_top_seeds(rules: CupRules, random_seed: int) -> None:
     state = play_cup(rules, random_seed)
@@ -102,7 +104,7 @@ def test_byes_go_to_the_top_seeds(rules: CupRules, random_seed: int) -> None:
     assert bye_winners == set(list_qualifiers(rules, state)[:bye_count])
 
 
-@seeded
+@deterministic_settings
 @given(multi_group_rules, random_seeds)
 def test_no_opening_tie_is_within_one_group(rules: CupRules, random_seed: int) -> None:
     state = play_cup(rules, random_seed)
@@ -117,7 +119,7 @@ def test_no_opening_tie_is_within_one_group(rules: CupRules, random_seed: int) -
     assert same_group_ties == []
 
 
-@seeded
+@deterministic_settings
 @given(valid_rules, random_seeds)
 def test_top_two_seeds_start_in_opposite_halves(rules: CupRules, random_seed: int) -> None:
     state = play_cup(rules, random_seed)
@@ -128,7 +130,7 @@ def test_top_two_seeds_start_in_opposite_halves(rules: CupRules, random_seed: in
     assert slots.index(first_seed) < len(slots) // 2 <= slots.index(second_seed)
 
 
-@seeded
+@deterministic_settings
 @given(valid_rules, random_seeds)
 def test_champion_is_the_only_unbeaten_qualifier(rules: CupRules, random_seed: int) -> None:
     state = play_cup(rules, random_seed)

@@ -21,14 +21,14 @@ async def start_worker(api):
     """Starts production worker processes on the database that `api` arranges."""
     async with AsyncExitStack() as stack:
 
-        async def start():
+        async def start_process():
             worker = stack.enter_context(run_worker(api.runtime.settings))
             client = await stack.enter_async_context(
                 AsyncClient(base_url=worker.url, timeout=TIMEOUT_SECONDS)
             )
             return WorkerDriver(worker.process, client)
 
-        yield start
+        yield start_process
 
 
 @pytest.fixture

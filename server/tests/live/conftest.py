@@ -17,7 +17,7 @@ async def server(api):
 async def connect_user(server):
     async with AsyncExitStack() as stack:
 
-        async def connect(user):
+        async def connect_socket(user):
             return await stack.enter_async_context(open_authenticated_socket(server, user))
 
-        yield connect
+        yield connect_socket

@@ -30,12 +30,12 @@ async def saved_scenario(session_api, snapshot_connection):
 def restore_scenario(session_api, snapshot_connection, saved_scenario):
     saved_time = session_api.clock.now()
 
-    async def restore():
+    async def restore_rows():
         await snapshot_connection.execute(DELETE_ROWS + INSERT_SAVED_ROWS)
         session_api.clock.freeze_time(saved_time)
         return saved_scenario
 
-    return restore
+    return restore_rows
 
 
 @pytest.fixture
