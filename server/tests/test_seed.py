@@ -3,7 +3,8 @@ from unittest.mock import AsyncMock
 
 import pytest
 
-from tests.helpers import list_values
+from tests.helpers import count_table_rows, list_values
+from tredici.auth.models import User
 from tredici_dev.seed.main import seed_empty_database
 
 SAMPLE_EVENT_KINDS = {"coupon_withdrawn", "deadline_moved", "member_promoted", "result_corrected"}
@@ -35,9 +36,7 @@ async def test_seed_has_sample_data_for_every_screen(seeded_organizer):
 async def test_seed_leaves_a_database_with_users_unchanged(api, organizer):
     await seed_empty_database(api.runtime.settings)
 
-    response = await api.post("/auth/login", email="luca@example.com", password="tredici13")
-
-    assert response.status_code == 401
+    assert await count_table_rows(api, User) == 1
 
 
 async def test_interrupted_seed_leaves_no_user(api, monkeypatch):
@@ -48,5 +47,4 @@ async def test_interrupted_seed_leaves_no_user(api, monkeypatch):
     with pytest.raises(InterruptedError):
         await seed_empty_database(api.runtime.settings)
 
-    response = await api.post("/auth/login", email="luca@example.com", password="tredici13")
-    assert response.status_code == 401
+    assert await count_table_rows(api, User) == 0

@@ -112,7 +112,9 @@ async def test_code_hash_depends_on_the_secret_key(api, code):
     assert get_error(response) == (422, "invalid_code")
 
 
-async def test_password_is_stored_as_a_bcrypt_hash(api, organizer):
+async def test_password_is_stored_as_a_bcrypt_hash(api, code):
+    await confirm_signup(api, code)
+
     async with open_transaction(api.runtime.engine) as db:
         password_hash = await db.scalar(select(User.password_hash))
 
