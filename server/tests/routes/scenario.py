@@ -37,6 +37,10 @@ class Scenario:
             content = json.dumps(request["body"])
         return await self.league.api.client.request(method, url, headers=headers, content=content)
 
+    async def read_routes(self, routes, caller):
+        """Return the response body of each of `routes`, by route."""
+        return {route: (await self.send_request(route, caller)).text for route in routes}
+
     async def invalidate_caches(self):
         """Any write gives the league a new revision, which no cache entry has."""
         parse_response(await self.send_request("PATCH /leagues/{id}", self.organizer))
