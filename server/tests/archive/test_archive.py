@@ -43,6 +43,33 @@ async def test_archive_names_every_best_player_of_the_day(league, closed_coupon)
     assert list_values(entry["bestPlayers"], "displayName") == ["Olga", "Piero"]
 
 
+async def test_best_players_exclude_a_lower_score(league, closed_coupon):
+    await league.confirm_results(closed_coupon, "122")
+
+    [entry] = await league.get_json("/archive")
+
+    assert list_values(entry["bestPlayers"], "displayName") == ["Piero"]
+
+
+async def test_correction_replaces_the_cached_best_players(league, closed_coupon):
+    await league.confirm_results(closed_coupon, "122")
+    await league.get_json("/archive")
+
+    await league.confirm_results(closed_coupon, "1X2")
+
+    [entry] = await league.get_json("/archive")
+    assert list_values(entry["bestPlayers"], "displayName") == ["Olga"]
+
+
+async def test_deleted_account_stays_the_best_player_without_a_name(league, player, closed_coupon):
+    await league.confirm_results(closed_coupon, "122")
+    await player.delete("/me")
+
+    [entry] = await league.get_json("/archive")
+
+    assert list_values(entry["bestPlayers"], "displayName") == [None]
+
+
 async def test_matchday_on_which_nobody_scores_has_no_best_player(league, closed_coupon):
     await league.confirm_results(closed_coupon, "X11")
 

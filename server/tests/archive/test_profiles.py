@@ -10,6 +10,10 @@ async def get_statistics(league, user):
     return (await get_profile(league, user))["statistics"]
 
 
+async def list_rank_history(league, user):
+    return list_values((await get_profile(league, user))["rankHistory"], "matchday", "rank")
+
+
 async def test_another_players_open_column_is_hidden(league, player, open_coupon):
     await player.submit_column(open_coupon, "1X2")
 
@@ -30,6 +34,14 @@ async def test_another_players_closed_column_is_visible(league, player, closed_c
     [matchday] = (await get_profile(league, player))["matchdays"]
 
     assert (matchday["hidden"], join_signs(matchday)) == (False, "122")
+
+
+async def test_each_pick_has_the_outcome_of_its_match(league, player, closed_coupon):
+    await league.confirm_results(closed_coupon, ["1", "X", "void"])
+
+    [matchday] = (await get_profile(league, player))["matchdays"]
+
+    assert list_values(matchday["picks"], "outcome") == ["correct", "wrong", "void"]
 
 
 async def test_late_joiner_sees_no_column_of_an_earlier_coupon(league, player, closed_coupon):
@@ -82,3 +94,25 @@ async def test_rank_history_has_the_players_rank_beside_the_callers(league, orga
 
     expected_points = [(1, 1, 2), (2, 1, 1), (3, 2, 1)]
     assert list_values(history, "matchday", "rank", "callerRank") == expected_points
+
+
+async def test_rank_history_is_in_deadline_order(league, organizer, player):
+    await league.play_matchday({player: "1", organizer: "X"}, "1", matchday=9)
+    await league.play_matchday({player: "XX", organizer: "11"}, "11", matchday=2)
+
+    assert await list_rank_history(league, player) == [(9, 1), (2, 2)]
+
+
+async def test_rank_history_includes_matchdays_without_a_column(league, organizer, player):
+    await league.play_matchday({organizer: "1"}, "1")
+    await league.play_matchday({player: "11", organizer: "XX"}, "11")
+
+    assert await list_rank_history(league, player) == [(1, 2), (2, 1)]
+
+
+async def test_rank_history_ignores_a_deleted_account(league, organizer, player):
+    await league.play_matchday({player: "1", organizer: "X"}, "1")
+
+    await player.delete("/me")
+
+    assert await list_rank_history(league, organizer) == [(1, 1)]

@@ -142,6 +142,31 @@ async def test_rank_change_compares_with_the_previous_scored_coupon(league, orga
     assert await list_standings(league, "rankChange") == [("Piero", 1), ("Olga", -1)]
 
 
+async def test_rank_change_includes_the_effect_of_on_time_count(league, organizer, player):
+    await league.play_matchday({organizer: "1", player: "1"}, "1")
+    await league.play_matchday({player: "1"}, "1")
+
+    assert await list_standings(league, "rankChange") == [("Piero", 0), ("Olga", -1)]
+
+
+async def test_last_player_without_a_column_has_no_rank_change(league, player):
+    await league.play_matchday({player: "1"}, "1")
+    await league.play_matchday({player: "1"}, "1")
+
+    assert await list_standings(league, "rankChange") == [("Piero", 0), ("Olga", 0)]
+
+
+async def test_rank_change_in_a_category_ignores_other_categories(league, organizer, player):
+    category = await league.create_resource("/categories", name="Serie B")
+    await league.play_matchday({organizer: "1", player: "X"}, "1")
+    await league.play_matchday({organizer: "XX", player: "11"}, "11")
+    await league.play_matchday({}, "1", categoryId=category["id"])
+
+    rows = await list_standings(league, "rankChange", categoryId=league.category_id)
+
+    assert rows == [("Piero", 1), ("Olga", -1)]
+
+
 async def test_first_scored_coupon_has_no_rank_change(league, player):
     await league.play_matchday({player: "1"}, "1")
 
