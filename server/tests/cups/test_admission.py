@@ -12,6 +12,13 @@ async def test_scoring_the_matchday_admits_the_top_of_the_standings(league, four
     assert (cup["status"], list_entrant_names(cup)) == ("groups", ["Carla", "Bruno"])
 
 
+async def test_on_time_count_orders_entrants_with_equal_points(league, organizer, player, cup):
+    await league.play_matchday({organizer: "111", player: "111"}, "111", matchday=9)
+    await league.play_matchday({player: "111"}, "111", matchday=1)
+
+    assert list_entrant_names(await get_cup(organizer, cup)) == ["Piero", "Olga"]
+
+
 async def test_players_tied_at_the_cutoff_are_admitted_alphabetically(league, organizer, cup):
     for name in ("Zeno", "Èlia", "andrea"):
         await league.add_player(name)
@@ -29,6 +36,13 @@ async def test_admission_ignores_coupons_after_its_matchday(league, four_players
     cup = await create_cup(league, "Coppa", group_count=1, group_size=2, after_matchday=1)
 
     assert list_entrant_names(cup) == ["Anna", "Bruno"]
+
+
+async def test_admission_counts_an_earlier_coupon_with_a_higher_matchday(league, player, cup):
+    await league.play_matchday({player: "111"}, "111", matchday=9)
+    await league.play_matchday({league.organizer: "1XX", player: "XXX"}, "111", matchday=1)
+
+    assert list_entrant_names(await get_cup(player, cup)) == ["Piero", "Olga"]
 
 
 async def test_admission_counts_earlier_coupons_of_other_categories(league, four_players, cup):

@@ -30,6 +30,15 @@ async def test_correction_of_the_admission_matchday_changes_an_entrant(league, f
     assert list_entrant_names(await get_cup(olga, cup)) == ["Anna", "Carla"]
 
 
+async def test_correction_replaces_the_cached_draw(league, organizer, player, cup):
+    coupon = await league.play_matchday({organizer: "111", player: "222"}, "111")
+    await get_cup(player, cup)
+
+    await league.confirm_results(coupon, "222")
+
+    assert list_entrant_names(await get_cup(player, cup)) == ["Piero", "Olga"]
+
+
 async def test_replay_does_not_admit_a_member_who_joined_after_admission(league, player, cup):
     coupon = await league.play_matchday({}, "111")
     await league.add_player("Ada")
@@ -122,6 +131,27 @@ async def test_late_result_counts_for_a_decision_confirmed_after_it(league, orga
 
     cup = await get_cup(player, cup)
     assert (cup["champion"]["displayName"], cup["ties"][-1]["tiebreak"]) == ("Piero", "rank")
+
+
+async def test_corrected_late_result_keeps_its_time_of_entry(league, organizer, player, cup):
+    coupon = await league.play_matchday({organizer: "1", player: "2"}, ["postponed"], matchday=9)
+    await league.confirm_results(coupon, "1")
+    await league.play_matchday({}, "X", matchday=1)
+
+    await league.confirm_results(coupon, "2")
+
+    assert list_entrant_names(await get_cup(player, cup)) == ["Piero", "Olga"]
+
+
+async def test_late_result_does_not_rewrite_a_drawn_final(league, organizer, player, cup):
+    coupon = await league.play_matchday({organizer: "1", player: "2"}, ["postponed"])
+    for _ in range(2):
+        await league.play_matchday({}, "X")
+
+    await league.confirm_results(coupon, "2")
+
+    cup = await get_cup(player, cup)
+    assert (cup["champion"]["displayName"], cup["ties"][-1]["tiebreak"]) == ("Olga", "seed")
 
 
 async def test_coupon_dashboard_names_the_cups_that_a_correction_replays(league, player, cup):

@@ -74,6 +74,14 @@ async def test_edit_during_setup_rebuilds_the_schedule(organizer, body, cup):
     assert (cup["name"], len(cup["ties"])) == ("Coppa d’inverno", 15)
 
 
+async def test_each_cup_of_a_league_has_its_own_schedule(organizer, body, cup):
+    larger_cup = parse_response(await organizer.post("/cups", **body))
+
+    views = [await get_cup(organizer, cup), await get_cup(organizer, larger_cup)]
+
+    assert [len(view["ties"]) for view in views] == [2, 15]
+
+
 async def test_edit_after_admission_returns_409(league, organizer, player, body, cup):
     await league.play_matchday({}, "111")
 
@@ -150,6 +158,12 @@ async def test_form_of_a_small_league_starts_from_its_largest_preset(league, fou
     options = await league.get_json("/cups/options")
 
     assert options["initialValues"]["admitTopN"] == 4
+
+
+async def test_form_preselects_the_only_category(league):
+    options = await league.get_json("/cups/options")
+
+    assert options["initialValues"]["categoryId"] == league.category_id
 
 
 async def test_form_suggests_the_matchday_after_the_latest_scored_one(league):

@@ -1,6 +1,8 @@
 from datetime import timedelta
 
 from tests.cups.readers import get_cup, get_name, get_points_by_name, list_round_matchdays
+from tests.helpers import save_result
+from tredici_dev.drivers import parse_response
 from tredici_dev.seed.cups import create_cup
 
 
@@ -102,6 +104,17 @@ async def test_scoring_the_awaited_coupon_resolves_the_later_rounds_too(league, 
     assert (await get_cup(player, cup))["me"]["progress"] == "champion"
 
 
+async def test_provisional_result_does_not_decide_a_tie(league, player, cup):
+    await league.play_matchday({player: "1"}, "1")
+    coupon = await league.publish_coupon(match_count=1)
+    league.pass_deadline(coupon)
+
+    parse_response(await save_result(league, coupon, 0, "1"))
+
+    [tie, _] = (await get_cup(player, cup))["ties"]
+    assert (tie["pointsA"], tie["winner"]) == (None, None)
+
+
 async def test_carried_over_column_counts_in_a_tie(league, organizer, player, cup):
     await league.play_matchday({player: "11X"}, "111")
     await league.play_matchday({organizer: "1XX"}, "111")
@@ -158,6 +171,20 @@ async def test_player_dashboard_names_the_opponent_on_a_coupon(league, player, c
 
     [tie] = dashboard["coupons"][0]["cupTies"]
     assert (tie["cupName"], tie["opponent"]["displayName"]) == ("Coppa", "Olga")
+
+
+async def test_player_dashboard_has_no_tie_for_a_bye(league, four_players):
+    anna, *_ = four_players
+    await create_cup(
+        league, "Coppa", group_count=1, group_size=3, qualifiers_per_group=3, after_matchday=1
+    )
+    for _ in range(4):
+        await league.play_matchday({anna: "111"}, "111")
+    await league.publish_coupon()
+
+    [entry] = (await league.get_json("/dashboards/player", anna))["coupons"]
+
+    assert entry["cupTies"] == []
 
 
 async def test_organizer_dashboard_counts_the_cups(league, cup):

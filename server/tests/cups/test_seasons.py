@@ -2,6 +2,7 @@ import pytest
 
 from tests.cups.readers import get_cup
 from tests.helpers import get_error
+from tredici_dev.seed.cups import create_cup
 
 
 async def test_cup_under_way_blocks_a_new_season(league, organizer, player, cup):
@@ -18,6 +19,26 @@ async def test_cup_in_setup_moves_to_the_new_season(league, player, cup):
     await league.create_resource("/seasons", name="Seconda")
 
     assert [summary["id"] for summary in await league.get_json("/cups")] == [cup["id"]]
+
+
+async def test_matchday_of_a_past_season_does_not_start_a_cup(league, player):
+    await league.play_matchday({}, "111", matchday=1)
+    await league.create_resource("/seasons", name="Seconda")
+
+    cup = await create_cup(league, "Coppa", group_count=1, group_size=2, after_matchday=1)
+
+    assert (cup["status"], cup["setupReason"]) == ("setup", "awaiting_matchday")
+
+
+async def test_correction_replays_a_cup_of_a_past_season(league, organizer, player, cup):
+    await league.play_matchday({}, "111")
+    await league.play_matchday({}, "111")
+    final_coupon = await league.play_matchday({organizer: "222", player: "111"}, "111")
+    await league.create_resource("/seasons", name="Seconda")
+
+    await league.confirm_results(final_coupon, "222")
+
+    assert (await get_cup(player, cup))["champion"]["displayName"] == "Olga"
 
 
 @pytest.fixture
