@@ -136,6 +136,14 @@ async def test_nobody_is_promoted_while_an_organizer_remains(league, organizer, 
     assert list_values(await player.get_json("/leagues"), "role") == ["player"]
 
 
+async def test_successor_is_not_taken_from_another_league(league, organizer, other_league):
+    successor = await league.add_player("Zeno")
+
+    await organizer.delete("/me")
+
+    assert list_values(await successor.get_json("/leagues"), "role") == ["organizer"]
+
+
 async def test_league_with_no_active_member_is_deleted(api, league, organizer, player):
     await league.play_matchday({organizer: "1X2", player: "111"}, "1X2")
     await league.publish_coupon()

@@ -46,6 +46,15 @@ async def test_second_submission_replaces_the_column(league, player, open_coupon
     assert await close_and_get_signs(league, open_coupon) == {"Piero": "X2X"}
 
 
+async def test_second_submission_replaces_submitted_at(api, player, open_coupon):
+    await player.submit_column(open_coupon, "111")
+    api.clock.freeze_time(api.clock.now() + timedelta(hours=1))
+
+    column = (await player.submit_column(open_coupon, "222")).json()
+
+    assert datetime.fromisoformat(column["submittedAt"]) == api.clock.now()
+
+
 async def test_concurrent_submissions_are_all_stored(league, organizer, player, open_coupon):
     await asyncio.gather(
         organizer.submit_column(open_coupon, "111"), player.submit_column(open_coupon, "222")
@@ -122,6 +131,16 @@ async def test_older_edited_at_returns_409_and_keeps_the_column(api, league, pla
 
     assert get_error(response) == (409, "column_outdated")
     assert await close_and_get_signs(league, open_coupon) == {"Piero": "111"}
+
+
+async def test_edited_at_is_compared_with_the_latest_submission(api, player, open_coupon):
+    await player.submit_column(open_coupon, "111", editedAt=format_time_from_now(api, hours=-3))
+    await player.submit_column(open_coupon, "XXX", editedAt=format_time_from_now(api, hours=-1))
+    edited_at = format_time_from_now(api, hours=-2)
+
+    response = await player.submit_column(open_coupon, "222", editedAt=edited_at)
+
+    assert get_error(response) == (409, "column_outdated")
 
 
 async def test_equal_edited_at_is_a_retry_and_succeeds(api, player, open_coupon):

@@ -17,6 +17,14 @@ async def test_open_coupons_come_by_nearest_deadline_then_unscored_closed_ones(l
     assert [entry["coupon"]["matchday"] for entry in dashboard["coupons"]] == [4, 3, 2]
 
 
+async def test_unscored_closed_coupons_come_latest_first(league, player, closed_coupon):
+    league.pass_deadline(await league.publish_coupon())
+
+    dashboard = await league.get_json(PATH, player)
+
+    assert [entry["coupon"]["matchday"] for entry in dashboard["coupons"]] == [2, 1]
+
+
 async def test_open_coupon_has_the_callers_own_column(league, organizer, player, open_coupon):
     await player.submit_column(open_coupon, "1X2")
     await organizer.submit_column(open_coupon, "222")
@@ -55,6 +63,20 @@ async def test_late_joiner_starts_from_the_next_coupon(league, closed_coupon):
     dashboard = await league.get_json(PATH, await league.add_player("Tardivo"))
 
     assert dashboard == {"coupons": [], "latestClosed": None, "startsFromNextCoupon": True}
+
+
+async def test_late_joiner_has_started_once_the_next_coupon_is_published(league, closed_coupon):
+    late_joiner = await league.add_player("Tardivo")
+    await league.publish_coupon()
+
+    assert (await league.get_json(PATH, late_joiner))["startsFromNextCoupon"] is False
+
+
+async def test_late_organizer_is_not_offered_an_earlier_coupon(league, open_coupon):
+    late_joiner = await league.add_player("Tardivo")
+    await league.update_member(late_joiner, role="organizer")
+
+    assert (await league.get_json(PATH, late_joiner))["coupons"] == []
 
 
 async def test_closed_coupon_shows_how_the_league_split(league, player, closed_coupon):

@@ -59,6 +59,12 @@ async def test_removed_organizer_does_not_count_as_an_organizer(league, organize
     assert get_error(response) == (409, "last_organizer")
 
 
+async def test_organizer_of_another_league_does_not_count(league, organizer, other_league):
+    response = await organizer.post(f"/leagues/{league.id}/leave")
+
+    assert get_error(response) == (409, "last_organizer")
+
+
 async def test_one_of_two_organizers_who_leave_at_once_stays(league, organizer, player):
     await league.update_member(player, role="organizer")
     path = f"/leagues/{league.id}/leave"

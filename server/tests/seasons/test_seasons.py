@@ -64,6 +64,21 @@ async def test_new_season_restarts_points(league, past_season):
     assert rows == [("Olga", 0, 0), ("Piero", 0, 0)]
 
 
+async def test_new_season_has_an_empty_archive(league, past_season):
+    assert await league.get_json("/archive") == []
+
+
+async def test_new_season_has_no_latest_closed_coupon(league, past_season):
+    assert (await league.get_json("/dashboards/player"))["latestClosed"] is None
+
+
+@pytest.mark.parametrize("kind", ["coupons", "scores"])
+async def test_export_of_a_new_season_has_only_the_header(league, organizer, past_season, kind):
+    response = await organizer.get(f"/export/{kind}", leagueId=league.id)
+
+    assert (response.status_code, len(response.text.splitlines())) == (200, 1)
+
+
 async def test_new_season_may_reuse_a_matchday_number(league, past_season):
     await league.create_draft(matchday=1)
 
