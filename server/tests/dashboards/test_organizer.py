@@ -87,3 +87,9 @@ async def test_coupon_dashboard_counts_the_submitted_columns(organizer, player, 
 
 async def test_editor_offers_import_with_a_fixture_source(league):
     assert (await league.get_json("/dashboards/editor"))["hasFixtureSource"] is True
+
+
+async def test_league_with_only_a_draft_has_published_no_coupon(league):
+    await league.create_draft()
+
+    assert (await league.get_json("/dashboards/organizer"))["hasPublishedCoupon"] is False

@@ -140,3 +140,30 @@ async def test_withdrawing_a_closed_coupon_returns_409(organizer, closed_coupon)
     response = await organizer.post(f"/coupons/{closed_coupon['id']}/withdraw")
 
     assert get_error(response) == (409, "coupon_not_open")
+
+
+async def test_changing_matches_keeps_the_id_of_an_unchanged_one(organizer, open_coupon):
+    kept_match = open_coupon["matches"][1]
+    pairing = {
+        "homeTeamId": kept_match["homeTeam"]["id"],
+        "awayTeamId": kept_match["awayTeam"]["id"],
+    }
+
+    response = await organizer.patch(f"/coupons/{open_coupon['id']}", matches=[pairing, pairing])
+
+    assert [match["id"] == kept_match["id"] for match in response.json()["matches"]] == [
+        True,
+        False,
+    ]
+
+
+@pytest.mark.parametrize("has_column", [True, False])
+async def test_withdrawal_records_whether_it_discarded_columns(
+    organizer, player, open_coupon, has_column
+):
+    if has_column:
+        await player.submit_column(open_coupon, "1X2")
+
+    response = await organizer.post(f"/coupons/{open_coupon['id']}/withdraw")
+
+    assert response.json()["hasDiscardedColumns"] is has_column

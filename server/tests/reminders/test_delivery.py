@@ -164,3 +164,16 @@ async def test_sender_skips_a_reminder_that_another_is_claiming(api, league):
         await send_due_reminders(api.runtime)
 
     assert api.mailer.outbox == []
+
+
+async def test_republication_asks_to_submit_a_discarded_column_again(
+    api, organizer, player, open_coupon
+):
+    await player.submit_column(open_coupon, "1X2")
+    await organizer.post(f"/coupons/{open_coupon['id']}/withdraw")
+
+    await organizer.post(f"/coupons/{open_coupon['id']}/publish")
+
+    assert await deliver_and_list_subjects(api, player) == [
+        "La giornata 1 è stata ripubblicata: invia di nuovo la colonna"
+    ]

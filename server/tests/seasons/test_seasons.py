@@ -170,3 +170,28 @@ async def test_hall_of_fame_lists_the_rows_ranked_1_to_3(league, organizer, play
 
     podium = list_values(season["podium"], "displayName", "rank")
     assert podium == [("Olga", 1), ("Piero", 1), ("Anna", 3)]
+
+
+async def test_champion_who_deletes_their_account_stays_as_an_anonymous_row(
+    league, organizer, player, past_season
+):
+    await organizer.delete("/me")
+
+    [season] = (await league.get_json("/seasons", player))["past"]
+    assert list_values(season["podium"], "rank", "displayName") == [(1, None), (2, "Piero")]
+
+
+async def test_account_deleted_during_a_season_has_no_row_after_its_end(
+    league, player, closed_coupon
+):
+    await league.confirm_results(closed_coupon, "1X2")
+    await player.delete("/me")
+
+    await start_season(league)
+
+    [season] = (await league.get_json("/seasons"))["past"]
+    assert list_values(season["podium"], "displayName") == ["Olga"]
+
+
+async def test_league_in_a_new_season_has_published_a_coupon(league, past_season):
+    assert (await league.get_json("/dashboards/organizer"))["hasPublishedCoupon"] is True

@@ -25,6 +25,7 @@ async def delete_account(db: AsyncSession, clock: Clock, user: User) -> None:
     now = clock.now()
     for player in (await db.scalars(select(Player).where(Player.user_id == user.id))).all():
         await close_overdue_coupons(db, player.league_id, now)
+        player.account_deleted_at = now
         if player.active:
             await deactivate_player(db, player, now)
         if not await has_active_organizer(db, player.league_id):

@@ -43,6 +43,8 @@ class Coupon(LeagueResource):
     published_at: Mapped[datetime | None]
     # The first confirmation of results. Corrections do not change it.
     scored_at: Mapped[datetime | None]
+    # A withdrawal deleted submitted columns, so their players must submit again.
+    has_discarded_columns: Mapped[bool] = mapped_column(server_default="false")
 
     category: Mapped[Category] = relationship(lazy="raise")
     matches: Mapped[list["Match"]] = relationship(

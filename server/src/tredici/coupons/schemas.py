@@ -29,6 +29,7 @@ class CouponView(Schema):
     status: CouponStatus
     deadline: datetime
     published_at: datetime | None
+    has_discarded_columns: bool = Field(description="A withdrawal deleted submitted columns.")
     matches: list[MatchView]
 
 

@@ -44,6 +44,9 @@ COUNT_CONDITIONS = {
 SELECT_LEAGUE_TOTALS = select(
     League.invite_code,
     Season.name.label("season_name"),
+    exists()
+    .where(Coupon.league_id == League.id, Coupon.status != CouponStatus.DRAFT)
+    .label("has_published_coupon"),
     *(
         select(func.count()).where(condition).label(name)
         for name, condition in COUNT_CONDITIONS.items()

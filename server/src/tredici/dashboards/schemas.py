@@ -56,6 +56,7 @@ class SubmissionProgress(Schema):
 class OrganizerDashboard(Schema):
     invite_code: str
     season_name: str
+    has_published_coupon: bool = Field(description="In any season.")
     open_coupons: list[SubmissionProgress]
     awaiting_results: list[CouponSummary] = Field(
         description="Closed coupons, and scored ones with a postponed match."

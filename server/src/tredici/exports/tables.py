@@ -16,6 +16,7 @@ from tredici.standings.queries import IS_SCORED_IN_SEASON
 from tredici.standings.service import get_table
 from tredici.teams.models import Team
 
+FORMER_PLAYER_LABEL = "Ex giocatore"
 STATUS_LABELS = {
     CouponStatus.DRAFT: "Bozza",
     CouponStatus.OPEN: "Aperta",
@@ -69,9 +70,8 @@ async def build_standings_rows(context: LeagueContext, season_id: UUID) -> list[
     ]
     for row in table.rows:
         rank = row.rank if table.scored_coupon_count else None
-        rows.append(
-            (rank, row.display_name, row.points, row.on_time_count, row.exact_count, row.active)
-        )
+        name = row.display_name or FORMER_PLAYER_LABEL
+        rows.append((rank, name, row.points, row.on_time_count, row.exact_count, row.active))
     return rows
 
 
@@ -89,7 +89,15 @@ async def build_score_rows(context: LeagueContext, season_id: UUID) -> list[Row]
         ("Categoria", "Giornata", "Nome", "Punti", "Colonna riportata", "Inviata il", *pick_headers)
     ]
     rows += [
-        (category, matchday, name or "Ex giocatore", points, carried_over, submitted_at, *signs)
+        (
+            category,
+            matchday,
+            name or FORMER_PLAYER_LABEL,
+            points,
+            carried_over,
+            submitted_at,
+            *signs,
+        )
         for category, matchday, name, points, carried_over, submitted_at, signs in columns
     ]
     return rows

@@ -66,3 +66,4 @@ class Player(LeagueResource):
     removed: Mapped[bool] = mapped_column(default=False)
     joined_at: Mapped[datetime]
     deactivated_at: Mapped[datetime | None]
+    account_deleted_at: Mapped[datetime | None]

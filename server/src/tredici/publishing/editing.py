@@ -14,7 +14,7 @@ from tredici.coupons.service import load_coupon
 from tredici.database import translate_integrity_error
 from tredici.errors import ConflictError, ErrorCode, InvalidInputError
 from tredici.leagues.context import LeagueContext
-from tredici.publishing.matches import build_matches, list_pairings
+from tredici.publishing.matches import build_matches, list_pairings, reuse_match_ids
 from tredici.publishing.publication import (
     check_deadline,
     check_draft,
@@ -102,6 +102,7 @@ async def replace_matches(context: LeagueContext, coupon: Coupon, inputs: list[M
         raise ConflictError(
             ErrorCode.COUPON_HAS_COLUMNS, "Matches cannot change after the first column", "matches"
         )
+    reuse_match_ids(coupon.matches, matches)
     # A single flush would insert before deleting and violate the unique (coupon_id, order).
     coupon.matches = []
     await context.db.flush()

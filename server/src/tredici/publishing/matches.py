@@ -60,3 +60,11 @@ def find_team(teams: list[Team], team_id: UUID | None, name: str | None) -> Team
 
 def list_pairings(matches: list[Match]) -> list[tuple[UUID, UUID]]:
     return [(match.home_team.id, match.away_team.id) for match in matches]
+
+
+def reuse_match_ids(old_matches: list[Match], new_matches: list[Match]) -> None:
+    """Give each unchanged pairing its old id, so that the unsent picks on it stay valid."""
+    ids_by_pairing = {(match.home_team.id, match.away_team.id): match.id for match in old_matches}
+    for match, pairing in zip(new_matches, list_pairings(new_matches), strict=True):
+        if pairing in ids_by_pairing:
+            match.id = ids_by_pairing.pop(pairing)

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import delete
 
 from tredici.audit.models import AuditKind
+from tredici.coupons.columns import count_columns
 from tredici.coupons.history import record_coupon_event
 from tredici.coupons.models import Coupon, CouponColumn, CouponStatus
 from tredici.coupons.schemas import CouponView
@@ -66,6 +67,8 @@ async def withdraw_coupon(context: LeagueContext, coupon_id: UUID) -> CouponView
     record_coupon_event(context, AuditKind.COUPON_WITHDRAWN, coupon)
     coupon.status = CouponStatus.DRAFT
     coupon.published_at = None
+    if await count_columns(context.db, coupon.id) > 0:
+        coupon.has_discarded_columns = True
     await context.db.execute(delete(CouponColumn).where(CouponColumn.coupon_id == coupon.id))
     await cancel_reminders(context.db, coupon.id)
     await publish_coupon_change(context)

@@ -19,7 +19,13 @@ def build_reminder_message(
 ) -> MailMessage:
     """User-supplied names go in the body only: a header would decode RFC 2047 sequences."""
     title = f"giornata {coupon.matchday} ({coupon.category.name}) nella lega «{league_name}»"
-    if kind is ReminderKind.PUBLISHED:
+    if kind is ReminderKind.PUBLISHED and coupon.has_discarded_columns:
+        subject = f"La giornata {coupon.matchday} è stata ripubblicata: invia di nuovo la colonna"
+        opening = (
+            f"la schedina della {title} è stata ritirata e ripubblicata. "
+            "Le colonne inviate prima non valgono più."
+        )
+    elif kind is ReminderKind.PUBLISHED:
         subject = f"È aperta la schedina della giornata {coupon.matchday}"
         opening = f"è aperta la schedina della {title}."
     else:

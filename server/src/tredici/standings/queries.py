@@ -28,14 +28,16 @@ from tredici.leagues.models import Player, Season
 IS_ON_TIME = CouponColumn.carried_over.is_(False)
 IS_SCORED_IN_SEASON = IS_IN_SEASON & (Coupon.status == CouponStatus.SCORED)
 
-# The players with an account who were members at some time during the season.
+# The members at some time during the season. A deleted account keeps its anonymous row in the
+# seasons that had already ended, so that their champions do not change.
 SEASON_PLAYERS = (
     select(Player.id.label("player_id"), User.display_name, Player.active)
-    .join(User)
+    .outerjoin(User)
     .join(Season, Season.league_id == Player.league_id)
     .where(
         Season.id == bindparam("season_id"),
         or_(Season.ended_at.is_(None), Player.joined_at <= Season.ended_at),
+        or_(Player.user_id.is_not(None), Player.account_deleted_at >= Season.ended_at),
         or_(Player.active, Player.deactivated_at >= Season.started_at),
     )
     .subquery()

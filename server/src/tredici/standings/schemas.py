@@ -1,14 +1,11 @@
-from uuid import UUID
-
 from pydantic import Field
 
 from tredici.categories.schemas import CategoryView
+from tredici.leagues.schemas import PlayerReference
 from tredici.schemas import Schema
 
 
-class StandingRow(Schema):
-    player_id: UUID
-    display_name: str
+class StandingRow(PlayerReference):
     active: bool
     rank: int
     points: int
