@@ -83,6 +83,7 @@ export function addCoupon(
     matchday: options.matchday ?? state.coupons.length + 1,
     status,
     deadline: options.deadline ?? state.getTimestamp(isPastDeadline ? -secondsInDay : secondsInDay),
+    hasDiscardedColumns: false,
     publishedAt: status === 'draft' ? null : state.getTimestamp(-2 * secondsInDay),
     matches: buildMatches(league, matchInputs).map((match, index) => {
       const result = results[index] ?? null;

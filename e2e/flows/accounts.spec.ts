@@ -2,13 +2,20 @@ import type { Page } from '@playwright/test';
 
 import { type ApiDriver, createLeague, expect, generateEmail, openApp, test } from '../support';
 
-async function signUp(page: Page, api: ApiDriver): Promise<void> {
+/** Returns the email that awaits its code. */
+async function requestSignup(page: Page): Promise<string> {
   const email = generateEmail();
   await page.getByRole('button', { name: 'Crea un account' }).click();
   await page.getByRole('textbox', { name: 'Nome' }).fill('Sara Conti');
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await page.getByRole('textbox', { name: 'Password' }).fill('una password lunga');
   await page.getByRole('button', { name: 'Crea account' }).click();
+  await expect(page.getByText('Controlla la posta')).toBeVisible();
+  return email;
+}
+
+async function signUp(page: Page, api: ApiDriver): Promise<void> {
+  const email = await requestSignup(page);
   await page.getByLabel('Codice di conferma').pressSequentially(await api.readMailedCode(email));
 }
 
@@ -88,4 +95,27 @@ test('a deleted account can no longer sign in', async ({ page, league }) => {
   await page.getByRole('textbox', { name: 'Password' }).fill(player.password);
   await page.getByRole('button', { name: 'Accedi' }).click();
   await expect(page.getByText('Email o password non corrette.')).toBeVisible();
+});
+
+test('a sign-up can be confirmed after a restart', async ({ page, api }) => {
+  await page.goto('/');
+  const email = await requestSignup(page);
+
+  await page.goto('/');
+  await page.getByLabel('Codice di conferma').fill(await api.readMailedCode(email));
+
+  await expect(page.getByText('Account confermato')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Email' })).toHaveValue(email);
+});
+
+test('the second tap of a double tap does not confirm a deletion', async ({ page, league }) => {
+  await page.clock.install();
+  await openApp(page, league.organizer, league, '/profile');
+  await page.getByRole('button', { name: 'Elimina account' }).waitFor();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await page.getByRole('button', { name: 'Elimina account' }).click();
+
+  await page.getByRole('button', { name: 'Elimina per sempre' }).click({ force: true });
+
+  await expect(page.getByRole('button', { name: 'Elimina per sempre' })).toBeEnabled();
 });

@@ -55,7 +55,7 @@ test('a round whose coupon is open leads to the Coupon tab', async ({ page, leag
   await league.playMatchday([], ['1', '1', '1']);
   await league.publishCoupon();
   await openApp(page, giulia, league, '/cups');
-  await page.getByRole('button', { name: 'Sfidi Luca Ferri' }).click();
+  await page.getByRole('button', { name: 'Giochi contro Luca Ferri' }).click();
   await page.getByRole('tab', { name: 'Calendario' }).click();
 
   await page.getByRole('button', { name: 'Giornata 2' }).click();

@@ -8,7 +8,7 @@ test.describe('a new season', () => {
 
     await page.getByLabel('Nome della nuova stagione').fill('Girone di ritorno');
     await page.getByRole('button', { name: 'Inizia la nuova stagione' }).click();
-    await page.getByRole('button', { name: 'Chiudi e inizia' }).click();
+    await page.getByRole('button', { name: 'Chiudi la stagione' }).click();
     await expect(page).toHaveURL('/hall-of-fame');
   });
 

@@ -51,6 +51,7 @@ export const organizerDashboardHandlers: Handlers = {
     return {
       inviteCode: league.inviteCode,
       seasonName: '2026/27',
+      hasPublishedCoupon: coupons.some(({ status }) => status !== 'draft'),
       openCoupons: coupons
         .filter(({ status }) => status === 'open')
         .map((coupon) => buildSubmissionProgress(state, coupon)),

@@ -110,6 +110,7 @@ export const publishingHandlers: Handlers = {
       status: 'draft',
       deadline: body.deadline,
       publishedAt: null,
+      hasDiscardedColumns: false,
     };
     state.coupons.push(coupon);
     return coupon;
@@ -140,6 +141,7 @@ export const publishingHandlers: Handlers = {
     checkOpen(coupon);
     coupon.status = 'draft';
     coupon.publishedAt = null;
+    coupon.hasDiscardedColumns ||= state.columns.some(({ couponId }) => couponId === coupon.id);
     state.columns = state.columns.filter(({ couponId }) => couponId !== coupon.id);
     return coupon;
   },

@@ -2,6 +2,7 @@ export { Badge, type BadgeTone } from './Badge';
 export { BannerCard } from './BannerCard';
 export { Button, type ButtonAction } from './Button';
 export { Card } from './Card';
+export { DOUBLE_TAP_INTERVAL_MS } from './doubleTap';
 export { EmptyState } from './EmptyState';
 export { useDenseFontScale } from './fontScale';
 export { CodeField } from './forms/CodeField';

@@ -1,7 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, Text } from '@/components';
@@ -10,7 +10,8 @@ import { useColors } from '@/theme';
 
 import { useTabPrefetch } from './useTabPrefetch';
 
-const TAB_BAR_HEIGHT = 56;
+const ICON_AREA_HEIGHT = 42;
+const LABEL_HEIGHT = 14;
 
 const TABS = [
   { name: 'coupon', icon: 'football' },
@@ -24,6 +25,8 @@ export function TabsLayout(): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  // Not capped, because Android applies `maxFontSizeMultiplier` to the font but not to its line.
+  const labelHeight = LABEL_HEIGHT * useWindowDimensions().fontScale;
   const league = useCurrentLeague();
   useTabPrefetch(league.id);
 
@@ -34,7 +37,7 @@ export function TabsLayout(): ReactElement {
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, elevation: 0 },
+        tabBarStyle: { height: ICON_AREA_HEIGHT + labelHeight + insets.bottom, elevation: 0 },
       }}
     >
       {TABS.map(({ name, icon }) => (

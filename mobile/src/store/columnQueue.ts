@@ -20,7 +20,7 @@ export interface RefusedColumn extends QueuedColumn {
 
 interface ColumnQueueState {
   queued: QueuedColumn[];
-  /** A refusal stays until the player dismisses it or submits on the same coupon again. */
+  /** A refusal stays until the player dismisses it or `enqueueColumn` makes it obsolete. */
   refused: RefusedColumn[];
 }
 
@@ -39,8 +39,14 @@ function getStateWithout(isExcluded: (column: QueuedColumn) => boolean): ColumnQ
 }
 
 export function enqueueColumn(column: QueuedColumn): void {
+  // The notice of a missed deadline would otherwise stay above the league's later coupons.
+  const isObsolete = ({ playerId, errorCode }: RefusedColumn): boolean =>
+    playerId === column.playerId && errorCode === 'deadline_passed';
   const { queued, refused } = getStateWithout((other) => isSameColumn(other, column));
-  useColumnQueueStore.setState({ queued: [...queued, column], refused });
+  useColumnQueueStore.setState({
+    queued: [...queued, column],
+    refused: refused.filter((refusal) => !isObsolete(refusal)),
+  });
 }
 
 export function refuseColumn(column: QueuedColumn, errorCode: ErrorCode): void {

@@ -5,6 +5,7 @@ import { usePendingLogoutsStore } from './pendingLogouts';
 import { usePreferencesStore } from './preferences';
 import { useServerClockStore } from './serverClock';
 import { useSessionStore } from './session';
+import { useUnconfirmedSignupStore } from './unconfirmedSignup';
 
 const PERSISTED_STORES = [
   useColumnQueueStore,
@@ -14,6 +15,7 @@ const PERSISTED_STORES = [
   usePreferencesStore,
   useServerClockStore,
   useSessionStore,
+  useUnconfirmedSignupStore,
 ];
 
 export async function hydrateStores(): Promise<void> {

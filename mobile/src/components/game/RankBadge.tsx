@@ -16,7 +16,7 @@ export function RankBadge({ rank }: { rank: number | null }): ReactElement {
     <View
       // On Android, a flattened view that later gets a background loses its border radius.
       collapsable={false}
-      className="h-6 min-w-6 items-center justify-center rounded-full"
+      className="min-h-6 min-w-6 items-center justify-center rounded-full"
       style={medal && { backgroundColor: colors[medal] }}
     >
       <Text

@@ -15,8 +15,9 @@ it.each([
   'returns $expected for $name and $optionCount options at $width pt and font scale $fontScale',
   async ({ name, optionCount, width, fontScale, expected }) => {
     Dimensions.set({ window: { ...Dimensions.get('window'), width, fontScale } });
+    const matches = [{ homeTeam: { name: 'Roma' }, awayTeam: { name } }];
 
-    const { result } = await renderHook(() => useIsSelectorStacked([{ name }], optionCount));
+    const { result } = await renderHook(() => useIsSelectorStacked(matches, optionCount));
 
     expect(result.current).toBe(expected);
   },

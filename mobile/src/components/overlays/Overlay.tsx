@@ -4,6 +4,7 @@ import {
   useEffect,
   useEffectEvent,
   useLayoutEffect,
+  useState,
 } from 'react';
 import {
   BackHandler,
@@ -16,6 +17,7 @@ import {
 } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '../doubleTap';
 import { useAnnouncement } from '../useAnnouncement';
 import { Portal } from './OverlayHost';
 import { TRANSITION_DURATION_MS } from './transition';
@@ -26,6 +28,21 @@ interface OverlayProps {
   /** Called for a backdrop press, Android's back, VoiceOver's escape gesture and a deep link. */
   onDismiss: () => void;
   children: ReactNode;
+}
+
+/** Absorbs the second tap of a double tap, which would press whatever appears under the finger. */
+function DoubleTapBlocker(): ReactElement | null {
+  const [isBlocking, setIsBlocking] = useState(true);
+
+  useEffect(() => {
+    const timeout = setTimeout(() => setIsBlocking(false), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+
+  if (!isBlocking) return null;
+  return (
+    <View aria-hidden onStartShouldSetResponder={() => true} style={StyleSheet.absoluteFill} />
+  );
 }
 
 /** The dimmed modal layer under a sheet or a dialog. */
@@ -70,6 +87,7 @@ export function Overlay({ title, onDismiss, children }: OverlayProps): ReactElem
           />
         </Animated.View>
         {children}
+        <DoubleTapBlocker />
       </View>
     </Portal>
   );

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -21,8 +21,9 @@ const resolver = zodResolver(z.object({ email: emailSchema, password: currentPas
 
 export function SignInForm(): ReactElement {
   const { t } = useTranslation();
+  const { email = '' } = useLocalSearchParams<{ email?: string }>();
   const loginMutation = useLoginMutation();
-  const form = useForm({ resolver, defaultValues: { email: '', password: '' } });
+  const form = useForm({ resolver, defaultValues: { email, password: '' } });
   const { submitForm, isSubmitting } = useFormSubmission(form, async (credentials) => {
     try {
       await loginMutation.mutateAsync(credentials);
@@ -33,8 +34,8 @@ export function SignInForm(): ReactElement {
     }
   });
 
-  function openForgotPassword(): void {
-    router.push({ pathname: '/forgot-password', params: { email: form.getValues('email') } });
+  function openWithEmail(pathname: '/forgot-password' | '/sign-up'): void {
+    router.push({ pathname, params: { email: form.getValues('email') } });
   }
 
   return (
@@ -55,10 +56,15 @@ export function SignInForm(): ReactElement {
       <Button
         variant="link"
         label={t('auth.signIn.forgotPassword')}
-        onPress={openForgotPassword}
+        onPress={() => openWithEmail('/forgot-password')}
         className="-my-3 self-end"
       />
       <Button label={t('auth.signIn.submit')} loading={isSubmitting} onPress={submitForm} />
+      <Button
+        variant="secondary"
+        label={t('auth.signIn.createAccount')}
+        onPress={() => openWithEmail('/sign-up')}
+      />
     </>
   );
 }

@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, FormScreen, Logo, Notice, Text } from '@/components';
+import { FormScreen, Logo, Notice, Text } from '@/components';
 import { usePendingInviteStore } from '@/store/pendingInvite';
 
 import { SignInForm } from './SignInForm';
@@ -31,11 +30,6 @@ export function SignInScreen(): ReactElement {
           />
         )}
         <SignInForm />
-        <Button
-          variant="secondary"
-          label={t('auth.signIn.createAccount')}
-          onPress={() => router.push('/sign-up')}
-        />
         <Text variant="caption" tone="muted" className="mt-4 text-center">
           {t('auth.signIn.motto')}
         </Text>

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -32,8 +32,9 @@ const resolver = zodResolver(
 
 export function SignUpScreen(): ReactElement {
   const { t } = useTranslation();
+  const { email = '' } = useLocalSearchParams<{ email?: string }>();
   const signupMutation = useSignupMutation();
-  const form = useForm({ resolver, defaultValues: { displayName: '', email: '', password: '' } });
+  const form = useForm({ resolver, defaultValues: { displayName: '', email, password: '' } });
   const { discardDialog } = useDiscardGuard(form.formState.isDirty && !signupMutation.isSuccess);
   const { submitForm, isSubmitting } = useFormSubmission(form, async (values) => {
     await signupMutation.mutateAsync(values);

@@ -3,6 +3,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { type Schemas, unwrap, useApi } from '@/api';
 import { setTheme } from '@/store/preferences';
 import { startSession } from '@/store/session';
+import { setUnconfirmedEmail } from '@/store/unconfirmedSignup';
 
 import { pendingSignupStore } from './pendingSignup';
 
@@ -21,6 +22,7 @@ export function useLoginMutation(): UseMutationResult<
     mutationFn: (body) => unwrap(api.POST('/auth/login', { body })),
     onSuccess: ({ token, user }) => {
       pendingSignupStore.setState({ signup: null });
+      setUnconfirmedEmail(null);
       setTheme(user.theme);
       startSession({ token, userId: user.id });
     },
@@ -32,14 +34,21 @@ export function useSignupMutation(): AuthMutation<Schemas['SignupInput']> {
   const api = useApi();
   return useMutation({
     mutationFn: (body) => unwrap(api.POST('/auth/signup', { body })),
-    onSuccess: (_response, signup) => pendingSignupStore.setState({ signup }),
+    onSuccess: (_response, signup) => {
+      pendingSignupStore.setState({ signup });
+      setUnconfirmedEmail(signup.email);
+    },
     meta,
   });
 }
 
 export function useConfirmSignupMutation(): AuthMutation<Schemas['ConfirmationInput']> {
   const api = useApi();
-  return useMutation({ mutationFn: (body) => unwrap(api.POST('/auth/confirm', { body })), meta });
+  return useMutation({
+    mutationFn: (body) => unwrap(api.POST('/auth/confirm', { body })),
+    onSuccess: () => setUnconfirmedEmail(null),
+    meta,
+  });
 }
 
 export function useForgotPasswordMutation(): AuthMutation<Schemas['ForgotPasswordInput']> {

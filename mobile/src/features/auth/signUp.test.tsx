@@ -21,6 +21,16 @@ it('redirects from the code screen to sign-up when no sign-up is pending', async
   expect(await screen.findByRole('button', { name: 'Crea account' })).toBeOnTheScreen();
 });
 
+it('keeps the email that was typed on sign-in', async () => {
+  await renderApp('/sign-in', { fakeApi });
+
+  await fillFields({ Email: EMAIL });
+  await pressButton('Crea un account');
+
+  await screen.findByText('Scendi in campo');
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue(EMAIL);
+});
+
 it('rejects a short password without calling the server', async () => {
   await renderApp('/sign-up', { fakeApi });
   await fillFields({ Nome: 'Sara Conti', Email: EMAIL, Password: 'corta' });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, FormBody, Notice, showToast, useDiscardGuard } from '@/components';
 import { goBack } from '@/utils/navigation';
 
+import { ConflictFooter } from './ConflictFooter';
 import { CouponFields } from './CouponFields';
 import { DeleteDraftButton } from './DeleteDraftButton';
 import { DraftFooter } from './DraftFooter';
@@ -46,7 +47,7 @@ export function CouponEditor({ editor, stored }: CouponEditorProps): ReactElemen
   );
 
   return (
-    <FormBody footer={footer}>
+    <FormBody footer={form.hasConflict ? <ConflictFooter form={form} /> : footer}>
       {isPublished && (
         <Notice
           title={t('editor.published.title')}

@@ -38,6 +38,10 @@ export function isSameMatch(first: Fixture, second: Fixture): boolean {
   return isSameTeam(first.home, second.home) && isSameTeam(first.away, second.away);
 }
 
+export function isSameMatchList(first: Fixture[], second: Fixture[]): boolean {
+  return first.map(formatFixture).join('\n') === second.map(formatFixture).join('\n');
+}
+
 export function countTeamMatches(matches: Fixture[], team: { name: string }): number {
   return matches.filter(({ home, away }) => isSameTeam(home, team) || isSameTeam(away, team))
     .length;

@@ -6,10 +6,13 @@ import {
   addLeague,
   addPlayer,
   createLeagueFixture,
+  goOffline,
   type LeagueFixture,
   pressButton,
   pressRadio,
   renderCouponTab,
+  skipTime,
+  waitForPersistedCache,
 } from '@/testing';
 
 let fixture: LeagueFixture;
@@ -29,6 +32,17 @@ describe('with several coupons', () => {
     await renderCouponTab(fixture);
 
     expect(await screen.findByRole('heading', { name: 'Giornata 19' })).toBeOnTheScreen();
+  });
+
+  it('starts offline on a cached coupon whose deadline has not passed', async () => {
+    const app = await renderCouponTab(fixture);
+    await waitForPersistedCache('Como');
+    await goOffline(fixture.fakeApi);
+    skipTime(3601);
+
+    await app.restart();
+
+    expect(await screen.findByRole('heading', { name: 'Giornata 20' })).toBeOnTheScreen();
   });
 
   it('shows the coupon whose chip is pressed', async () => {
@@ -161,4 +175,12 @@ it('says that the coupon is also a cup tie', async () => {
 
   expect(await screen.findByText('Vale per la sfida con Giulia Riva')).toBeOnTheScreen();
   expect(screen.getByText('Coppa d’inverno · Finale')).toBeOnTheScreen();
+});
+
+it('says that a withdrawal discarded the columns of a republished coupon', async () => {
+  addCoupon(fixture).hasDiscardedColumns = true;
+
+  await renderCouponTab(fixture);
+
+  expect(await screen.findByText(/ritirata e ripubblicata/)).toBeOnTheScreen();
 });

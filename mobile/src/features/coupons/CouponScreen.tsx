@@ -6,6 +6,7 @@ import { IconButton, Screen, SkeletonList } from '@/components';
 import { buildCouponShareText } from '@/features/sharing/buildCouponShareText';
 import { useShareText } from '@/features/sharing/useShareText';
 import { LeagueHeader, QueryBoundary, useCurrentLeague } from '@/features/shell';
+import { getServerTime } from '@/store/serverClock';
 import { useUserId } from '@/store/session';
 
 import { CouponBody } from './CouponBody';
@@ -22,7 +23,11 @@ export function CouponScreen(): ReactElement {
   const query = usePlayerDashboardQuery();
 
   const coupons = query.data?.coupons ?? [];
-  const selected = coupons.find(({ coupon }) => coupon.id === couponId) ?? coupons[0];
+  const selected =
+    coupons.find(({ coupon }) => coupon.id === couponId) ??
+    // Offline, the first cached coupon can be past its deadline.
+    coupons.find(({ coupon }) => Date.parse(coupon.deadline) > getServerTime()) ??
+    coupons[0];
   const shareButton = selected?.coupon.status === 'open' && (
     <IconButton
       icon="share-outline"

@@ -2,7 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasErrorCode, type Schemas } from '@/api';
+import { hasErrorCode, type Schemas, useIsOnline } from '@/api';
 import { FormIntro, FormScreen, ScreenHeader } from '@/components';
 import { setPendingInviteCode } from '@/store/pendingInvite';
 import { useUserId } from '@/store/session';
@@ -45,8 +45,11 @@ function InviteForm({ code }: { code: string }): ReactElement {
   const { t } = useTranslation();
   const { isEdited, codeField, submitButton } = useJoinForm({ initialCode: code });
   const { mutate: previewInvite, data, error } = usePreviewInviteMutation();
+  const isOnline = useIsOnline();
 
-  useEffect(() => previewInvite({ code }), [previewInvite, code]);
+  useEffect(() => {
+    if (isOnline) previewInvite({ code });
+  }, [previewInvite, code, isOnline]);
 
   return (
     <FormScreen header={<ScreenHeader title={t('leagues.invite.title')} />} footer={submitButton}>

@@ -7,13 +7,31 @@ import { RulesRow } from '@/features/rules/RulesRow';
 import { useCurrentLeague } from '@/features/shell';
 
 import { DestructiveRow } from './DestructiveRow';
-import { useExitLeagueMutation } from './queries';
+import { type LeagueExit, useExitLeagueMutation } from './queries';
+
+function ExitRow({ exit }: { exit: LeagueExit }): ReactElement {
+  const { t } = useTranslation();
+  const league = useCurrentLeague();
+  const exitLeagueMutation = useExitLeagueMutation(league, exit);
+
+  return (
+    <DestructiveRow
+      icon={exit === 'leave' ? 'person-remove-outline' : 'trash-outline'}
+      label={t(`profile.${exit}.action`)}
+      dialog={{
+        title: t(`profile.${exit}.title`, { name: league.name }),
+        message: t(`profile.${exit}.message`),
+        confirmLabel: t(`profile.${exit}.action`),
+      }}
+      mutation={exitLeagueMutation}
+    />
+  );
+}
 
 export function LeagueSection(): ReactElement {
   const { t } = useTranslation();
   const league = useCurrentLeague();
   const exit = league.memberCount === 1 ? 'leagueDeletion' : 'leave';
-  const exitLeagueMutation = useExitLeagueMutation(league, exit);
   return (
     <>
       <SectionHeader title={league.name} />
@@ -41,18 +59,8 @@ export function LeagueSection(): ReactElement {
           title={t('profile.switchLeague')}
           onPress={() => router.push('/leagues')}
         />
-        <DestructiveRow
-          // A dialog that was opened for one action must not confirm the other.
-          key={exit}
-          icon={exit === 'leave' ? 'person-remove-outline' : 'trash-outline'}
-          label={t(`profile.${exit}.action`)}
-          dialog={{
-            title: t(`profile.${exit}.title`, { name: league.name }),
-            message: t(`profile.${exit}.message`),
-            confirmLabel: t(`profile.${exit}.action`),
-          }}
-          mutation={exitLeagueMutation}
-        />
+        {/* The key closes a dialog that was opened for the other action. */}
+        <ExitRow key={exit} exit={exit} />
       </ListCard>
     </>
   );

@@ -124,6 +124,21 @@ it('lets the only member delete the league', async () => {
   expect(await screen.findByText(/Ancora nessuna lega/)).toBeOnTheScreen();
 });
 
+it('says why a league that someone has just joined cannot be deleted', async () => {
+  fixture.player.active = false;
+  await renderApp('/profile', { fakeApi, signedInAs: fixture.organizer });
+  await pressButton('Elimina la lega');
+  fakeApi.fail('DELETE /leagues/{id}', 409, 'league_has_members');
+  const releaseResponse = fakeApi.holdResponses('DELETE /leagues/{id}');
+
+  await pressButton('Elimina la lega');
+  fixture.player.active = true;
+  releaseResponse();
+
+  await screen.findByRole('button', { name: 'Lascia la lega' });
+  expect(screen.getByText(/ci sono altri giocatori/)).toBeOnTheScreen();
+});
+
 it('opens from the league picker for a user with no league', async () => {
   const user = addUser(fakeApi, 'Rita Costa');
   await renderApp('/leagues', { fakeApi, signedInAs: { userId: user.id } });

@@ -7,7 +7,16 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { type ApiClient, type League, type Schemas, unwrap, useApi, type User } from '@/api';
+import {
+  type ApiClient,
+  getErrorMessage,
+  hasErrorCode,
+  type League,
+  type Schemas,
+  unwrap,
+  useApi,
+  type User,
+} from '@/api';
 import { showToast } from '@/components';
 import { i18n } from '@/i18n';
 import { clearUserData, selectLeague, useUserId } from '@/store/session';
@@ -73,7 +82,7 @@ export function useDeleteAccountMutation(): UseMutationResult<unknown, Error, vo
 }
 
 /** How a membership ends: the league's only member deletes it, and any other member leaves. */
-type LeagueExit = 'leave' | 'leagueDeletion';
+export type LeagueExit = 'leave' | 'leagueDeletion';
 
 /** On success the route guards return to the league picker. */
 export function useExitLeagueMutation(
@@ -91,6 +100,10 @@ export function useExitLeagueMutation(
     onSuccess: () => {
       selectLeague(null);
       showToast(i18n.t(`profile.${exit}.success`, { name }));
+    },
+    onError: (error) => {
+      // The refetched member count closes the dialog that would show this error.
+      if (hasErrorCode(error, 'league_has_members')) showToast(getErrorMessage(error), 'error');
     },
     meta: { skipErrorToast: true },
   });

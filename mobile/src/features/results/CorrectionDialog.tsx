@@ -29,13 +29,14 @@ export function CorrectionDialog({
   const { t } = useTranslation();
   const confirmResultsMutation = useConfirmResultsMutation(couponId);
   const changedMatches = editedMatches.filter(({ isChanged }) => isChanged);
-  const replaysCups = cupNames.length > 0 && changedMatches.some(({ match }) => !match.postponed);
+  const kind = changedMatches.every(({ match }) => match.postponed) ? 'lateResult' : 'correction';
+  const replaysCups = cupNames.length > 0 && kind === 'correction';
   return (
     <MutationDialog
       visible
-      title={t('results.correction.dialogTitle', { count: changedMatches.length })}
+      title={t(`results.${kind}.dialogTitle`, { count: changedMatches.length })}
       message={t('results.correction.dialogMessage')}
-      confirmLabel={t('results.correction.confirm')}
+      confirmLabel={t(`results.${kind}.confirm`)}
       mutation={confirmResultsMutation}
       onConfirm={() =>
         confirmResultsMutation.mutate(buildResultInputs(editedMatches), { onSuccess: onCorrected })

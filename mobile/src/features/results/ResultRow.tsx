@@ -1,7 +1,7 @@
-import { type ComponentType, type ReactElement, useState } from 'react';
+import { type ComponentType, type ReactElement, useRef, useState } from 'react';
 
 import type { Match, MatchResult } from '@/api';
-import { RESULT_OPTIONS, SelectorRow, SignSelector } from '@/components';
+import { DOUBLE_TAP_INTERVAL_MS, RESULT_OPTIONS, SelectorRow, SignSelector } from '@/components';
 import { formatMatch } from '@/utils/labels';
 
 import type { EditedMatch, ResultValue } from './edits';
@@ -30,6 +30,7 @@ export function ResultRow({
 }: ResultRowProps): ReactElement {
   const { match, value } = editedMatch;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const lastPress = useRef({ option: '', time: 0 });
   const matchLabel = formatMatch(match);
 
   function changeResult(result: MatchResult | null, postponed = false): void {
@@ -37,6 +38,13 @@ export function ResultRow({
   }
 
   function handleOptionPress(option: MatchResult): void {
+    const previousPress = lastPress.current;
+    const time = Date.now();
+    lastPress.current = { option, time };
+    // A double tap would set a result and clear it again.
+    if (option === previousPress.option && time - previousPress.time < DOUBLE_TAP_INTERVAL_MS)
+      return;
+
     if (option === 'void') setIsSheetVisible(true);
     else if (option !== value.result) changeResult(option);
     else if (isClearable) changeResult(null);

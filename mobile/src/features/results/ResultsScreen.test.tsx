@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import type { Coupon } from '@/api';
@@ -81,6 +81,18 @@ describe('closed coupon', () => {
     await pressButton(reason);
 
     await waitFor(() => expect(coupon.matches[0]).toMatchObject({ result: 'void', postponed }));
+  });
+
+  it('takes a double tap for one', async () => {
+    await renderResults();
+    const sign = await screen.findByRole('radio', { name: 'Inter – Milan, 1' });
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+
+    fireEvent.press(sign);
+    fireEvent.press(sign);
+    clock.mockRestore();
+
+    expect(sign).toBeChecked();
   });
 
   it('clears a void result from its sheet', async () => {
@@ -180,7 +192,7 @@ describe('closed coupon', () => {
 
       act(() => fixture.fakeApi.live.emitChange(fixture.league.id, 'results'));
 
-      expect(await screen.findByText('Da 2 a 1')).toBeOnTheScreen();
+      expect(await screen.findByText('Era 2, ora 1')).toBeOnTheScreen();
     });
 
     it('asks before leaving', async () => {
@@ -200,7 +212,7 @@ describe('scored coupon', () => {
     await renderResults();
     await pressRadio(optionName);
     await pressButton('Conferma');
-    await screen.findByText('Correggere il risultato?');
+    await screen.findByText(/Punti e classifica vengono ricalcolati/);
   }
 
   function stubDependentCup(name: string) {
@@ -222,7 +234,7 @@ describe('scored coupon', () => {
 
     await pressRadio('Napoli – Juventus, 1');
 
-    expect(screen.getByText('Da X a 1')).toBeOnTheScreen();
+    expect(screen.getByText('Era X, ora 1')).toBeOnTheScreen();
   });
 
   it('drops a correction that returns to the stored sign', async () => {
@@ -261,7 +273,7 @@ describe('scored coupon', () => {
     await pressButton('Correggi e ricalcola');
 
     await screen.findByText(/Il server ha avuto un problema/);
-    expect(screen.getByText('Da X a 1')).toBeOnTheScreen();
+    expect(screen.getByText('Era X, ora 1')).toBeOnTheScreen();
   });
 
   it('names the cup that a correction replays', async () => {

@@ -23,7 +23,7 @@ function getSubmitButton() {
 async function startSeason(name: string) {
   await userEvent.paste(screen.getByLabelText(NAME_LABEL), name);
   await userEvent.press(getSubmitButton());
-  await pressButton('Chiudi e inizia');
+  await pressButton('Chiudi la stagione');
 }
 
 it('prefills the suggested name', async () => {

@@ -17,7 +17,7 @@ async function renderPastSeason(role: 'player' | 'organizer' = 'player') {
     params.seasonId === SEASON_ID ? [buildArchiveEntry({ matchday: 38 })] : [],
   );
   const app = await renderApp(`/seasons/${SEASON_ID}`, { fakeApi, signedInAs: fixture[role] });
-  await screen.findByRole('heading', { name: '2025/26' });
+  await screen.findByRole('heading', { name: 'Stagione 2025/26' });
   return { app, fakeApi };
 }
 

@@ -6,6 +6,7 @@ import { ApiError, hasErrorStatus } from '@/api';
 import { OfflineBanner, ScrollBody, SkeletonList } from '@/components';
 
 import { describeDataAge } from './describeDataAge';
+import { useRecordDataUpdatedAt } from './focusedData';
 import { QueryErrorState } from './QueryErrorState';
 
 interface QueryBoundaryProps<Data> {
@@ -14,7 +15,7 @@ interface QueryBoundaryProps<Data> {
     refetch: () => Promise<unknown>;
   };
   skeleton?: ReactElement;
-  /** Omits the padded scroll view around the skeleton and errors, for use in a sheet or a body. */
+  /** Omits the padded scroll view around the skeleton and errors, for use inside a body. */
   inline?: boolean;
   children: (data: Data) => ReactNode;
 }
@@ -28,6 +29,7 @@ export function QueryBoundary<Data>({
 }: QueryBoundaryProps<Data>): ReactElement {
   const { t } = useTranslation();
   const { data, error } = query;
+  useRecordDataUpdatedAt(query.dataUpdatedAt);
 
   // Cached data outlives a failed refetch, unless the server says that it is gone or forbidden.
   if (data !== undefined && !hasErrorStatus(error, 403, 404)) {

@@ -12,6 +12,7 @@ import {
   useDenseFontScale,
   useIsNarrowScreen,
 } from '@/components';
+import { formatPlayerName } from '@/utils/labels';
 import { abbreviateLongName } from '@/utils/text';
 
 import type { StandingRow } from './queries';
@@ -37,7 +38,7 @@ export function PodiumStep({ row }: { row: StandingRow }): ReactElement | null {
       accessible
       role="group"
       aria-label={t(`standings.podium.${medal}`, {
-        name: row.displayName,
+        name: formatPlayerName(row),
         points: t('common.points', { count: row.points }),
       })}
       className="w-1/3 items-center px-[3px]"
@@ -52,7 +53,7 @@ export function PodiumStep({ row }: { row: StandingRow }): ReactElement | null {
           dense
           className="text-center"
         >
-          {abbreviateLongName(row.displayName)}
+          {abbreviateLongName(formatPlayerName(row))}
         </Text>
       </View>
       <View

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { Schemas } from '@/api';
 import { Badge, Card, Icon, Text } from '@/components';
+import { formatPlayerName } from '@/utils/labels';
 import { formatOrdinal } from '@/utils/text';
 import { useSeasonNavigation } from '@/utils/useSeasonNavigation';
 
@@ -23,7 +24,7 @@ function AdjacentRow({ side, row, ownRank }: AdjacentRowProps): ReactElement {
   const emptyLabel = t(`standings.position.${side}.none`);
   const label = row
     ? t(`standings.position.${relation}.label`, {
-        name: row.displayName,
+        name: formatPlayerName(row),
         points: t('common.points', { count: row.points }),
       })
     : emptyLabel;
@@ -41,7 +42,7 @@ function AdjacentRow({ side, row, ownRank }: AdjacentRowProps): ReactElement {
         numberOfLines={2}
         className="flex-1 py-1"
       >
-        {row?.displayName ?? emptyLabel}
+        {row ? formatPlayerName(row) : emptyLabel}
       </Text>
       {row && (
         <Text tabular variant="label" weight="bold">

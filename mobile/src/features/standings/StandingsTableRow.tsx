@@ -50,7 +50,7 @@ export function StandingsTableRow({
       {!isNarrowScreen && <Avatar name={row.displayName} size={30} />}
       <View className="flex-1">
         <Text variant="bodyStrong" tone={row.active ? 'default' : 'muted'}>
-          {row.displayName}
+          {formatPlayerName(row)}
           {isOwn && <Text variant="caption" tone="muted">{` ${t('common.you')}`}</Text>}
         </Text>
         {note !== '' && (

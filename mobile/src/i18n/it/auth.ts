@@ -35,6 +35,7 @@ export const auth = {
     title: 'Conferma email',
     heading: 'Controlla la posta',
     message: 'Abbiamo scritto a\n{{email}}\nIl codice vale 15 minuti.',
+    signInNext: 'Account confermato: ora accedi',
     welcome: 'Ciao {{name}}, il tuo account è pronto',
   },
   forgotPassword: {

@@ -10,6 +10,8 @@ export const coupons = {
     minutes: 'min',
     seconds: 'sec',
   },
+  republished:
+    'La schedina è stata ritirata e ripubblicata: le colonne inviate prima non valgono più.',
   submit: 'Invia colonna',
   submitted: 'Colonna inviata',
   progress: {
@@ -50,7 +52,7 @@ export const coupons = {
     allColumns: 'Tutte le colonne',
     stillQueued:
       'Non risulta arrivata prima della chiusura. Appena torni online vedrai quale colonna vale.',
-    unsentPicks: 'I segni che hai scelto senza inviarli non contano.',
+    unsentPicks: 'I segni non arrivati entro la chiusura non contano.',
   },
   noneOpen: {
     title: 'Nessuna schedina aperta',

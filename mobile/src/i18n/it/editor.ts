@@ -77,6 +77,11 @@ export const editor = {
     line: 'Riga {{lineNumber}}',
     showMore: 'Mostra altre righe',
   },
+  conflict: {
+    title: 'Nel frattempo un altro organizzatore ha cambiato le partite.',
+    keepEdited: 'Tieni le mie',
+    takeStored: 'Usa le sue',
+  },
   draft: {
     save: 'Salva bozza',
     saved: 'Bozza salvata',

@@ -16,7 +16,7 @@ export const history = {
     coupon_withdrawn: 'ha ritirato la schedina',
     results_confirmed: 'ha confermato i risultati',
     result_corrected: 'ha corretto un risultato',
-    member_promoted: 'ha dato il ruolo di organizzatore a {{subject}}',
+    member_promoted: 'ha nominato {{subject}} organizzatore',
     member_demoted: 'ha tolto il ruolo di organizzatore a {{subject}}',
     member_removed: 'ha rimosso {{subject}} dalla lega',
     member_readmitted: 'ha riammesso {{subject}} nella lega',

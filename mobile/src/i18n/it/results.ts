@@ -29,6 +29,11 @@ export const results = {
     count_one: '{{count}} risultato non salvato',
     count_other: '{{count}} risultati non salvati',
   },
+  lateResult: {
+    dialogTitle_one: 'Inserire il risultato del recupero?',
+    dialogTitle_other: 'Inserire i risultati di {{count}} recuperi?',
+    confirm: 'Inserisci e ricalcola',
+  },
   correction: {
     hint: 'Tocca un segno per correggerlo. Non cambia niente finché non confermi.',
     none: 'Nessuna correzione',

@@ -132,7 +132,7 @@ describe('when the deadline passes on screen', () => {
 
     skipTime(secondsInDay);
 
-    expect(await screen.findByText(/senza inviarli non contano/)).toBeOnTheScreen();
+    expect(await screen.findByText(/non arrivati entro la chiusura non contano/)).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Inter – Milan, 1/)).not.toBeChecked();
   });
 });

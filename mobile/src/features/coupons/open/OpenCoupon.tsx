@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { ListCard, SIGN_OPTIONS, useIsSelectorStacked } from '@/components';
+import { ListCard, Notice, SIGN_OPTIONS, useIsSelectorStacked } from '@/components';
 
 import { CouponBanner } from '../CouponBanner';
 import { CupTieList } from '../CupTieList';
@@ -9,7 +10,8 @@ import { Countdown } from './Countdown';
 import { OpenMatchRow } from './OpenMatchRow';
 
 export function OpenCoupon({ playerCoupon, columnKey }: ColumnProps): ReactElement {
-  const { coupon, cupTies } = playerCoupon;
+  const { t } = useTranslation();
+  const { coupon, column, cupTies } = playerCoupon;
   const isStacked = useIsSelectorStacked(coupon.matches, SIGN_OPTIONS.length);
   const submittedSigns = useSubmittedSigns({ playerCoupon, columnKey });
   return (
@@ -17,6 +19,9 @@ export function OpenCoupon({ playerCoupon, columnKey }: ColumnProps): ReactEleme
       <CouponBanner coupon={coupon}>
         <Countdown deadline={coupon.deadline} />
       </CouponBanner>
+      {coupon.hasDiscardedColumns && column === null && (
+        <Notice tone="warning" message={t('coupons.republished')} />
+      )}
       <ListCard>
         {coupon.matches.map((match) => (
           <OpenMatchRow

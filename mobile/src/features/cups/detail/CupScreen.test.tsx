@@ -117,7 +117,7 @@ it('says that the standings decided a drawn final', async () => {
 
   await renderCup({ status: 'finished', champion: CUP_ME, ties: [final] });
 
-  expect(await screen.findByText('Decide la classifica')).toBeOnTheScreen();
+  expect(await screen.findByText('Vince per classifica')).toBeOnTheScreen();
 });
 
 it('names who rests in a round of an odd group', async () => {

@@ -18,7 +18,7 @@ it.each<[Partial<CupSummary['me']>, string]>([
   [{ progress: 'would_qualify', provisionalSeed: 2 }, 'Oggi saresti dentro'],
   [{ progress: 'would_not_qualify', provisionalSeed: 3 }, '3° posto, entrano i primi 2'],
   [{ progress: 'not_admitted' }, 'Non partecipi a questa coppa'],
-  [{ progress: 'playing' }, 'Sfidi Giulia Riva'],
+  [{ progress: 'playing' }, 'Giochi contro Giulia Riva'],
   [{ progress: 'eliminated' }, 'Hai perso in finale'],
   [{ progress: 'champion' }, 'Hai vinto la coppa!'],
 ])('shows the state %j as "%s"', async (me, expected) => {

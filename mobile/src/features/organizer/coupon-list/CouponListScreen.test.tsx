@@ -15,7 +15,7 @@ function renderCouponList({ fakeApi, organizer }: LeagueFixture) {
 it.each([
   { status: 'draft', badge: 'Bozza', route: '/organizer/coupons' },
   { status: 'open', badge: 'Aperta', route: '/organizer/coupons' },
-  { status: 'closed', badge: 'Chiusa', route: '/organizer/results' },
+  { status: 'closed', badge: 'In corso', route: '/organizer/results' },
   { status: 'scored', badge: 'Conclusa', route: '/organizer/results' },
 ] as const)('opens $route for the status $status', async ({ status, badge, route }) => {
   const fixture = createLeagueFixture();

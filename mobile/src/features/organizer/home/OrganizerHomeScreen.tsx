@@ -14,8 +14,7 @@ import { TaskList } from './TaskList';
 
 function DashboardContent({ dashboard }: { dashboard: OrganizerDashboard }): ReactElement {
   const { t } = useTranslation();
-  const { openCoupons, awaitingResults, drafts } = dashboard;
-  const hasPublishedCoupon = dashboard.couponCount > drafts.length;
+  const { openCoupons, awaitingResults, drafts, hasPublishedCoupon } = dashboard;
 
   if (!hasPublishedCoupon) {
     return (

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Icon, type IconName, ListCard, ListRow, SectionHeader } from '@/components';
 import { i18n } from '@/i18n';
+import { formatShortDate } from '@/utils/dates';
 import { formatCouponTitle } from '@/utils/labels';
 
 import { openCoupon } from '../navigation';
@@ -14,10 +15,16 @@ const STATUSES_BY_PRIORITY: CouponSummary['status'][] = ['closed', 'draft', 'sco
 interface Task {
   icon: IconName;
   title: string;
-  progress?: string;
+  detail?: string;
 }
 
-function buildTask({ status, resultCount, matchCount, postponedCount }: CouponSummary): Task {
+function buildTask({
+  status,
+  deadline,
+  resultCount,
+  matchCount,
+  postponedCount,
+}: CouponSummary): Task {
   if (status === 'draft') {
     return { icon: 'document-text-outline', title: i18n.t('organizer.tasks.publishDraft') };
   }
@@ -25,6 +32,8 @@ function buildTask({ status, resultCount, matchCount, postponedCount }: CouponSu
     return {
       icon: 'calendar-outline',
       title: i18n.t('organizer.tasks.postponed', { count: postponedCount }),
+      // The coupon can be of a past season, whose matchday numbers repeat.
+      detail: formatShortDate(deadline),
     };
   }
   return {
@@ -32,17 +41,17 @@ function buildTask({ status, resultCount, matchCount, postponedCount }: CouponSu
     title: i18n.t(
       resultCount < matchCount ? 'organizer.tasks.enterResults' : 'organizer.tasks.confirmResults',
     ),
-    progress: i18n.t('organizer.tasks.resultCount', { resultCount, matchCount }),
+    detail: i18n.t('organizer.tasks.resultCount', { resultCount, matchCount }),
   };
 }
 
 function TaskRow({ coupon }: { coupon: CouponSummary }): ReactElement {
-  const { icon, title, progress } = buildTask(coupon);
+  const { icon, title, detail } = buildTask(coupon);
   return (
     <ListRow
       title={title}
       subtitle={formatCouponTitle(coupon.categoryName, coupon.matchday)}
-      value={progress}
+      value={detail}
       leading={
         <View className="h-9 w-9 items-center justify-center rounded-full bg-warning-tint">
           <Icon name={icon} size={18} tone="warning" />
