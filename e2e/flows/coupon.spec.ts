@@ -121,7 +121,7 @@ test.describe('a column submitted offline', () => {
 
   test('survives a restart and arrives on reconnect', async ({ page, league, network }) => {
     await page.reload();
-    await expect(page.getByText(/^Offline · .* · 1 colonna in attesa$/)).toBeVisible();
+    await expect(page.getByText(/^Offline · .* · 1\scolonna\sin\sattesa$/)).toBeVisible();
     await expect(getSign(page, 'Inter – Milan, 2')).toBeChecked();
 
     network.goOnline();

@@ -34,6 +34,9 @@ test('sign-up', async ({ page }) => {
   await page.getByLabel('Codice di conferma').pressSequentially('000');
   await expect(page.getByRole('alert')).toBeVisible();
   await captureResizedScreen(page, 'confirm-invalid-320');
+
+  await page.reload();
+  await captureScreen(page, 'confirm-after-restart');
 });
 
 test('password reset', async ({ page }) => {

@@ -6,6 +6,7 @@ import {
   copyToClipboard,
   expect,
   openApp,
+  parseResponse,
   tapButtons,
   test,
 } from '../support';
@@ -80,6 +81,19 @@ test('stored coupons', async ({ page, league }) => {
   await captureScreen(page, 'editor-published');
   await tapButtons(page, 'Ritira la schedina');
   await captureScreen(page, 'editor-withdraw');
+});
+
+test('draft changed by another organizer', async ({ page, league }) => {
+  const { id } = await league.createDraft();
+  await openApp(page, league.organizer, league, `/organizer/coupons/${id}`);
+  await tapButtons(page, 'Opzioni per Inter – Milan', 'Togli la partita');
+
+  const body = { matches: [{ homeTeamName: 'Como', awayTeamName: 'Parma' }] };
+  await parseResponse(
+    league.organizer.client.PATCH('/coupons/{id}', { params: { path: { id } }, body }),
+  );
+  await expect(page.getByText('Tieni le mie')).toBeVisible();
+  await captureScreen(page, 'editor-conflict');
 });
 
 test('closed coupon', async ({ page, league }) => {

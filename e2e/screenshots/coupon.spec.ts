@@ -8,6 +8,7 @@ import {
   createLeague,
   expect,
   openApp,
+  parseResponse,
   test,
 } from '../support';
 
@@ -75,6 +76,17 @@ test('carried-over column with unsent picks', async ({ page, api, league }) => {
   await league.saveResult(coupon, 1, '2');
   await expect(page.getByText('dopo 2 partite')).toBeVisible();
   await captureScreen(page, 'coupon-carried-over');
+});
+
+test('republished coupon', async ({ page, league }) => {
+  const coupon = await league.publishCoupon();
+  const params = { path: { id: coupon.id } };
+  await league.submitColumn(league.organizer, coupon, ['1', 'X', '2']);
+  await parseResponse(league.organizer.client.POST('/coupons/{id}/withdraw', { params }));
+  await parseResponse(league.organizer.client.POST('/coupons/{id}/publish', { params }));
+
+  await openApp(page, league.organizer, league);
+  await captureScreen(page, 'coupon-republished');
 });
 
 test('column in transit', async ({ page, api, league }) => {

@@ -49,9 +49,15 @@ function ConfirmForm({ email, signup }: ConfirmFormProps): ReactElement {
       }
     >
       <MailedCodeField email={email} control={form.control} name="code" onComplete={submitForm} />
-      {signup && (
+      {signup ? (
         <ResendCode
           onResend={() => signupMutation.mutateAsync(signup, { onSuccess: () => form.reset() })}
+        />
+      ) : (
+        <Button
+          variant="link"
+          label={t('auth.resend.repeatSignup')}
+          onPress={() => router.replace({ pathname: '/sign-up', params: { email } })}
         />
       )}
     </FormScreen>

@@ -53,6 +53,7 @@ export const auth = {
     submit: 'Invia un nuovo codice',
     countdown_one: 'Nuovo codice tra {{count}} secondo',
     countdown_other: 'Nuovo codice tra {{count}} secondi',
+    repeatSignup: 'Non è arrivato? Ripeti l’iscrizione',
     sent: 'Nuovo codice inviato',
   },
 } as const;

@@ -41,7 +41,14 @@ export function BracketTie({ cupId, tie, name }: BracketTieProps): ReactElement 
     >
       <View className="min-h-6 justify-center pl-2.5 pt-1">
         {tie.tiebreak ? (
-          <Text dense variant="micro" weight="semibold" tone="muted" numberOfLines={1}>
+          <Text
+            dense
+            adjustsFontSizeToFit
+            variant="micro"
+            weight="semibold"
+            tone="muted"
+            numberOfLines={1}
+          >
             {t(`cups.tiebreaks.${tie.tiebreak}`)}
           </Text>
         ) : (

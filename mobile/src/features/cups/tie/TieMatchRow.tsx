@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Column, Match } from '@/api';
-import { PickTile, TeamShield, Text } from '@/components';
+import { PickTile, TeamShield, Text, useIsNarrowScreen } from '@/components';
 import { i18n } from '@/i18n';
 import { formatMatch } from '@/utils/labels';
 
@@ -19,6 +19,7 @@ interface TieMatchRowProps {
 }
 
 export function TieMatchRow({ match, columnA, columnB }: TieMatchRowProps): ReactElement {
+  const hasRoomForShields = !useIsNarrowScreen();
   const [pickA, pickB] = [columnA, columnB].map((column) =>
     column?.picks.find(({ matchId }) => matchId === match.id),
   );
@@ -27,11 +28,11 @@ export function TieMatchRow({ match, columnA, columnB }: TieMatchRowProps): Reac
       <PickTile pick={pickA} className="w-11" />
       <View className="flex-1">
         <View className="flex-row items-center justify-center gap-1.5">
-          <TeamShield {...match.homeTeam} size={16} />
+          {hasRoomForShields && <TeamShield {...match.homeTeam} size={16} />}
           <Text variant="bodyStrong" className="shrink text-center">
             {formatMatch(match)}
           </Text>
-          <TeamShield {...match.awayTeam} size={16} />
+          {hasRoomForShields && <TeamShield {...match.awayTeam} size={16} />}
         </View>
         <Text variant="footnote" tone="muted" className="text-center">
           {describeMatchResult(match)}
