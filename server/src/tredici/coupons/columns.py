@@ -1,5 +1,6 @@
 """Reading columns."""
 
+from functools import lru_cache
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, RowMapping, bindparam, literal_column, select
@@ -7,9 +8,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tredici.auth.models import User
 from tredici.coupons.models import STATUSES_AFTER_DEADLINE, CouponColumn
-from tredici.coupons.schemas import ColumnView, CouponView
+from tredici.coupons.schemas import ColumnView, CouponView, PickView
 from tredici.coupons.scoring import IS_BEST_OF_DAY
-from tredici.coupons.signs import get_outcome
+from tredici.coupons.signs import MatchResult, Sign, get_outcome
 from tredici.database import count_rows
 from tredici.errors import ErrorCode, ForbiddenError
 from tredici.leagues.context import LeagueContext
@@ -33,10 +34,16 @@ SELECT_PLAYER_COLUMNS = select(*COLUMN_VIEW_FIELDS).where(
 )
 
 
+@lru_cache(maxsize=4096)
+def get_pick_view(match_id: UUID, sign: str, result: MatchResult | None) -> PickView:
+    """Memoized, because all columns of a coupon share three different picks for each match."""
+    return PickView(match_id=match_id, sign=Sign(sign), outcome=get_outcome(sign, result))
+
+
 def build_column_view(coupon: CouponView, row: RowMapping) -> ColumnView:
     """Build the view of a `row` of COLUMN_VIEW_FIELDS."""
     picks = [
-        {"matchId": match.id, "sign": sign, "outcome": get_outcome(sign, match.result)}
+        get_pick_view(match.id, sign, match.result)
         for match, sign in zip(coupon.matches, row["signs"], strict=False)
     ]
     return ColumnView.model_validate({**row, "picks": picks})

@@ -29,6 +29,23 @@ SELECT_COUPON_WITH_MATCHES = (
     )
     .where(Coupon.id == bindparam("coupon_id"))
 )
+SELECT_COUPON_SUMMARIES = (
+    select(
+        Coupon.id,
+        Category.name.label("category_name"),
+        Coupon.matchday,
+        Coupon.status,
+        Coupon.deadline,
+        func.count().label("match_count"),
+        func.count(Match.result).label("result_count"),
+        func.count().filter(Match.postponed).label("postponed_count"),
+        select(func.count()).where(CouponColumn.coupon_id == Coupon.id).label("column_count"),
+    )
+    .join(Coupon.category)
+    .join(Coupon.matches)
+    .group_by(Coupon.id, Category.id)
+    .order_by(*REVERSE_COUPON_ORDER)
+)
 
 
 class CouponNotVisibleError(ForbiddenError):
@@ -67,23 +84,7 @@ async def list_coupon_summaries(
     context: LeagueContext, condition: ColumnElement[bool]
 ) -> list[CouponSummary]:
     """Return the league's coupons that match `condition`, latest deadline first."""
-    column_count = select(func.count()).where(CouponColumn.coupon_id == Coupon.id)
     rows = await context.db.execute(
-        select(
-            Coupon.id,
-            Category.name.label("category_name"),
-            Coupon.matchday,
-            Coupon.status,
-            Coupon.deadline,
-            func.count().label("match_count"),
-            func.count(Match.result).label("result_count"),
-            func.count().filter(Match.postponed).label("postponed_count"),
-            column_count.label("column_count"),
-        )
-        .join(Coupon.category)
-        .join(Coupon.matches)
-        .where(Coupon.league_id == context.league_id, condition)
-        .group_by(Coupon.id, Category.id)
-        .order_by(*REVERSE_COUPON_ORDER)
+        SELECT_COUPON_SUMMARIES.where(Coupon.league_id == context.league_id, condition)
     )
     return [CouponSummary.model_validate(row._asdict()) for row in rows]
