@@ -16,8 +16,9 @@ const weightClasses = {
 };
 
 const variantClasses = {
-  hero: { font: 'font-display', size: 'text-[40px] leading-[48px]' },
-  numeral: { font: 'font-display', size: 'text-[28px] leading-[34px]' },
+  // Without tracking, Orbitron's 1 and 7 touch and read as one glyph.
+  hero: { font: 'font-display', size: 'text-[40px] leading-[48px] tracking-[2px]' },
+  numeral: { font: 'font-display', size: 'text-[28px] leading-[34px] tracking-[2px]' },
   screenTitle: {
     font: 'font-display',
     size: 'text-[20px] uppercase leading-[26px] tracking-[0.8px]',

@@ -15,7 +15,7 @@ export function SignInScreen(): ReactElement {
       <View className="grow justify-center gap-4 px-2">
         <View className="gap-1 pb-4">
           <Logo />
-          <Text role="heading" variant="hero" dense className="mt-4 uppercase tracking-[2px]">
+          <Text role="heading" variant="hero" dense className="mt-4 uppercase">
             {t('common.appName')}
           </Text>
           <Text variant="heading" weight="regular" tone="muted">
