@@ -6,6 +6,7 @@ import { usePendingLogoutsStore } from './pendingLogouts';
 import { usePreferencesStore } from './preferences';
 import { useServerClockStore } from './serverClock';
 import { useSessionStore } from './session';
+import { useUnconfirmedSignupStore } from './unconfirmedSignup';
 
 // A restart under Jest keeps the modules, so a store that is never loaded would seem to persist.
 it.each(
@@ -17,6 +18,7 @@ it.each(
     usePreferencesStore,
     useServerClockStore,
     useSessionStore,
+    useUnconfirmedSignupStore,
   }),
 )('loads %s from storage', async (_name, store) => {
   await hydrateStores();
