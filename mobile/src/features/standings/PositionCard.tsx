@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { Schemas } from '@/api';
 import { Badge, Card, Icon, Text } from '@/components';
 import { formatPlayerName } from '@/utils/labels';
-import { formatOrdinal } from '@/utils/text';
+import { abbreviateLongName, formatOrdinal } from '@/utils/text';
 import { useSeasonNavigation } from '@/utils/useSeasonNavigation';
 
 import type { StandingRow } from './queries';
@@ -42,7 +42,7 @@ function AdjacentRow({ side, row, ownRank }: AdjacentRowProps): ReactElement {
         numberOfLines={2}
         className="flex-1 py-1"
       >
-        {row ? formatPlayerName(row) : emptyLabel}
+        {row ? abbreviateLongName(formatPlayerName(row)) : emptyLabel}
       </Text>
       {row && (
         <Text tabular variant="label" weight="bold">

@@ -126,7 +126,7 @@ export const cups = {
   },
   tiebreaks: {
     rank: 'Vince per classifica',
-    seed: 'Vince per ammissione',
+    seed: 'Per ammissione',
   },
   tiebreakDetails: {
     rank: 'A parità di punti vince {{name}}, più in alto in classifica dopo questa giornata.',
